@@ -1,0 +1,22 @@
+import type { Translations } from '../translations';
+
+export const common: Translations['common'] = {
+  add: 'Hinzufügen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  done: 'Fertig',
+  edit: 'Ändern',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  loading: 'Wird geladen',
+  clearSearch: 'Suche löschen',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
+  increase: 'Mehr: {{label}}',
+  decrease: 'Weniger: {{label}}',
+  showOnMap: 'Auf Karte zeigen',
+  loadFailedTitle: 'Laden fehlgeschlagen',
+  offlineTitle: 'Du bist offline',
+  offlineMessage: 'Das wird geladen, sobald du wieder online bist.',
+};

@@ -1,0 +1,3 @@
+export { common } from './common';
+export { navigation } from './navigation';
+export { time } from './time';

@@ -1,0 +1,14 @@
+import type { Translations } from '../translations';
+
+export const navigation: Translations['navigation'] = {
+  tabs: {
+    index: 'Start',
+    map: 'Karte',
+    scan: 'Scannen',
+    people: 'Personen',
+    settings: 'Optionen',
+  },
+  chooseBuilding: 'Gebäude wählen',
+  switchBuilding: '{{name}}, Gebäude wechseln',
+  searchSpaces: 'Plätze suchen',
+};

@@ -1,0 +1,15 @@
+export const time = {
+  date: 'Date',
+  start: 'Start',
+  end: 'End',
+  now: 'Now',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  allDay: 'All day',
+  minutes: '{{count}} min',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  zone: '{{city}} time',
+};
