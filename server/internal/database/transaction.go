@@ -1,0 +1,30 @@
+package database
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+)
+
+type afterCommitKey struct{}
+
+// Write runs body in an immediate transaction on the single write connection, so write
+// transactions never interleave. An error from body rolls the transaction back.
+func (db *DB) Write(ctx context.Context, body func(tx *gorm.DB) error) error {
+	var callbacks []func()
+	ctx = context.WithValue(ctx, afterCommitKey{}, &callbacks)
+	if err := db.writer.WithContext(ctx).Transaction(body); err != nil {
+		return err
+	}
+	for _, callback := range callbacks {
+		callback()
+	}
+	return nil
+}
+
+// AfterCommit runs callback once tx, which must come from Write, has committed.
+// A rollback discards the callback.
+func AfterCommit(tx *gorm.DB, callback func()) {
+	callbacks := tx.Statement.Context.Value(afterCommitKey{}).(*[]func())
+	*callbacks = append(*callbacks, callback)
+}

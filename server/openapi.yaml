@@ -1,0 +1,655 @@
+openapi: 3.0.3
+info:
+  title: Alcove API
+  version: 0.1.0
+  description: |
+    Times are RFC 3339: any offset in, UTC out. Dates are in the time zone of the building.
+    Errors are RFC 9457 problem documents with a stable `code`. An id that belongs to another
+    organisation gives 404.
+
+    Each operation declares who may call it in `x-access`:
+
+    - `public`: anyone
+    - `signedIn`: any user
+    - `licensed`: a user whose organisation has an active licence
+    - `manager`: a licensed user with the manager role
+security:
+  - bearerAuth: []
+
+paths:
+  # Health
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Report that the process is running
+      x-access: public
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Health' }
+        default: { $ref: '#/components/responses/Problem' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that the database answers
+      x-access: public
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Health' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Accounts
+  /auth/password:
+    post:
+      operationId: signInWithPassword
+      summary: Start a session
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, password]
+              properties:
+                email: { type: string, minLength: 1, maxLength: 254 }
+                password: { type: string, minLength: 1, maxLength: 200 }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/signout:
+    post:
+      operationId: signOut
+      summary: End the current session and close its WebSockets
+      x-access: signedIn
+      responses:
+        '204': { description: The token no longer works. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Get the signed-in user with the licences of their organisation
+      x-access: signedIn
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the preferences of the signed-in user
+      x-access: signedIn
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                shareLocation: { type: boolean }
+                reminderMinutes: { $ref: '#/components/schemas/ReminderMinutes' }
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Buildings and spaces
+  /buildings:
+    get:
+      operationId: listBuildings
+      summary: List the buildings with their floors and departments
+      x-access: licensed
+      responses:
+        '200':
+          description: Buildings by name, floors by level.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Building' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /floors/{floorId}/plan:
+    get:
+      operationId: getFloorPlan
+      summary: Get the plan of a floor
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/FloorId'
+      responses:
+        '200':
+          description: An SVG document without scripts or external references.
+          content:
+            image/svg+xml:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /floors/{floorId}/spaces:
+    get:
+      operationId: listFloorSpaces
+      summary: List the spaces of licensed types on a floor
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/FloorId'
+        - { name: If-None-Match, in: header, schema: { type: string } }
+      responses:
+        '200':
+          description: Spaces by name, without their status.
+          headers:
+            ETag: { required: true, schema: { type: string } }
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Space' } }
+        '304': { description: The spaces have not changed. }
+        default: { $ref: '#/components/responses/Problem' }
+  /floors/{floorId}/availability:
+    get:
+      operationId: getFloorAvailability
+      summary: List the busy intervals on a floor, for at most 14 days
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/FloorId'
+        - { name: start, in: query, required: true, schema: { type: string, format: date-time } }
+        - { name: end, in: query, required: true, schema: { type: string, format: date-time } }
+      responses:
+        '200':
+          description: The intervals that overlap the window, by start.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/BusyInterval' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /spaces:
+    get:
+      operationId: searchSpaces
+      summary: Find spaces by name, ignoring case and accents
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+      responses:
+        '200':
+          description: At most 50 spaces of licensed types, from every building.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/SpaceSummary' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /spaces/{spaceId}/timeline:
+    get:
+      operationId: getSpaceTimeline
+      summary: List the busy intervals of a space on one day
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/SpaceId'
+        - name: date
+          in: query
+          description: Today when omitted.
+          schema: { type: string, format: date }
+      responses:
+        '200':
+          description: The intervals by start.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/TimelineEntry' } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Bookings
+  /bookings:
+    get:
+      operationId: listBookings
+      summary: List own bookings from today on
+      x-access: licensed
+      responses:
+        '200':
+          description: Bookings by start, without cancelled and replaced ones.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createBooking
+      summary: Book a space
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingRequest' }
+      responses:
+        '201': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}:
+    parameters:
+      - $ref: '#/components/parameters/BookingId'
+    get:
+      operationId: getBooking
+      summary: Get an own booking
+      x-access: licensed
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateBooking
+      summary: Change the times or the title of an own booking
+      x-access: licensed
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingChanges' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/cancel:
+    post:
+      operationId: cancelBooking
+      summary: Cancel an own booking or, as a manager, any booking
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/checkin:
+    post:
+      operationId: checkIn
+      summary: Check in; repeating it changes nothing
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/checkout:
+    post:
+      operationId: checkOut
+      summary: End a checked-in booking now, or return a locker
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/extend:
+    post:
+      operationId: extendBooking
+      summary: Add 15 minutes to a running room booking
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentEnd]
+              properties:
+                currentEnd:
+                  type: string
+                  format: date-time
+                  description: The end that the user saw. Any other end gives `version_conflict`.
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Live updates
+  /events:
+    get:
+      operationId: streamEvents
+      summary: Open a WebSocket that names what changed
+      description: |
+        The client sends `{"token": "..."}` as its first message, within 10 seconds. The server
+        answers with a `ready` event. It closes with code 4401 when the token is invalid or
+        revoked, and with 4403 when the organisation has no licence.
+      tags: [echoRoute]
+      x-access: public
+      security: []
+      responses:
+        '101':
+          description: Each message is one event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Problem' }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer }
+
+  parameters:
+    BookingId: { name: bookingId, in: path, required: true, schema: { type: string } }
+    BuildingId: { name: buildingId, in: path, required: true, schema: { type: string } }
+    FloorId: { name: floorId, in: path, required: true, schema: { type: string } }
+    SpaceId: { name: spaceId, in: path, required: true, schema: { type: string } }
+    SearchText: { name: q, in: query, required: true, schema: { type: string, maxLength: 200 } }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A retry with the same key and body returns the first result.
+      schema: { type: string, minLength: 1, maxLength: 200 }
+
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+    Health:
+      description: The check passed.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [status]
+            properties:
+              status: { type: string, example: ok }
+    Session:
+      description: A bearer token and its user.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [token, user]
+            properties:
+              token: { type: string }
+              user: { $ref: '#/components/schemas/User' }
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    Booking:
+      description: The booking.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Booking' }
+
+  schemas:
+    # Errors
+    Problem:
+      type: object
+      required: [title, status, code, detail]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        detail: { type: string, description: For developers. Clients translate `code`. }
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request # 400
+        - unauthenticated # 401
+        - invalid_credentials # 401
+        - forbidden # 403
+        - no_active_licence # 403: the organisation has neither licence
+        - licence_required # 403: the type of the space is not licensed
+        - not_found # 404
+        - method_not_allowed # 405
+        - booking_conflict # 409
+        - version_conflict # 409
+        - extension_blocked # 409
+        - extension_limit # 409
+        - locker_limit # 409
+        - space_not_bookable # 409
+        - booking_released # 409
+        - booking_not_active # 409: cancelled or ended
+        - booking_not_running # 409
+        - check_in_not_open # 409
+        - not_checked_in # 409
+        - start_locked # 409: the booking is checked in
+        - payload_too_large # 413
+        - booking_too_short # 422
+        - booking_too_long # 422
+        - booking_in_past # 422
+        - booking_too_far_ahead # 422
+        - idempotency_key_reused # 422
+        - too_many_attempts # 429
+        - internal_error # 500
+
+    # Accounts
+    User:
+      type: object
+      required:
+        - id
+        - displayName
+        - email
+        - role
+        - shareLocation
+        - reminderMinutes
+        - language
+        - defaultArrivalTime
+        - organisation
+      properties:
+        id: { type: string }
+        displayName: { type: string }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        shareLocation: { type: boolean }
+        reminderMinutes: { $ref: '#/components/schemas/ReminderMinutes' }
+        language: { $ref: '#/components/schemas/Language' }
+        defaultArrivalTime:
+          type: string
+          example: '09:00'
+          description: The arrival time that the user last chose for a whole-day desk.
+        organisation: { $ref: '#/components/schemas/Organisation' }
+    Role: { type: string, enum: [employee, manager] }
+    ReminderMinutes: { type: integer, enum: [5, 10, 15] }
+    Language:
+      type: string
+      enum: [en, nl, de]
+      description: The language of the mail and pushes that the server sends to the user.
+    Organisation:
+      type: object
+      required: [id, name, licenceRoom, licenceDesk, licenceExpires]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        licenceRoom: { type: boolean, description: False once the licence has expired. }
+        licenceDesk: { type: boolean, description: Also covers lockers. False once expired. }
+        licenceExpires: { type: string, format: date, description: The last valid day. }
+
+    # Buildings and spaces
+    Building:
+      type: object
+      required: [id, name, timezone, floors]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        timezone: { type: string, example: Europe/Amsterdam }
+        address: { type: string }
+        facilitiesEmail: { type: string }
+        floors: { type: array, items: { $ref: '#/components/schemas/Floor' } }
+    Floor:
+      type: object
+      required:
+        [id, buildingId, name, level, planSvgUrl, planViewBox, planUsesCurrentColor, departments]
+      properties:
+        id: { type: string }
+        buildingId: { type: string }
+        name: { type: string }
+        level: { type: integer }
+        planSvgUrl: { type: string, description: Relative to the server. Changes with the plan. }
+        planViewBox: { $ref: '#/components/schemas/ViewBox' }
+        planUsesCurrentColor: { type: boolean }
+        departments: { type: array, items: { $ref: '#/components/schemas/Department' } }
+    ViewBox:
+      type: object
+      required: [minX, minY, width, height]
+      properties:
+        minX: { type: number, format: double }
+        minY: { type: number, format: double }
+        width: { type: number, format: double }
+        height: { type: number, format: double }
+    Point:
+      type: object
+      required: [x, y]
+      properties:
+        x: { type: number, format: double }
+        y: { type: number, format: double }
+    Department:
+      type: object
+      required: [id, floorId, name, area]
+      properties:
+        id: { type: string }
+        floorId: { type: string }
+        name: { type: string }
+        area: { type: array, items: { $ref: '#/components/schemas/Point' } }
+    SpaceType: { type: string, enum: [room, desk, locker] }
+    Space:
+      type: object
+      required: [id, floorId, type, name, capacity, equipment, x, y, bookable]
+      properties:
+        id: { type: string }
+        floorId: { type: string }
+        departmentId: { type: string }
+        type: { $ref: '#/components/schemas/SpaceType' }
+        name: { type: string }
+        capacity: { type: integer }
+        equipment: { type: array, items: { type: string } }
+        x: { type: number, format: double }
+        y: { type: number, format: double }
+        polygon:
+          type: array
+          items: { $ref: '#/components/schemas/Point' }
+          x-go-type-skip-optional-pointer: true
+        bookable: { type: boolean }
+    SpaceSummary:
+      type: object
+      description: A space with the names of its location.
+      required:
+        [id, type, name, capacity, bookable, floorId, floorName, buildingId, buildingName, timezone]
+      properties:
+        id: { type: string }
+        type: { $ref: '#/components/schemas/SpaceType' }
+        name: { type: string }
+        capacity: { type: integer }
+        bookable: { type: boolean }
+        departmentName: { type: string }
+        floorId: { type: string }
+        floorName: { type: string }
+        buildingId: { type: string }
+        buildingName: { type: string }
+        timezone: { type: string }
+    BusyInterval:
+      type: object
+      required: [spaceId, start, end, isOwnBooking]
+      properties:
+        spaceId: { type: string }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        isOwnBooking: { type: boolean }
+    TimelineEntry:
+      type: object
+      required: [start, end, isOwnBooking]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        isOwnBooking: { type: boolean }
+        bookingId: { type: string, description: For the owner and for managers. }
+        title: { type: string, description: For the owner. }
+        holderName:
+          type: string
+          description: Only today, only if the holder shares their location, never for a locker.
+
+    # Bookings
+    BookingStatus: { type: string, enum: [reserved, checkedIn, checkedOut, cancelled, released] }
+    BookingSource: { type: string, enum: [app, portal, calendar] }
+    Booking:
+      type: object
+      required:
+        - id
+        - spaceId
+        - space
+        - start
+        - end
+        - status
+        - checkInOpensAt
+        - checkInClosesAt
+        - remainingExtensionCount
+        - source
+        - version
+      properties:
+        id: { type: string }
+        spaceId: { type: string }
+        space: { $ref: '#/components/schemas/SpaceSummary' }
+        userId: { type: string, description: Omitted for all but the owner. }
+        title: { type: string, description: Omitted for all but the owner. }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        arrivalAt: { type: string, format: date-time, description: Only on a whole-day desk. }
+        status: { $ref: '#/components/schemas/BookingStatus' }
+        checkInOpensAt: { type: string, format: date-time }
+        checkInClosesAt:
+          type: string
+          format: date-time
+          description: A room or desk that is still `reserved` is released at this instant.
+        checkedInAt: { type: string, format: date-time }
+        remainingExtensionCount:
+          type: integer
+          description: Within the limits of 4 extensions and 8 hours. 0 for desks and lockers.
+        source: { $ref: '#/components/schemas/BookingSource' }
+        calendarEventId: { type: string }
+        version: { type: integer }
+    BookingRequest:
+      type: object
+      description: |
+        A room takes `start`, `end` and an optional `title`. A desk takes either `start`, or `date`
+        and an optional `arrivalAt`. A locker takes `date`. Seconds are dropped.
+      required: [spaceId]
+      properties:
+        spaceId: { type: string, maxLength: 200 }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        date: { type: string, format: date }
+        arrivalAt: { type: string, format: date-time }
+        title: { type: string, maxLength: 200 }
+        checkIn: { type: boolean, description: Also check in. The check-in window must be open. }
+        replacesBookingId:
+          type: string
+          maxLength: 200
+          description: An own released booking that this one replaces.
+    BookingChanges:
+      type: object
+      description: The fields that `BookingRequest` allows for the type of the space.
+      required: [version]
+      properties:
+        version: { type: integer }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        date: { type: string, format: date }
+        arrivalAt: { type: string, format: date-time }
+        title: { type: string, maxLength: 200, description: An empty string removes the title. }
+
+    # Live updates
+    Event:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/EventType' }
+        floorId: { type: string }
+        bookingId: { type: string }
+    EventType:
+      type: string
+      enum:
+        - ready # The token was accepted.
+        - floorChanged # The availability on `floorId` changed; at most one a second per floor.
+        - bookingChanged # The own booking `bookingId` changed.
