@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/createApp';
+import type { DeviceServices } from '@/services/device/deviceServices';
+import { secureStorage } from '@/services/device/secureStorage';
+
+import { createFakeServices } from './fakes/createFakeServices';
+
+/** The real services that Expo Go can run. */
+const expoGoServices: Partial<DeviceServices> = {
+  secureStorage,
+};
+
+const isBrowser = Platform.OS === 'web';
+const services = { ...createFakeServices(), ...(isBrowser ? {} : expoGoServices) };
+
+// server/dev runs on the host that serves the bundle, and start.mjs passes its port.
+const { hostname } = isBrowser ? window.location : new URL(`http://${Constants.expoConfig?.hostUri}`);
+const defaultUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? 8080}`;
+
+registerRootComponent(createApp(services, { defaultUrl, allowedProtocols: ['https:', 'http:'] }));

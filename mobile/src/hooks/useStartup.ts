@@ -1,0 +1,22 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { startServices } from '@/services/startup';
+import { fontSources } from '@/theme/fonts';
+
+import { useDeviceServices } from './useDeviceServices';
+
+/** Returns true once the fonts, the stored session and the cache are loaded. Needs no network. */
+export function useStartup(): boolean {
+  const { secureStorage } = useDeviceServices();
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const [areServicesStarted, setServicesStarted] = useState(false);
+
+  useEffect(() => {
+    const startup = startServices(secureStorage);
+    void startup.then(() => setServicesStarted(true));
+    return () => void startup.then((stopServices) => stopServices());
+  }, [secureStorage]);
+
+  return areServicesStarted && (areFontsLoaded || fontError !== null);
+}

@@ -1,0 +1,9 @@
+import type { Translations } from '../translations';
+
+export const appStatus: Translations['appStatus'] = {
+  offline: 'Offline, nur lesen',
+  updatedAt: 'Stand {{time}}',
+  notFoundTitle: 'Hier gibt es nichts',
+  notFoundMessage: 'Dieser Link ist vielleicht veraltet.',
+  goHome: 'Zur Startseite',
+};

@@ -1,0 +1,60 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+
+import {
+  isOnline,
+  setHasNetwork,
+  setServerReachable,
+  useConnectivityStore,
+} from '@/stores/connectivityStore';
+import { getSession, subscribeToSession } from '@/stores/sessionStore';
+
+import { callPublicApi } from './apiClient';
+import { hasErrorCode } from './apiError';
+
+const probeIntervalMs = 3000;
+
+/** Asks the session's server whether it is up, and records the answer. */
+export async function probeServer(): Promise<void> {
+  const session = getSession();
+  if (!session) return;
+  const isReachable = await callPublicApi(session.serverUrl, (api) => api.GET('/healthz')).then(
+    () => true,
+    (error: unknown) => !hasErrorCode(error, 'unreachable', 'timeout', 'invalid_response'),
+  );
+  if (session === getSession()) setServerReachable(isReachable);
+}
+
+/** Tracks the network and the server, for the app and for TanStack Query. Returns the stop function. */
+export function startConnectivityMonitor(): () => void {
+  let isProbing = false;
+
+  async function probeUnreachableServer(): Promise<void> {
+    const { hasNetwork, isServerReachable } = useConnectivityStore.getState();
+    if (isProbing || !hasNetwork || isServerReachable) return;
+    isProbing = true;
+    await probeServer();
+    isProbing = false;
+  }
+
+  // NetInfo's own probe contacts a third party by default; `probeServer` replaces it.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // Replaces the default listener, which follows a browser's `online` event.
+  onlineManager.setEventListener(() => undefined);
+  onlineManager.setOnline(isOnline());
+
+  const probeTimer = setInterval(probeUnreachableServer, probeIntervalMs);
+  const subscriptions = [
+    useConnectivityStore.subscribe((state) => onlineManager.setOnline(isOnline(state))),
+    subscribeToSession(() => setServerReachable(true)),
+    NetInfo.addEventListener(({ isConnected }) => {
+      setHasNetwork(isConnected !== false);
+      void probeUnreachableServer();
+    }),
+  ];
+
+  return () => {
+    clearInterval(probeTimer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

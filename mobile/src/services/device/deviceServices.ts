@@ -1,0 +1,6 @@
+import type { SecureStorage } from './secureStorage';
+
+/** What the app needs from the device. Each entry point passes its own implementations. */
+export interface DeviceServices {
+  secureStorage: SecureStorage;
+}
