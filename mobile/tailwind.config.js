@@ -8,7 +8,7 @@ const pixelRadii = Object.entries(radii).map(([name, radius]) => [name, `${radiu
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['src', 'dev/fakes'].map((directory) => path.join(__dirname, directory, '**/*.tsx')),
+  content: ['src', 'dev/fakes'].map((directory) => path.join(__dirname, directory, '**/*.{ts,tsx}')),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Android selects a custom font's weight by family name, so `font-bold` sets the family.
@@ -17,6 +17,7 @@ module.exports = {
     colors: { transparent: 'transparent', ...Object.fromEntries(colorVariables) },
     fontFamily: fontFamilies,
     fontSize: {
+      wordmark: ['38px', '46px'],
       title: ['26px', '32px'],
       heading: ['20px', '26px'],
       section: ['16px', '22px'],

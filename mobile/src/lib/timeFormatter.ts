@@ -23,8 +23,6 @@ export interface TimeFormatSettings {
 
 export interface TimeFormatter {
   /** "14:00" or "2:00 PM" */
-  formatLocalTime: (time: LocalTime) => string;
-  /** "14:00" or "2:00 PM" */
   formatTime: (instant: Instant) => string;
   /** "14:00–14:45" or "2:00–2:45 PM" */
   formatTimeRange: (start: Instant, end: Instant) => string;
@@ -41,15 +39,15 @@ export interface TimeFormatter {
 const shortDateOptions = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 export const longDateOptions = { weekday: 'long', day: 'numeric', month: 'long' } as const;
 
+export function formatLocalTime(time: LocalTime, uses24HourClock: boolean): string {
+  return uses24HourClock ? time : dayjs.utc(`1970-01-01 ${time}`).format('h:mm A');
+}
+
 export function createTimeFormatter(settings: TimeFormatSettings): TimeFormatter {
   const { t, locale, uses24HourClock, timeZone, deviceTimeZone } = settings;
 
-  function formatLocalTime(time: LocalTime): string {
-    return uses24HourClock ? time : dayjs.utc(`1970-01-01 ${time}`).format('h:mm A');
-  }
-
   function formatTime(instant: Instant): string {
-    return formatLocalTime(getLocalTime(instant, timeZone));
+    return formatLocalTime(getLocalTime(instant, timeZone), uses24HourClock);
   }
 
   function formatTimeRange(start: Instant, end: Instant): string {
@@ -58,10 +56,7 @@ export function createTimeFormatter(settings: TimeFormatSettings): TimeFormatter
     return `${startPeriod === endPeriod ? startDigits : formatTime(start)}–${formatTime(end)}`;
   }
 
-  function formatDate(
-    date: LocalDate,
-    options: Intl.DateTimeFormatOptions = shortDateOptions,
-  ): string {
+  function formatDate(date: LocalDate, options: Intl.DateTimeFormatOptions = shortDateOptions): string {
     return dayjs
       .utc(date)
       .toDate()
@@ -93,7 +88,6 @@ export function createTimeFormatter(settings: TimeFormatSettings): TimeFormatter
   }
 
   return {
-    formatLocalTime,
     formatTime,
     formatTimeRange,
     formatDate,

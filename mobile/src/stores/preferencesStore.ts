@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { LanguagePreference } from '@/i18n/languages';
-import type { LocalTime } from '@/lib/buildingTime';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -12,8 +11,6 @@ interface Preferences {
   language: LanguagePreference;
   /** The building chosen in the top bar. */
   buildingId: string | null;
-  /** The arrival time last chosen for a whole-day desk. */
-  arrivalTime: LocalTime;
 }
 
 export const usePreferencesStore = create<Preferences>()(
@@ -22,7 +19,6 @@ export const usePreferencesStore = create<Preferences>()(
       theme: 'system',
       language: 'system',
       buildingId: null,
-      arrivalTime: '09:00',
     }),
     { name: 'preferences', storage: createJSONStorage(() => AsyncStorage) },
   ),

@@ -4,6 +4,7 @@ const constantColors = {
   accent: '#C2410C',
   'accent-shade': '#0000002E',
   scrim: '#020617',
+  overlay: '#3F3F46B3',
   'marker-free': '#16A34A',
   'marker-booked': '#DC2626',
   'marker-occupied': '#F5B400',

@@ -5,7 +5,7 @@ export const fontFamilies = {
   bold: 'DMSans_700Bold',
 };
 
-export const radii = { input: 14, card: 20, sheet: 24 };
+export const radii = { input: 14, card: 20, sheet: 24, full: 999 };
 
 export const durationsMs = { short: 150, medium: 220, long: 320 };
 

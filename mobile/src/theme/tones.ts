@@ -8,6 +8,7 @@ export const tones = {
   booked: { color: 'booked', backgroundClass: 'bg-booked-tint' },
   occupied: { color: 'occupied', backgroundClass: 'bg-occupied-tint' },
   mine: { color: 'mine', backgroundClass: 'bg-mine-tint' },
+  onAccent: { color: 'on-accent', backgroundClass: 'bg-accent-shade' },
 } satisfies Record<string, { color: ColorName; backgroundClass: string }>;
 
 export type Tone = keyof typeof tones;

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+  onBack?: () => void;
+}
+
+/** A screen opened by a link has no history to return to, so this falls back to the first screen. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({ title, trailing, onBack = navigateBack }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-[18px] py-1.5">
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
+      <Text variant="section" role="heading" numberOfLines={2} className="flex-1">
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}

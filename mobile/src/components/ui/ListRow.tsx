@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type AccessibilityProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  subtitleTone?: ColorName;
+  /** Shorthand for an `IconTile` as `leading`. */
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Moves below the text when the row is too narrow. Defaults to a chevron if the row is pressable. */
+  trailing?: ReactNode;
+  /** Controls below a pressable row. Screen readers cannot reach a control inside of one. */
+  footer?: ReactNode;
+  onPress?: () => void;
+}
+
+const rowClass = 'min-h-16 flex-row items-center gap-3 px-3.5 py-3';
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleTone,
+  icon,
+  leading = icon && <IconTile icon={icon} />,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} tone="secondary" size={18} />,
+  footer,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+        <View className="grow basis-32">
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone={subtitleTone}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+
+  return (
+    <View>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          className={`${rowClass} active:opacity-60`}
+          {...accessibilityProps}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={rowClass} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      {footer ? <View className="flex-row flex-wrap gap-2 pb-3 pl-[66px] pr-3.5">{footer}</View> : null}
+    </View>
+  );
+}

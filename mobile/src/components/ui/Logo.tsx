@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { useThemeColors } from '@/theme/useTheme';
+
+import { GradientFill } from './GradientFill';
+import { Text } from './Text';
+
+/** The app icon above the wordmark. */
+export function Logo(): ReactElement {
+  const color = useThemeColors()['on-accent'];
+  return (
+    <View className="items-center gap-2">
+      <View aria-hidden className="h-16 w-16">
+        <GradientFill radius="card" />
+        <View>
+          <Svg width={64} height={64} viewBox="0 0 64 64">
+            <Path
+              d="M20 46V30a12 12 0 0 1 24 0v16"
+              fill="none"
+              stroke={color}
+              strokeWidth={4.5}
+              strokeLinecap="round"
+            />
+            <Circle cx={32} cy={38} r={4.5} fill={color} />
+          </Svg>
+        </View>
+      </View>
+      <Text variant="wordmark" role="heading">
+        alcove
+      </Text>
+    </View>
+  );
+}

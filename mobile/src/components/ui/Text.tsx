@@ -1,0 +1,40 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useThemeColors } from '@/theme/useTheme';
+
+const variantClasses = {
+  wordmark: 'font-bold text-wordmark tracking-[-1px]',
+  title: 'font-bold text-title tracking-[-0.4px]',
+  heading: 'font-bold text-heading',
+  section: 'font-semibold text-section',
+  label: 'font-semibold text-body',
+  body: 'font-regular text-body',
+  control: 'font-semibold text-control',
+  chip: 'font-medium text-control',
+  caption: 'font-regular text-caption',
+  badge: 'font-semibold text-badge',
+  footnote: 'font-medium text-badge',
+};
+
+export type TextVariant = keyof typeof variantClasses;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to `secondary` for a caption and to `foreground` otherwise. */
+  tone?: ColorName;
+}
+
+export function Text({ variant = 'body', tone, className, style, ...props }: TextProps): ReactElement {
+  const color = useThemeColors()[tone ?? (variant === 'caption' ? 'secondary' : 'foreground')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={clsx(variantClasses[variant], className)}
+      style={[{ color }, style]}
+      {...props}
+    />
+  );
+}
