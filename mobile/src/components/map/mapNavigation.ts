@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+
+import { emptySpaceFilters } from '@/lib/spaceFilters';
+import { getBookingTimeWindow } from '@/lib/timeWindow';
+import { updateMap, useMapStore, type MapState } from '@/stores/mapStore';
+import { updatePreferences } from '@/stores/preferencesStore';
+import type { Schemas } from '@/types/api';
+
+type SpaceLocation = Pick<Schemas['SpaceSummary'], 'id' | 'floorId' | 'buildingId'>;
+
+function navigateToMap(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/map');
+}
+
+function moveMapToSpace(space: SpaceLocation, changes: Partial<MapState>): void {
+  updatePreferences({ buildingId: space.buildingId });
+  updateMap({ floorId: space.floorId, highlight: null, selectedSpaceId: null, ...changes });
+}
+
+/** Opens the Map with only the spaces of `type`, for `timeWindow` or else the next hour. */
+export function showSpaceTypeOnMap(
+  type: Schemas['SpaceType'],
+  timeWindow: MapState['timeWindow'] = null,
+): void {
+  updateMap({ filters: { ...emptySpaceFilters, type }, timeWindow, highlight: null, selectedSpaceId: null });
+  navigateToMap();
+}
+
+/** Opens the Map with `space` highlighted and centred, for the next hour unless `changes` has a window. */
+export function showSpaceOnMap(
+  space: SpaceLocation,
+  changes: Partial<Pick<MapState, 'timeWindow' | 'selectedSpaceId'>> = {},
+): void {
+  moveMapToSpace(space, {
+    filters: emptySpaceFilters,
+    isListView: false,
+    timeWindow: null,
+    highlight: { spaceId: space.id },
+    ...changes,
+  });
+  navigateToMap();
+}
+
+export function showBookingOnMap(booking: Schemas['Booking']): void {
+  showSpaceOnMap(booking.space, { timeWindow: getBookingTimeWindow(booking) });
+}
+
+/** Prepares the Map to show a saved booking as the user's own, without navigating. */
+export function moveMapToBooking(booking: Schemas['Booking']): void {
+  const type = useMapStore.getState().filters.type && booking.space.type;
+  moveMapToSpace(booking.space, {
+    timeWindow: getBookingTimeWindow(booking),
+    filters: { ...emptySpaceFilters, type },
+  });
+}
