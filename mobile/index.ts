@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { createApp } from '@/createApp';
 import { parseServerUrl } from '@/lib/serverUrl';
 import type { DeviceServices } from '@/services/device/deviceServices';
@@ -8,6 +9,7 @@ import { secureStorage } from '@/services/device/secureStorage';
 
 const services: DeviceServices = {
   secureStorage,
+  DateTimePicker: NativeDateTimePicker,
 };
 
 const allowedProtocols = ['https:'] as const;

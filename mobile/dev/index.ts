@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { createApp } from '@/createApp';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { secureStorage } from '@/services/device/secureStorage';
@@ -13,6 +14,7 @@ import { createFakeServices } from './fakes/createFakeServices';
 /** The real services that Expo Go can run. */
 const expoGoServices: Partial<DeviceServices> = {
   secureStorage,
+  DateTimePicker: NativeDateTimePicker,
 };
 
 const isBrowser = Platform.OS === 'web';

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/services/device/deviceServices';
 
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeSecureStorage } from './FakeSecureStorage';
 
 /** Narrows a service to its fake where tests control it. */
@@ -11,5 +12,6 @@ export interface FakeServices extends DeviceServices {
 export function createFakeServices(): FakeServices {
   return {
     secureStorage: new FakeSecureStorage(),
+    DateTimePicker: FakeDateTimePicker,
   };
 }
