@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { callPublicApi, getAuthorizationHeaders } from '@/services/apiClient';
+import type { ApiErrorCode } from '@/services/apiError';
 import { queryClient } from '@/services/queryClient';
 import { endSession, getSession, startSession } from '@/stores/sessionStore';
 import { dismissToast } from '@/stores/toastStore';
@@ -12,6 +13,9 @@ interface Credentials {
   email: string;
   password: string;
 }
+
+/** The refusals that the sign-in form shows beside its fields. */
+export const signInErrorCodes: ApiErrorCode[] = ['invalid_credentials', 'too_many_attempts'];
 
 /** Starts the session that `serverUrl` has just issued, by any sign-in method. */
 export function completeSignIn(
@@ -31,9 +35,7 @@ export function usePasswordSignIn(serverUrl: string): UseMutationResult<void, Er
     },
     // The mutation's variables hold the password.
     gcTime: 0,
-    meta: {
-      inlineErrorCodes: ['invalid_credentials', 'too_many_attempts', 'unreachable', 'invalid_response'],
-    },
+    meta: { inlineErrorCodes: signInErrorCodes },
   });
 }
 

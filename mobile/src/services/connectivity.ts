@@ -10,18 +10,20 @@ import {
 import { getSession, subscribeToSession } from '@/stores/sessionStore';
 
 import { callPublicApi } from './apiClient';
-import { hasErrorCode } from './apiError';
 
 const probeIntervalMs = 3000;
+
+export function isServerUp(serverUrl: string): Promise<boolean> {
+  return callPublicApi(serverUrl, (api) => api.GET('/healthz'))
+    .then(({ status }) => status === 'ok')
+    .catch(() => false);
+}
 
 /** Asks the session's server whether it is up, and records the answer. */
 export async function probeServer(): Promise<void> {
   const session = getSession();
   if (!session) return;
-  const isReachable = await callPublicApi(session.serverUrl, (api) => api.GET('/healthz')).then(
-    () => true,
-    (error: unknown) => !hasErrorCode(error, 'unreachable', 'timeout', 'invalid_response'),
-  );
+  const isReachable = await isServerUp(session.serverUrl);
   if (session === getSession()) setServerReachable(isReachable);
 }
 

@@ -19,7 +19,6 @@ export const auth: Translations['auth'] = {
   serverNotFound: 'Unter dieser Adresse antwortet kein Alcove-Server.',
   connect: 'Verbinden',
   noLicenceMessage: 'Bitte dein Office-Management, die Lizenz für {{organisation}} zu verlängern.',
-  signedInAs: 'Angemeldet als {{email}}',
   checkAgain: 'Erneut prüfen',
   sessionNotSaved: 'Dieses Telefon konnte deine Anmeldung nicht speichern.',
 };

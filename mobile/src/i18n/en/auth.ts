@@ -17,7 +17,6 @@ export const auth = {
   serverNotFound: 'No Alcove server answers at this address.',
   connect: 'Connect',
   noLicenceMessage: 'Ask your office manager to renew the licence for {{organisation}}.',
-  signedInAs: 'Signed in as {{email}}',
   checkAgain: 'Check again',
   sessionNotSaved: 'This phone couldn’t remember your sign-in.',
 };

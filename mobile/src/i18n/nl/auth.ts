@@ -19,7 +19,6 @@ export const auth: Translations['auth'] = {
   serverNotFound: 'Op dit adres antwoordt geen Alcove-server.',
   connect: 'Verbinden',
   noLicenceMessage: 'Vraag je officemanager om de licentie van {{organisation}} te verlengen.',
-  signedInAs: 'Ingelogd als {{email}}',
   checkAgain: 'Opnieuw controleren',
   sessionNotSaved: 'Deze telefoon kon je login niet onthouden.',
 };

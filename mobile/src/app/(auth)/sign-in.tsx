@@ -1,0 +1,47 @@
+import Server from 'lucide-react-native/icons/server';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ServerForm } from '@/components/auth/ServerForm';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { Screen } from '@/components/navigation/Screen';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Logo } from '@/components/ui/Logo';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useServerUrl } from '@/hooks/useServerConfig';
+import { formatServerUrl } from '@/lib/serverUrl';
+
+export default function SignInRoute(): ReactElement {
+  const { t } = useTranslation();
+  const serverUrl = useServerUrl();
+  const [isServerSheetOpen, setServerSheetOpen] = useState(false);
+  const address = formatServerUrl(serverUrl ?? '');
+
+  return (
+    <Screen>
+      <View className="max-h-20 min-h-6 grow" />
+      <View className="items-center pb-3">
+        <Logo />
+        <Text tone="secondary">{t('auth.tagline')}</Text>
+      </View>
+      <Card className="gap-3 p-5">{serverUrl ? <SignInForm serverUrl={serverUrl} /> : <ServerForm />}</Card>
+      {serverUrl ? (
+        <View className="items-center pt-1">
+          <Chip
+            icon={Server}
+            label={address}
+            accessibilityLabel={t('auth.changeServer', { address })}
+            hasChevron
+            onPress={() => setServerSheetOpen(true)}
+          />
+        </View>
+      ) : null}
+      <Sheet isOpen={isServerSheetOpen} onClose={() => setServerSheetOpen(false)} title={t('auth.serverTitle')}>
+        <ServerForm initialAddress={address} onConnected={() => setServerSheetOpen(false)} />
+      </Sheet>
+    </Screen>
+  );
+}

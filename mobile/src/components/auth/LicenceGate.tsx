@@ -1,0 +1,79 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { LucideIcon } from 'lucide-react-native';
+import BadgeAlert from 'lucide-react-native/icons/badge-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Logo } from '@/components/ui/Logo';
+import { signOut } from '@/hooks/useAuth';
+import { useMe } from '@/hooks/useMe';
+import { getErrorMessage } from '@/lib/errorMessage';
+import { useSessionStore } from '@/stores/sessionStore';
+import { useThemeColors } from '@/theme/useTheme';
+
+function LoadingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  return (
+    <View className="flex-1 items-center justify-center gap-6 bg-background">
+      <Logo />
+      <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+    </View>
+  );
+}
+
+interface LockedScreenProps {
+  meQuery: UseQueryResult;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+}
+
+function LockedScreen({ meQuery: { isFetching, refetch }, ...props }: LockedScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t('auth.signOut')} onPress={signOut} />
+          <Button variant="text" label={t('auth.checkAgain')} isLoading={isFetching} onPress={() => void refetch()} />
+        </>
+      }
+    >
+      <View className="grow justify-center">
+        <EmptyState {...props} />
+      </View>
+    </Screen>
+  );
+}
+
+function LicenceCheck({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const meQuery = useMe();
+  const { data: user, error, isPaused } = meQuery;
+
+  if (user) {
+    const { licenceRoom, licenceDesk, name } = user.organisation;
+    if (licenceRoom || licenceDesk) return children;
+    const message = t('auth.noLicenceMessage', { organisation: name });
+    return <LockedScreen meQuery={meQuery} icon={BadgeAlert} title={t('errors.no_active_licence')} message={message} />;
+  }
+  if (isPaused) {
+    return <LockedScreen meQuery={meQuery} icon={CloudOff} title={t('common.offlineTitle')} message={t('common.offlineMessage')} />;
+  }
+  if (error) {
+    return <LockedScreen meQuery={meQuery} icon={CloudOff} title={t('common.loadFailedTitle')} message={getErrorMessage(error)} />;
+  }
+  return <LoadingScreen />;
+}
+
+/** Renders `children` only for a signed-in user whose organisation has a licence. */
+export function LicenceGate({ children }: PropsWithChildren): ReactElement | null {
+  const token = useSessionStore((state) => state.session?.token);
+  return token ? <LicenceCheck key={token}>{children}</LicenceCheck> : null;
+}

@@ -1,0 +1,54 @@
+import { useQueryClient } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { useDeviceTimeZone, useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { getLocalDate } from '@/lib/buildingTime';
+import { useSessionStore } from '@/stores/sessionStore';
+
+function LastUpdateText(): ReactElement | null {
+  const { t } = useTranslation();
+  const now = useNow();
+  const timeZone = useDeviceTimeZone();
+  const { formatTime, formatDate } = useTimeFormatter(timeZone);
+  const queryCache = useQueryClient().getQueryCache();
+  const [updatedAt] = useState(() => Math.max(0, ...queryCache.getAll().map(({ state }) => state.dataUpdatedAt)));
+  if (updatedAt === 0) return null;
+
+  const date = getLocalDate(updatedAt, timeZone);
+  const time = date === getLocalDate(now, timeZone) ? formatTime(updatedAt) : formatDate(date);
+  return (
+    <Text variant="footnote" tone="on-inverse">
+      {t('appStatus.updatedAt', { time })}
+    </Text>
+  );
+}
+
+/** Tells a signed-in user that the screen shows cached data. Renders nothing while online. */
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+  if (isOnline || !isSignedIn) return null;
+
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      className="mx-5 mb-2 min-h-[38px] flex-row flex-wrap content-center items-center gap-x-2.5 rounded-input bg-inverse px-3.5 py-2"
+    >
+      <Icon icon={WifiOff} tone="on-inverse" size={17} />
+      <Text variant="control" tone="on-inverse" className="grow">
+        {t('appStatus.offline')}
+      </Text>
+      <LastUpdateText />
+    </View>
+  );
+}
