@@ -13,10 +13,19 @@ export default function NotFoundRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen
-      footer={<Button label={t('appStatus.goHome')} onPress={() => router.dismissTo(getSession() ? '/' : '/sign-in')} />}
+      footer={
+        <Button
+          label={t('appStatus.goHome')}
+          onPress={() => router.dismissTo(getSession() ? '/' : '/sign-in')}
+        />
+      }
     >
       <View className="grow justify-center">
-        <EmptyState icon={Compass} title={t('appStatus.notFoundTitle')} message={t('appStatus.notFoundMessage')} />
+        <EmptyState
+          icon={Compass}
+          title={t('appStatus.notFoundTitle')}
+          message={t('appStatus.notFoundMessage')}
+        />
       </View>
     </Screen>
   );

@@ -39,7 +39,11 @@ export default function SignInRoute(): ReactElement {
           />
         </View>
       ) : null}
-      <Sheet isOpen={isServerSheetOpen} onClose={() => setServerSheetOpen(false)} title={t('auth.serverTitle')}>
+      <Sheet
+        isOpen={isServerSheetOpen}
+        onClose={() => setServerSheetOpen(false)}
+        title={t('auth.serverTitle')}
+      >
         <ServerForm initialAddress={address} onConnected={() => setServerSheetOpen(false)} />
       </Sheet>
     </Screen>

@@ -41,7 +41,12 @@ function LockedScreen({ meQuery: { isFetching, refetch }, ...props }: LockedScre
       footer={
         <>
           <Button label={t('auth.signOut')} onPress={signOut} />
-          <Button variant="text" label={t('auth.checkAgain')} isLoading={isFetching} onPress={() => void refetch()} />
+          <Button
+            variant="text"
+            label={t('auth.checkAgain')}
+            isLoading={isFetching}
+            onPress={() => void refetch()}
+          />
         </>
       }
     >
@@ -61,13 +66,34 @@ function LicenceCheck({ children }: PropsWithChildren): ReactNode {
     const { licenceRoom, licenceDesk, name } = user.organisation;
     if (licenceRoom || licenceDesk) return children;
     const message = t('auth.noLicenceMessage', { organisation: name });
-    return <LockedScreen meQuery={meQuery} icon={BadgeAlert} title={t('errors.no_active_licence')} message={message} />;
+    return (
+      <LockedScreen
+        meQuery={meQuery}
+        icon={BadgeAlert}
+        title={t('errors.no_active_licence')}
+        message={message}
+      />
+    );
   }
   if (isPaused) {
-    return <LockedScreen meQuery={meQuery} icon={CloudOff} title={t('common.offlineTitle')} message={t('common.offlineMessage')} />;
+    return (
+      <LockedScreen
+        meQuery={meQuery}
+        icon={CloudOff}
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
   }
   if (error) {
-    return <LockedScreen meQuery={meQuery} icon={CloudOff} title={t('common.loadFailedTitle')} message={getErrorMessage(error)} />;
+    return (
+      <LockedScreen
+        meQuery={meQuery}
+        icon={CloudOff}
+        title={t('common.loadFailedTitle')}
+        message={getErrorMessage(error)}
+      />
+    );
   }
   return <LoadingScreen />;
 }

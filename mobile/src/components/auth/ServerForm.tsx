@@ -43,7 +43,11 @@ export function ServerForm({ initialAddress = '', onConnected }: ServerFormProps
         returnKeyType="go"
         onSubmitEditing={() => void form.submitForm()}
       />
-      <Button label={t('auth.connect')} isLoading={form.isSubmitting} onPress={() => void form.submitForm()} />
+      <Button
+        label={t('auth.connect')}
+        isLoading={form.isSubmitting}
+        onPress={() => void form.submitForm()}
+      />
     </FormikProvider>
   );
 }

@@ -18,7 +18,10 @@ export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
   const form = useFormik({
     initialValues: { email: '', password: '' },
     validationSchema: object({
-      email: string().trim().required(t('auth.emailRequired')).matches(/^$|^\S+@\S+$/, t('auth.emailInvalid')),
+      email: string()
+        .trim()
+        .required(t('auth.emailRequired'))
+        .matches(/^$|^\S+@\S+$/, t('auth.emailInvalid')),
       password: string().required(t('auth.passwordRequired')),
     }),
     onSubmit: ({ email, password }, { setFieldError }) =>

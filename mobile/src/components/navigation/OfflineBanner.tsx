@@ -18,7 +18,9 @@ function LastUpdateText(): ReactElement | null {
   const timeZone = useDeviceTimeZone();
   const { formatTime, formatDate } = useTimeFormatter(timeZone);
   const queryCache = useQueryClient().getQueryCache();
-  const [updatedAt] = useState(() => Math.max(0, ...queryCache.getAll().map(({ state }) => state.dataUpdatedAt)));
+  const [updatedAt] = useState(() =>
+    Math.max(0, ...queryCache.getAll().map(({ state }) => state.dataUpdatedAt)),
+  );
   if (updatedAt === 0) return null;
 
   const date = getLocalDate(updatedAt, timeZone);

@@ -5,6 +5,10 @@ import { TabBar } from '@/components/navigation/TabBar';
 
 export default function TabsLayout(): ReactElement {
   return (
-    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
   );
 }
