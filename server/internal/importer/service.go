@@ -1,0 +1,111 @@
+package importer
+
+import (
+	"context"
+	"errors"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"alcove/server/internal/database"
+)
+
+var errDryRun = errors.New("roll back the dry run")
+
+// Service writes offices to the database.
+type Service struct {
+	db *database.DB
+}
+
+// NewService returns a Service on db.
+func NewService(db *database.DB) *Service {
+	return &Service{db: db}
+}
+
+// Options control an import.
+type Options struct {
+	// DryRun reports the changes and rolls them back.
+	DryRun bool
+	// DeactivateMissing deactivates the active users that users.csv does not list.
+	DeactivateMissing bool
+	// OnProgress, if set, is called after each batch with the rows of one kind that are written and to be written.
+	OnProgress func(kind string, writtenCount, totalCount int)
+}
+
+// importRun is the state of one import transaction.
+type importRun struct {
+	*Service
+	tx       *gorm.DB
+	options  Options
+	report   Report
+	problems problemList
+
+	// The ids of the rows imported so far, by key.
+	organisationID string
+	buildingIDs    map[string]string
+	floorIDs       map[string]string
+	departmentIDs  map[string]string
+}
+
+// Import creates or updates the organisation of office, which Read must have returned without an error.
+// It writes all of it or nothing, and deletes nothing. Conflicts with stored rows give a *ValidationError.
+func (service *Service) Import(ctx context.Context, office Office, options Options) (Report, error) {
+	if options.OnProgress == nil {
+		options.OnProgress = func(string, int, int) {}
+	}
+	run := &importRun{
+		Service:       service,
+		options:       options,
+		report:        Report{Warnings: slices.Clone(office.warnings)},
+		buildingIDs:   map[string]string{},
+		floorIDs:      map[string]string{},
+		departmentIDs: map[string]string{},
+	}
+	err := service.db.Write(ctx, func(tx *gorm.DB) error {
+		run.tx = tx
+		if err := run.importOffice(office); err != nil {
+			return err
+		}
+		if options.DryRun {
+			return errDryRun
+		}
+		return nil
+	})
+	if err != nil && !errors.Is(err, errDryRun) {
+		return Report{}, err
+	}
+	return run.report, nil
+}
+
+func (run *importRun) importOffice(office Office) error {
+	if err := run.importOrganisation(office.organisation); err != nil {
+		return err
+	}
+	if err := run.importBuildings(office.buildings); err != nil {
+		return err
+	}
+	for _, building := range office.buildings {
+		if err := run.importServiceItems(building); err != nil {
+			return err
+		}
+	}
+	if err := run.importFloors(office.buildings); err != nil {
+		return err
+	}
+	for _, floor := range office.listFloors() {
+		if err := run.importDepartments(floor); err != nil {
+			return err
+		}
+	}
+	if err := run.importSpaces(office.spaces); err != nil {
+		return err
+	}
+	if err := run.importUsers(office.users); err != nil {
+		return err
+	}
+	return run.problems.toError()
+}
+
+func (run *importRun) selectInOrganisation() *gorm.DB {
+	return run.tx.Where("organisation_id = ?", run.organisationID)
+}
