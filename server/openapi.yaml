@@ -135,6 +135,7 @@ paths:
           description: Spaces by name, without their status.
           headers:
             ETag: { required: true, schema: { type: string } }
+            Cache-Control: { required: true, schema: { type: string } }
           content:
             application/json:
               schema:

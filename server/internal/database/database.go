@@ -19,8 +19,8 @@ import (
 const FileName = "alcove.db"
 
 const (
-	// Times are stored as Unix milliseconds and read as UTC.
-	sharedOptions = "_pragma=busy_timeout(10000)&_time_integer_format=unix_milli&_inttotime=1&_timezone=UTC"
+	// Times are stored as Unix microseconds and read as UTC.
+	sharedOptions = "_pragma=busy_timeout(10000)&_time_integer_format=unix_micro&_inttotime=1&_timezone=UTC"
 	readerOptions = sharedOptions + "&mode=ro"
 	writerOptions = sharedOptions +
 		"&_txlock=immediate&_pragma=journal_mode(WAL)&_pragma=synchronous(FULL)&_pragma=foreign_keys(1)"

@@ -1,0 +1,30 @@
+package main
+
+import (
+	"errors"
+	"log/slog"
+
+	"github.com/spf13/cobra"
+
+	"alcove/server/internal/app"
+	"alcove/server/internal/clock"
+	"alcove/server/internal/config"
+)
+
+// runWithApp returns a cobra RunE function that passes the production app to run.
+func runWithApp(run func(command *cobra.Command, application *app.App, arguments []string) error) func(*cobra.Command, []string) error {
+	return func(command *cobra.Command, arguments []string) error {
+		settings, err := config.Load(nil)
+		if err != nil {
+			return err
+		}
+		application, err := app.New(command.Context(), settings, app.Dependencies{
+			Clock:  clock.System{},
+			Logger: slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
+		})
+		if err != nil {
+			return err
+		}
+		return errors.Join(run(command, application, arguments), application.Close())
+	}
+}

@@ -1,0 +1,33 @@
+// Command alcove runs the Alcove server and the operator's commands.
+package main
+
+import (
+	"context"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := newRootCommand().ExecuteContext(ctx)
+	stop()
+	if err != nil {
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:          "alcove",
+		Short:        "Room, desk and locker booking server",
+		Long:         "Room, desk and locker booking server.\n\nSettings come from ALCOVE_* environment variables, such as ALCOVE_DATA_DIR.",
+		SilenceUsage: true,
+	}
+	root.AddCommand(
+		newServeCommand(),
+	)
+	return root
+}

@@ -1,0 +1,66 @@
+// Package app wires the features together and runs them as a server.
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net/http"
+
+	"alcove/server/internal/account"
+	"alcove/server/internal/booking"
+	"alcove/server/internal/building"
+	"alcove/server/internal/clock"
+	"alcove/server/internal/config"
+	"alcove/server/internal/database"
+	"alcove/server/internal/httpapi"
+	"alcove/server/internal/realtime"
+)
+
+// Dependencies are the parts that differ between production, the dev server and tests.
+type Dependencies struct {
+	Clock  clock.Clock
+	Logger *slog.Logger
+}
+
+// App is the wired application. The CLI and tests call its services directly.
+type App struct {
+	httpapi.Services
+	Dependencies
+	Config config.Config
+	// Handler serves the API. An entry point may wrap it before it calls Serve.
+	Handler http.Handler
+	jobs    []*job
+}
+
+// New opens the database and wires the services. The caller must call Close.
+func New(ctx context.Context, config config.Config, dependencies Dependencies) (*App, error) {
+	db, err := database.Open(config.DataDirectory)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{Services: httpapi.Services{DB: db}, Dependencies: dependencies, Config: config}
+	if err := app.wireServices(ctx); err != nil {
+		return nil, errors.Join(err, db.Close())
+	}
+	return app, nil
+}
+
+func (app *App) wireServices(ctx context.Context) (err error) {
+	app.Hub = realtime.NewHub()
+	app.Buildings = building.NewService(app.DB)
+	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub)
+	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {
+		return err
+	}
+
+	app.jobs = app.listJobs()
+	app.Handler, err = httpapi.NewHandler(app.Config, app.Services, app.Logger)
+	return err
+}
+
+// Close disconnects the WebSockets and closes the database.
+func (app *App) Close() error {
+	app.Hub.Close()
+	return app.DB.Close()
+}

@@ -1,0 +1,155 @@
+package booking
+
+import (
+	"cmp"
+	"context"
+	"crypto/sha256"
+	"encoding/hex"
+	"encoding/json"
+	"strings"
+	"time"
+
+	"gorm.io/gorm"
+
+	"alcove/server/internal/apperror"
+	"alcove/server/internal/building"
+	"alcove/server/internal/model"
+)
+
+// CreateInput describes a new booking.
+type CreateInput struct {
+	SpaceID string
+	Times
+	Title string
+	// CheckIn also checks the booking in, which requires its check-in window to be open.
+	CheckIn bool
+	// ReplacesBookingID names a released booking of the same user.
+	ReplacesBookingID string
+	// Source defaults to model.SourceApp.
+	Source model.BookingSource
+	// IdempotencyKey makes a repeated call with equal input return the first booking.
+	IdempotencyKey string
+}
+
+// CreateBooking books a space for actor.
+func (service *Service) CreateBooking(ctx context.Context, actor model.Actor, input CreateInput) (model.Booking, error) {
+	return service.writeBooking(ctx, func(tx *gorm.DB, now time.Time) (model.Booking, error) {
+		return service.createBooking(tx, actor, input, now)
+	})
+}
+
+func (service *Service) createBooking(tx *gorm.DB, actor model.Actor, input CreateInput, now time.Time) (model.Booking, error) {
+	checksum, err := getRequestChecksum(input)
+	if err != nil {
+		return model.Booking{}, err
+	}
+	if previous, isRetry, err := findPreviousResult(tx, actor, input.IdempotencyKey, checksum); isRetry || err != nil {
+		return previous, err
+	}
+
+	booking, err := buildBooking(tx, actor, input, now)
+	if err != nil {
+		return model.Booking{}, err
+	}
+	if err := checkAvailability(tx, booking, now); err != nil {
+		return model.Booking{}, err
+	}
+	booking.IdempotencyKey, booking.RequestChecksum = input.IdempotencyKey, checksum
+	if err := tx.Create(&booking).Error; err != nil {
+		return model.Booking{}, err
+	}
+	service.publishChange(tx, booking)
+
+	if input.ReplacesBookingID != "" {
+		if err := service.replaceReleasedBooking(tx, actor, input.ReplacesBookingID, now); err != nil {
+			return model.Booking{}, err
+		}
+	}
+	return booking, saveDefaultArrival(tx, booking, now)
+}
+
+// buildBooking applies every rule that does not depend on other bookings.
+func buildBooking(db *gorm.DB, actor model.Actor, input CreateInput, now time.Time) (model.Booking, error) {
+	space, err := building.GetLicensedSpace(db, actor, input.SpaceID)
+	if err != nil {
+		return model.Booking{}, err
+	}
+	times, err := fillDefaultArrival(db, actor.UserID, space, input.Times)
+	if err != nil {
+		return model.Booking{}, err
+	}
+	schedule, err := newScheduler(space, now).buildSchedule(times)
+	if err != nil {
+		return model.Booking{}, err
+	}
+
+	booking := model.Booking{
+		ID:              model.NewID(),
+		OrganisationID:  space.OrganisationID,
+		FloorID:         space.FloorID,
+		SpaceID:         space.ID,
+		Space:           space,
+		UserID:          actor.UserID,
+		Schedule:        schedule,
+		RequiresCheckIn: space.Type != model.SpaceLocker,
+		Status:          model.BookingReserved,
+		Source:          cmp.Or(input.Source, model.SourceApp),
+		Version:         1,
+	}
+	if err := setTitle(&booking, input.Title); err != nil {
+		return model.Booking{}, err
+	}
+	if input.CheckIn {
+		err = markCheckedIn(&booking, now)
+	}
+	return booking, err
+}
+
+func setTitle(booking *model.Booking, title string) error {
+	booking.Title = strings.TrimSpace(title)
+	if booking.Title != "" && booking.Space.Type != model.SpaceRoom {
+		return apperror.InvalidRequest.Errorf("title is for rooms only, not for a %s", booking.Space.Type)
+	}
+	return nil
+}
+
+func (service *Service) replaceReleasedBooking(tx *gorm.DB, actor model.Actor, releasedID string, now time.Time) error {
+	released, err := GetOwnBooking(tx, actor, releasedID, now)
+	if err != nil {
+		return err
+	}
+	if released.Status != model.BookingReleased || released.Replaced {
+		return ErrVersionConflict.Errorf("replacesBookingId %s must name a released booking that has no replacement", releasedID)
+	}
+	released.Replaced = true
+	return service.saveBooking(tx, &released)
+}
+
+// getRequestChecksum returns an empty string for input without an idempotency key.
+func getRequestChecksum(input CreateInput) (string, error) {
+	if input.IdempotencyKey == "" {
+		return "", nil
+	}
+	encoded, err := json.Marshal(input)
+	checksum := sha256.Sum256(encoded)
+	return hex.EncodeToString(checksum[:]), err
+}
+
+func findPreviousResult(db *gorm.DB, actor model.Actor, idempotencyKey, checksum string) (model.Booking, bool, error) {
+	if idempotencyKey == "" {
+		return model.Booking{}, false, nil
+	}
+	var previous model.Booking
+	// SQLite uses the partial index only when the query repeats its condition.
+	err := joinSpace(db).
+		Where("bookings.user_id = ? AND bookings.idempotency_key = ? AND bookings.idempotency_key <> ''",
+			actor.UserID, idempotencyKey).
+		Find(&previous).Error
+	if err != nil || previous.ID == "" {
+		return model.Booking{}, false, err
+	}
+	if previous.RequestChecksum != checksum {
+		return model.Booking{}, false, ErrIdempotencyKeyReused.Errorf("Idempotency-Key was used with a different request body")
+	}
+	return previous, true, nil
+}

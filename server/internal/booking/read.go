@@ -1,0 +1,60 @@
+package booking
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"gorm.io/gorm"
+
+	"alcove/server/internal/database"
+	"alcove/server/internal/localtime"
+	"alcove/server/internal/model"
+)
+
+// GetBooking returns a booking of actor.
+func (service *Service) GetBooking(ctx context.Context, actor model.Actor, bookingID string) (model.Booking, error) {
+	return GetOwnBooking(service.db.Read(ctx), actor, bookingID, service.clock.Now())
+}
+
+// ListBookings returns the bookings of actor from today on, by start, without cancelled and
+// replaced ones and those of unlicensed types.
+func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]model.Booking, error) {
+	now := service.clock.Now()
+	// Today depends on the building, so the query bounds it for every time zone.
+	bookings, err := findBookings(joinSpace(service.db.Read(ctx)).
+		Where("bookings.user_id = ? AND bookings.starts_at > ? AND bookings.status <> 'cancelled' AND NOT bookings.replaced",
+			actor.UserID, now.Add(-2*model.MaxBookingLength)).
+		Order("bookings.starts_at"), now)
+	return slices.DeleteFunc(bookings, func(booking model.Booking) bool {
+		today := localtime.GetDayOf(now, booking.Space.Location())
+		return !booking.EndsAt.After(today.Start()) || actor.Licences.RequireSpaceType(booking.Space.Type) != nil
+	}), err
+}
+
+// GetOwnBooking returns a booking of actor with its space and its effective status at now.
+func GetOwnBooking(db *gorm.DB, actor model.Actor, bookingID string, now time.Time) (model.Booking, error) {
+	return getBooking(db.Where("bookings.user_id = ?", actor.UserID), actor, bookingID, now)
+}
+
+func getBooking(query *gorm.DB, actor model.Actor, bookingID string, now time.Time) (model.Booking, error) {
+	booking, err := database.GetOne[model.Booking](
+		joinSpace(query).Where("bookings.id = ? AND bookings.organisation_id = ?", bookingID, actor.OrganisationID), "booking")
+	if err != nil {
+		return model.Booking{}, err
+	}
+	booking.Status = booking.GetEffectiveStatus(now)
+	return booking, actor.Licences.RequireSpaceType(booking.Space.Type)
+}
+
+// findBookings returns the rows of query with their effective status at now.
+func findBookings(query *gorm.DB, now time.Time) ([]model.Booking, error) {
+	var bookings []model.Booking
+	err := query.Find(&bookings).Error
+	for index := range bookings {
+		bookings[index].Status = bookings[index].GetEffectiveStatus(now)
+	}
+	return bookings, err
+}
+
+func joinSpace(query *gorm.DB) *gorm.DB { return query.InnerJoins("Space") }

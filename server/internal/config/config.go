@@ -1,0 +1,27 @@
+// Package config reads the server's settings from ALCOVE_* environment variables.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+	"net/netip"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Config holds the settings. docs/configuration.md describes each of them.
+type Config struct {
+	DataDirectory  string         `env:"DATA_DIR" envDefault:"data"`
+	ListenAddress  string         `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
+	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+}
+
+// Load reads the settings from environment, or from the process environment when it is nil.
+func Load(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Prefix: "ALCOVE_", Environment: environment})
+	if err != nil {
+		return Config{}, fmt.Errorf("read ALCOVE_* environment variables: %w", err)
+	}
+	return config, nil
+}

@@ -1,0 +1,119 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"time"
+
+	"github.com/gorilla/websocket"
+	"github.com/labstack/echo/v5"
+
+	"alcove/server/internal/apperror"
+	"alcove/server/internal/model"
+	"alcove/server/internal/realtime"
+)
+
+const (
+	socketAuthenticationTimeout = 10 * time.Second
+	socketWriteTimeout          = 10 * time.Second
+	socketPingInterval          = 30 * time.Second
+	socketPongTimeout           = 75 * time.Second
+	socketBufferBytes           = 1024
+
+	closeUnauthenticated = 4401
+	closeNoActiveLicence = 4403
+)
+
+var upgrader = websocket.Upgrader{
+	ReadBufferSize:  socketBufferBytes,
+	WriteBufferSize: socketBufferBytes,
+	// The first message authenticates the socket, not a cookie, so the origin grants nothing.
+	CheckOrigin: func(*http.Request) bool { return true },
+	// streamEvents returns the error, which is then sent as a problem document.
+	Error: func(http.ResponseWriter, *http.Request, int, error) {},
+}
+
+// streamEvents handles GET /events.
+func (server *Server) streamEvents(c *echo.Context) error {
+	socket, err := upgrader.Upgrade(c.Response(), c.Request(), nil)
+	if err != nil {
+		return apperror.InvalidRequest.Errorf("%s", err)
+	}
+	defer socket.Close()
+
+	cause := server.serveSocket(c.Request().Context(), socket)
+	closeMessage := websocket.FormatCloseMessage(getCloseCode(cause), "")
+	// A failed write means that the client has disconnected.
+	_ = socket.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(socketWriteTimeout))
+	return nil
+}
+
+// serveSocket returns the cause for closing socket.
+func (server *Server) serveSocket(ctx context.Context, socket *websocket.Conn) error {
+	socket.SetReadLimit(socketBufferBytes)
+	actor, err := server.authenticateSocket(ctx, socket)
+	if err != nil {
+		return err
+	}
+
+	ctx, cancel := context.WithCancelCause(ctx)
+	defer cancel(nil)
+	go func() { cancel(readUntilDisconnected(socket)) }()
+	ctx, subscription := server.Hub.Subscribe(ctx, actor)
+	return writeEvents(ctx, socket, subscription)
+}
+
+func (server *Server) authenticateSocket(ctx context.Context, socket *websocket.Conn) (model.Actor, error) {
+	var message struct {
+		Token string `json:"token"`
+	}
+	if err := socket.SetReadDeadline(time.Now().Add(socketAuthenticationTimeout)); err != nil {
+		return model.Actor{}, err
+	}
+	if err := socket.ReadJSON(&message); err != nil {
+		return model.Actor{}, err
+	}
+	return server.authorizeToken(ctx, message.Token, accessLicensed)
+}
+
+// readUntilDisconnected processes pongs and discards other messages.
+func readUntilDisconnected(socket *websocket.Conn) error {
+	extendDeadline := func(string) error { return socket.SetReadDeadline(time.Now().Add(socketPongTimeout)) }
+	socket.SetPongHandler(extendDeadline)
+	err := extendDeadline("")
+	for err == nil {
+		_, _, err = socket.NextReader()
+	}
+	return err
+}
+
+func writeEvents(ctx context.Context, socket *websocket.Conn, subscription *realtime.Subscription) error {
+	pingTicker := time.NewTicker(socketPingInterval)
+	defer pingTicker.Stop()
+	for {
+		var err error
+		select {
+		case <-ctx.Done():
+			return context.Cause(ctx)
+		case <-pingTicker.C:
+			err = socket.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
+		case event := <-subscription.Events():
+			err = errors.Join(socket.SetWriteDeadline(time.Now().Add(socketWriteTimeout)), socket.WriteJSON(event))
+		}
+		if err != nil {
+			return err
+		}
+	}
+}
+
+func getCloseCode(cause error) int {
+	switch {
+	case errors.Is(cause, apperror.Unauthenticated), errors.Is(cause, realtime.ErrSessionRevoked):
+		return closeUnauthenticated
+	case errors.Is(cause, apperror.NoActiveLicence):
+		return closeNoActiveLicence
+	default:
+		return websocket.CloseGoingAway
+	}
+}

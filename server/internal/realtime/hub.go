@@ -1,0 +1,127 @@
+// Package realtime distributes change events to the connected clients.
+package realtime
+
+import (
+	"context"
+	"sync"
+	"time"
+
+	"alcove/server/internal/model"
+)
+
+const coalescingInterval = time.Second
+
+type broadcast struct {
+	organisationID string
+	event          Event
+}
+
+// Hub holds the subscriptions of this process.
+type Hub struct {
+	mutex          sync.RWMutex
+	byOrganisation subscriptionIndex
+	byUser         subscriptionIndex
+
+	broadcastMutex sync.Mutex
+	// recentBroadcasts has a key for each broadcast sent within coalescingInterval.
+	// The value is true when the broadcast was repeated since and must be sent again.
+	recentBroadcasts map[broadcast]bool
+}
+
+// NewHub returns a hub without subscriptions.
+func NewHub() *Hub {
+	return &Hub{
+		byOrganisation:   subscriptionIndex{},
+		byUser:           subscriptionIndex{},
+		recentBroadcasts: map[broadcast]bool{},
+	}
+}
+
+// Subscribe starts a subscription that lasts until the returned context ends, either with ctx
+// or because the hub ends it with a cause.
+func (hub *Hub) Subscribe(ctx context.Context, actor model.Actor) (context.Context, *Subscription) {
+	ctx, cancel := context.WithCancelCause(ctx)
+	subscription := &Subscription{actor: actor, events: make(chan *Event, subscriptionBufferSize), cancel: cancel}
+	subscription.enqueue(&Event{Type: EventReady})
+
+	hub.mutex.Lock()
+	defer hub.mutex.Unlock()
+	hub.byOrganisation.add(actor.OrganisationID, subscription)
+	hub.byUser.add(actor.UserID, subscription)
+	context.AfterFunc(ctx, func() {
+		hub.mutex.Lock()
+		defer hub.mutex.Unlock()
+		hub.byOrganisation.remove(actor.OrganisationID, subscription)
+		hub.byUser.remove(actor.UserID, subscription)
+	})
+	return ctx, subscription
+}
+
+// PublishToUser sends event to every connection of a user.
+func (hub *Hub) PublishToUser(userID string, event Event) {
+	hub.mutex.RLock()
+	defer hub.mutex.RUnlock()
+	for subscription := range hub.byUser[userID] {
+		subscription.enqueue(&event)
+	}
+}
+
+// PublishToOrganisation sends event to every connection of an organisation. Equal events are
+// coalesced to one a second, and the last of them is never dropped.
+func (hub *Hub) PublishToOrganisation(organisationID string, event Event) {
+	key := broadcast{organisationID: organisationID, event: event}
+
+	hub.broadcastMutex.Lock()
+	defer hub.broadcastMutex.Unlock()
+	_, isRecent := hub.recentBroadcasts[key]
+	hub.recentBroadcasts[key] = true
+	if !isRecent {
+		go hub.sendBroadcasts(key)
+	}
+}
+
+// sendBroadcasts sends key once per interval, until an interval passes without a repeat.
+func (hub *Hub) sendBroadcasts(key broadcast) {
+	for hub.takePendingBroadcast(key) {
+		hub.mutex.RLock()
+		for subscription := range hub.byOrganisation[key.organisationID] {
+			subscription.enqueue(&key.event)
+		}
+		hub.mutex.RUnlock()
+		time.Sleep(coalescingInterval)
+	}
+}
+
+func (hub *Hub) takePendingBroadcast(key broadcast) bool {
+	hub.broadcastMutex.Lock()
+	defer hub.broadcastMutex.Unlock()
+	isPending := hub.recentBroadcasts[key]
+	if isPending {
+		hub.recentBroadcasts[key] = false
+	} else {
+		delete(hub.recentBroadcasts, key)
+	}
+	return isPending
+}
+
+// CloseSession ends the subscriptions of a revoked session.
+func (hub *Hub) CloseSession(session model.Session) {
+	hub.mutex.RLock()
+	defer hub.mutex.RUnlock()
+	for subscription := range hub.byUser[session.UserID] {
+		if subscription.actor.SessionID == session.ID {
+			subscription.cancel(ErrSessionRevoked)
+		}
+	}
+}
+
+// Close ends every subscription.
+func (hub *Hub) Close() {
+	hub.mutex.RLock()
+	defer hub.mutex.RUnlock()
+	for _, subscriptions := range hub.byOrganisation {
+		for subscription := range subscriptions {
+			subscription.cancel(ErrHubClosed)
+		}
+	}
+}
