@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 
+import { OfflineBanner } from './OfflineBanner';
 import { useBottomMargin, useContentBottomInset } from './useContentBottomInset';
 
 interface ScreenProps extends PropsWithChildren {
@@ -32,6 +33,7 @@ export function Screen({
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header}
+        <OfflineBanner />
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

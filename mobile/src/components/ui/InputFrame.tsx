@@ -1,19 +1,30 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { fontFamilies } from '@/theme/tokens';
 
 import { BareTextInput, type BareTextInputProps } from './BareTextInput';
+import { Text } from './Text';
 
 interface InputFrameProps extends BareTextInputProps {
   backgroundClass: string;
+  insetLabel?: string;
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
+const styles = StyleSheet.create({
+  input: { minHeight: 48 },
+  // Extends over the label, so that the whole frame is the touch target.
+  labelledInput: { minHeight: 52, marginTop: -25, paddingTop: 18, fontFamily: fontFamilies.medium },
+});
+
 /** An input in a border that shows focus and validity. */
 export function InputFrame({
   backgroundClass,
+  insetLabel,
   isInvalid,
   leading,
   trailing,
@@ -34,18 +45,25 @@ export function InputFrame({
       )}
     >
       {leading}
-      <BareTextInput
-        {...props}
-        style={{ flex: 1, minWidth: 0, minHeight: 48 }}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-      />
+      <View className="flex-1">
+        {insetLabel ? (
+          <Text variant="caption" className="pt-[7px]">
+            {insetLabel}
+          </Text>
+        ) : null}
+        <BareTextInput
+          {...props}
+          style={insetLabel ? styles.labelledInput : styles.input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+      </View>
       {trailing}
     </View>
   );

@@ -12,6 +12,8 @@ import { Text } from './Text';
 
 export interface TextFieldProps extends BareTextInputProps {
   label: string;
+  /** Shows the label inside the frame, to match date and time fields. */
+  isLabelInset?: boolean;
   hint?: string;
   error?: string;
 }
@@ -19,6 +21,7 @@ export interface TextFieldProps extends BareTextInputProps {
 /** Place it on a card or a sheet. With `secureTextEntry`, it has a button that reveals the text. */
 export function TextField({
   label,
+  isLabelInset,
   hint,
   error,
   secureTextEntry,
@@ -31,9 +34,10 @@ export function TextField({
   return (
     <View className={className}>
       <View className="gap-1.5">
-        <Text variant="caption">{label}</Text>
+        {!isLabelInset && <Text variant="caption">{label}</Text>}
         <InputFrame
           aria-label={label}
+          insetLabel={isLabelInset ? label : undefined}
           backgroundClass="bg-input"
           isInvalid={Boolean(error)}
           secureTextEntry={secureTextEntry && !isRevealed}

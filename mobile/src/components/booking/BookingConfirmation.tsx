@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/navigation/Screen';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useCreateBooking } from '@/hooks/useBookingMutations';
+import { applyFormValues, getDraftFormValues } from '@/lib/bookingForm';
+import { getRequestPeriod, type BookingDraft } from '@/lib/bookingRequest';
+import { getBookingTitle } from '@/lib/bookingText';
+import { hasErrorCode } from '@/services/apiError';
+import { setBookingDraft } from '@/stores/bookingDraftStore';
+import type { Schemas } from '@/types/api';
+
+import { BookingFormSheet } from './BookingFormSheet';
+import { BookingSummary } from './BookingSummary';
+import { completeBooking } from './completeBooking';
+import { ConfirmButtons } from './ConfirmButtons';
+import { ConflictSheet } from './ConflictSheet';
+import { SecondDeskNotice } from './SecondDeskNotice';
+
+export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactElement {
+  const { t } = useTranslation();
+  const createBooking = useCreateBooking(['booking_conflict']);
+  const [isEditing, setIsEditing] = useState(false);
+  const { space, request } = draft;
+  const period = getRequestPeriod(space, request);
+
+  function saveBooking(body: Schemas['BookingRequest']): void {
+    createBooking.mutate(body, { onSuccess: completeBooking });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('booking.confirm.title')} />}
+      footer={
+        <ConfirmButtons
+          period={period}
+          isSaving={createBooking.isPending}
+          onConfirm={(options) => saveBooking({ ...request, ...options })}
+        />
+      }
+    >
+      <Text variant="title" role="heading">
+        {getBookingTitle({ space, title: request.title })}
+      </Text>
+      <BookingSummary period={period} onPressTime={() => setIsEditing(true)} />
+      <SecondDeskNotice period={period} />
+      {space.type !== 'locker' && <Notice message={t('booking.confirm.checkInRule')} />}
+
+      <BookingFormSheet
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+        title={t('booking.edit.title')}
+        space={space}
+        initialValues={getDraftFormValues(draft)}
+        submitLabel={t('common.done')}
+        onSubmit={(values) => {
+          setBookingDraft(applyFormValues(draft, values));
+          setIsEditing(false);
+        }}
+      />
+      <ConflictSheet
+        isOpen={hasErrorCode(createBooking.error, 'booking_conflict')}
+        onClose={createBooking.reset}
+        draft={draft}
+        onSubmit={(changedDraft) => {
+          setBookingDraft(changedDraft);
+          saveBooking(changedDraft.request);
+        }}
+      />
+    </Screen>
+  );
+}

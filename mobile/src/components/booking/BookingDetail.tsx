@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { showBookingOnMap } from '@/components/map/mapNavigation';
+import { Text } from '@/components/ui/Text';
+import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { formatCheckInHint, formatCountdown, getBookingTitle } from '@/lib/bookingText';
+import { getEffectiveStatus } from '@/lib/bookingStatus';
+import type { Schemas } from '@/types/api';
+
+import { BookingStatusBadge } from './BookingStatusBadge';
+import { BookingSummary } from './BookingSummary';
+
+export function BookingDetail({ booking }: { booking: Schemas['Booking'] }): ReactElement {
+  const textContext = useBookingTextContext(booking.space);
+  const isMeetingCheckedIn =
+    booking.space.type === 'room' && getEffectiveStatus(booking, textContext.now) === 'checkedIn';
+  const hint = isMeetingCheckedIn
+    ? formatCountdown(booking, textContext)
+    : formatCheckInHint(booking, textContext);
+
+  return (
+    <>
+      <View className="gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="title" role="heading" className="shrink">
+            {getBookingTitle(booking)}
+          </Text>
+          <BookingStatusBadge booking={booking} />
+        </View>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </View>
+      <BookingSummary period={booking} onPressSpace={() => showBookingOnMap(booking)} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+import { useBookingShortcuts } from './useBookingShortcuts';
+
+export function NoBookings(): ReactElement {
+  const { t } = useTranslation();
+  const shortcuts = useBookingShortcuts();
+  return (
+    <EmptyState title={t('dashboard.emptyTitle')} message={t('dashboard.emptyMessage')}>
+      <View className="flex-row flex-wrap gap-2.5">
+        {shortcuts.map((shortcut, index) => (
+          <Button
+            key={shortcut.label}
+            {...shortcut}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            className="grow"
+          />
+        ))}
+      </View>
+    </EmptyState>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { shadows } from '@/theme/colors';
+import { compactMaxFontScale } from '@/theme/tokens';
+
+import { useBookingShortcuts, type Shortcut } from './useBookingShortcuts';
+
+function QuickAction({ label, icon, onPress }: Shortcut): ReactElement {
+  return (
+    <PressableScale
+      onPress={onPress}
+      containerClassName="flex-1"
+      className="items-center gap-1.5 rounded-card border border-border bg-card px-1 py-2.5"
+      style={shadows.card}
+    >
+      <IconTile icon={icon} shape="circle" />
+      <Text variant="footnote" maxFontSizeMultiplier={compactMaxFontScale} className="text-center">
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+export function QuickActions(): ReactElement {
+  const shortcuts = useBookingShortcuts();
+  return (
+    <View className="flex-row gap-2">
+      {shortcuts.map((shortcut) => (
+        <QuickAction key={shortcut.label} {...shortcut} />
+      ))}
+    </View>
+  );
+}

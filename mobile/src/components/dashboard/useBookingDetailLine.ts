@@ -1,0 +1,20 @@
+import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
+import { formatPeriod } from '@/lib/bookingText';
+import { joinDetails } from '@/lib/text';
+import type { Schemas } from '@/types/api';
+
+/** "14:00–14:45 · Dune · Floor 2". The building and its zone appear only for another building's booking. */
+export function useBookingDetailLine(booking: Schemas['Booking']): string {
+  const { space } = booking;
+  const textContext = useBookingTextContext(space);
+  const isInOtherBuilding = useCurrentBuilding()?.id !== space.buildingId;
+
+  return joinDetails(
+    formatPeriod(booking, textContext),
+    isInOtherBuilding && textContext.formatter.formatZone(booking.start),
+    booking.title ? space.name : undefined,
+    isInOtherBuilding && space.buildingName,
+    space.floorName,
+  );
+}

@@ -1,0 +1,102 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { callApi, type ApiCall } from '@/services/apiClient';
+import type { ApiErrorCode } from '@/services/apiError';
+import { playSuccessHaptic } from '@/services/haptics';
+import { queryClient, meQueryKey } from '@/services/queryClient';
+import { showToast } from '@/stores/toastStore';
+import type { Schemas } from '@/types/api';
+
+import { cacheBooking, invalidateBooking } from './useBookings';
+import { useIdempotencyKey } from './useIdempotencyKey';
+
+type Booking = Schemas['Booking'];
+type BookingChanges = Omit<Schemas['BookingChanges'], 'version'>;
+type BookingMutation<Variables = void> = UseMutationResult<Booking, Error, Variables>;
+
+/** `inlineErrorCodes` are the errors that the caller shows in place of a toast. */
+export function useCreateBooking(
+  inlineErrorCodes: ApiErrorCode[] = [],
+): BookingMutation<Schemas['BookingRequest']> {
+  const { getKey, resetKey } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: (body) =>
+      callApi((api) =>
+        api.POST('/bookings', { params: { header: { 'Idempotency-Key': getKey(body) } }, body }),
+      ),
+    onSuccess: (booking) => {
+      resetKey();
+      cacheBooking(booking);
+      playSuccessHaptic();
+      // The server remembers the arrival time as the user's default.
+      if (booking.arrivalAt) void queryClient.invalidateQueries({ queryKey: meQueryKey });
+    },
+    meta: { inlineErrorCodes },
+  });
+}
+
+function useBookingMutation<Variables = void>(
+  booking: Booking,
+  createCall: (variables: Variables, params: { path: { bookingId: string } }) => ApiCall<Booking>,
+  successMessage: string,
+): BookingMutation<Variables> {
+  return useMutation({
+    mutationFn: (variables) => callApi(createCall(variables, { path: { bookingId: booking.id } })),
+    onSuccess: (savedBooking) => {
+      cacheBooking(savedBooking);
+      playSuccessHaptic();
+      showToast({ message: successMessage, tone: 'success' });
+    },
+    // A refusal often means that the cached booking is out of date.
+    onError: () => invalidateBooking(booking),
+  });
+}
+
+export function useUpdateBooking(booking: Booking): BookingMutation<BookingChanges> {
+  const { t } = useTranslation();
+  return useBookingMutation<BookingChanges>(
+    booking,
+    (changes, params) => (api) =>
+      api.PATCH('/bookings/{bookingId}', { params, body: { ...changes, version: booking.version } }),
+    t('booking.edit.saved'),
+  );
+}
+
+export function useCancelBooking(booking: Booking): BookingMutation {
+  const { t } = useTranslation();
+  return useBookingMutation(
+    booking,
+    (_, params) => (api) => api.POST('/bookings/{bookingId}/cancel', { params }),
+    t('booking.cancel.done'),
+  );
+}
+
+export function useCheckIn(booking: Booking): BookingMutation {
+  const { t } = useTranslation();
+  return useBookingMutation(
+    booking,
+    (_, params) => (api) => api.POST('/bookings/{bookingId}/checkin', { params }),
+    t('booking.checkIn.done'),
+  );
+}
+
+export function useCheckOut(booking: Booking): BookingMutation {
+  const { t } = useTranslation();
+  return useBookingMutation(
+    booking,
+    (_, params) => (api) => api.POST('/bookings/{bookingId}/checkout', { params }),
+    t(booking.space.type === 'locker' ? 'booking.returnLocker.done' : 'booking.checkOut.done'),
+  );
+}
+
+/** The variable is the end that the user saw, so that a retry cannot extend twice. */
+export function useExtendBooking(booking: Booking): BookingMutation<string> {
+  const { t } = useTranslation();
+  return useBookingMutation<string>(
+    booking,
+    (currentEnd, params) => (api) =>
+      api.POST('/bookings/{bookingId}/extend', { params, body: { currentEnd } }),
+    t('booking.extend.done'),
+  );
+}

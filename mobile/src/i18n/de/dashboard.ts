@@ -1,0 +1,15 @@
+import type { Translations } from '../translations';
+
+export const dashboard: Translations['dashboard'] = {
+  greeting: {
+    morning: 'Guten Morgen, {{name}}',
+    afternoon: 'Guten Tag, {{name}}',
+    evening: 'Guten Abend, {{name}}',
+  },
+  bookRoom: 'Raum buchen',
+  bookDesk: 'Platz buchen',
+  emptyTitle: 'Noch keine Buchungen',
+  emptyMessage: 'Hier erscheinen deine Räume, Schreibtische und Schließfächer.',
+  nothingToday: 'Heute nichts gebucht',
+  nothingElseToday: 'Heute sonst nichts gebucht',
+};

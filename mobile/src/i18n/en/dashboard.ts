@@ -1,0 +1,13 @@
+export const dashboard = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  bookRoom: 'Book room',
+  bookDesk: 'Book desk',
+  emptyTitle: 'No bookings yet',
+  emptyMessage: 'Your rooms, desks and lockers will show up here.',
+  nothingToday: 'Nothing booked today',
+  nothingElseToday: 'Nothing else booked today',
+};

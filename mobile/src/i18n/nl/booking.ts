@@ -1,0 +1,90 @@
+import type { Translations } from '../translations';
+
+export const booking: Translations['booking'] = {
+  title: 'Boeking',
+  status: {
+    reserved: 'Gereserveerd',
+    checkedIn: 'Ingecheckt',
+    checkedOut: 'Afgelopen',
+    cancelled: 'Geannuleerd',
+    released: 'Vrijgegeven',
+  },
+  from: 'Vanaf {{time}}',
+  arriving: 'aankomst om {{time}}',
+  form: {
+    title: 'Titel',
+    titlePlaceholder: 'Optioneel, alleen jij ziet dit',
+    fromTime: 'Vanaf een tijd',
+    arrival: 'Aankomst',
+    endsNextDay: 'Eindigt de volgende dag.',
+    endBeforeStart: 'Het einde moet na het begin liggen.',
+    zone: 'Je ziet de {{zone}}.',
+    submit: 'Nu boeken',
+  },
+  confirm: {
+    title: 'Boeking bevestigen',
+    submit: 'Bevestigen',
+    submitAndCheckIn: 'Boeken en inchecken',
+    submitWithoutCheckIn: 'Boeken zonder inchecken',
+    checkInRule: 'Zonder check-in wordt de boeking na 15 minuten vrijgegeven.',
+    secondDesk: 'Je hebt die dag al {{name}}. Met deze boeking krijg je er een bureau bij.',
+    saved: '{{name}} is geboekt',
+    savedAndCheckedIn: '{{name}} is geboekt en je bent ingecheckt',
+  },
+  conflict: {
+    message: 'Wat je verder hebt ingevuld, blijft bewaard.',
+    submit: '{{name}} boeken',
+  },
+  edit: {
+    title: 'Boeking wijzigen',
+    saved: 'Boeking gewijzigd',
+  },
+  cancel: {
+    action: 'Boeking annuleren',
+    title: 'Deze boeking annuleren?',
+    message: '{{name}} komt vrij voor anderen.',
+    confirm: 'Ja, annuleren',
+    keep: 'Boeking houden',
+    done: 'Boeking geannuleerd',
+  },
+  checkIn: {
+    action: 'Inchecken',
+    done: 'Je bent ingecheckt',
+  },
+  checkOut: {
+    action: 'Uitchecken',
+    title: 'Uitchecken bij {{name}}?',
+    message: 'Je boeking eindigt nu en anderen kunnen deze plek boeken.',
+    confirm: 'Nu uitchecken',
+    done: 'Je bent uitgecheckt',
+  },
+  returnLocker: {
+    action: 'Kluisje teruggeven',
+    title: '{{name}} teruggeven?',
+    message: 'Maak het eerst leeg. Je kunt vandaag geen ander kluisje meer boeken.',
+    confirm: 'Nu teruggeven',
+    done: 'Kluisje teruggegeven',
+  },
+  extend: {
+    action: '15 min verlengen',
+    done: 'Met 15 minuten verlengd',
+  },
+  runningLate: {
+    action: 'Ik ben later',
+    message: 'Verschuif je boeking, zodat die niet wordt vrijgegeven.',
+    arrival: 'Aankomst om {{time}}',
+    option: '{{duration}} later',
+  },
+  bookAgain: 'Opnieuw boeken',
+  hint: {
+    checkInOpens: 'Inchecken kan vanaf {{time}}',
+    checkInBy: 'Check in vóór {{time}}',
+    released: 'Om {{time}} vrijgegeven omdat niemand heeft ingecheckt',
+  },
+  countdown: {
+    upNext: 'Hierna',
+    startsIn: 'begint over {{duration}}',
+    endsIn: 'nog {{duration}}',
+    releasedIn: 'nog {{duration}} om in te checken',
+  },
+};

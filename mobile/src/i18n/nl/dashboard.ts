@@ -1,0 +1,15 @@
+import type { Translations } from '../translations';
+
+export const dashboard: Translations['dashboard'] = {
+  greeting: {
+    morning: 'Goedemorgen, {{name}}',
+    afternoon: 'Goedemiddag, {{name}}',
+    evening: 'Goedenavond, {{name}}',
+  },
+  bookRoom: 'Ruimte boeken',
+  bookDesk: 'Bureau boeken',
+  emptyTitle: 'Nog geen boekingen',
+  emptyMessage: 'Hier zie je straks je ruimtes, bureaus en kluisjes.',
+  nothingToday: 'Vandaag niets geboekt',
+  nothingElseToday: 'Vandaag verder niets geboekt',
+};

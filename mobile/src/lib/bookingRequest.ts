@@ -1,0 +1,81 @@
+import type { Schemas } from '@/types/api';
+
+import { getExpectedArrival } from './bookingStatus';
+import {
+  addMinutes,
+  getLaterInstant,
+  getLocalDate,
+  getMinutesBetween,
+  toInstant,
+  type Instant,
+} from './buildingTime';
+
+export const minRoomMinutes = 15;
+export const maxRoomMinutes = 8 * 60;
+
+/** The space and times of a booking, saved or not. A `Booking` is one. */
+export interface BookingPeriod {
+  space: Schemas['SpaceSummary'];
+  start: Instant;
+  end: Instant;
+  /** Present only on a whole-day desk. */
+  arrivalAt?: Instant;
+}
+
+export type RequestTimes = Pick<Schemas['BookingRequest'], 'start' | 'end' | 'date' | 'arrivalAt'>;
+
+/** A booking that has not been saved yet. */
+export interface BookingDraft {
+  space: Schemas['SpaceSummary'];
+  request: Schemas['BookingRequest'];
+}
+
+export function getRequestPeriod(space: Schemas['SpaceSummary'], times: RequestTimes): BookingPeriod {
+  const start = times.start ?? toInstant(times.date ?? '', '00:00', space.timezone);
+  const end = times.end ?? toInstant(getLocalDate(start, space.timezone), '23:59', space.timezone);
+  return { space, start, end, arrivalAt: times.arrivalAt };
+}
+
+/** The request fields that the type of the space takes. */
+export function getRequestTimes({ space, start, end, arrivalAt }: BookingPeriod): RequestTimes {
+  if (space.type === 'room') {
+    return { start: new Date(start).toISOString(), end: new Date(end).toISOString() };
+  }
+  const date = getLocalDate(arrivalAt ?? start, space.timezone);
+  if (space.type === 'locker') return { date };
+  return arrivalAt
+    ? { date, arrivalAt: new Date(arrivalAt).toISOString() }
+    : { start: new Date(start).toISOString() };
+}
+
+/**
+ * Moves the start, or a whole-day desk's arrival, to `arrival`. A meeting keeps its end,
+ * unless less than the minimum length would remain: then it keeps its length.
+ */
+export function postponePeriod(period: BookingPeriod, arrival: Instant): BookingPeriod {
+  const { space, start, end, arrivalAt } = period;
+  if (arrivalAt) return { space, start, end, arrivalAt: arrival };
+  if (space.type !== 'room' || getMinutesBetween(arrival, end) >= minRoomMinutes) {
+    return { space, start: arrival, end };
+  }
+  const lengthMinutes = Math.max(minRoomMinutes, getMinutesBetween(start, end));
+  return { space, start: arrival, end: addMinutes(arrival, lengthMinutes) };
+}
+
+/** The period of a user who arrives `delayMinutes` after they were expected, or after `now` if later. */
+export function getDelayedPeriod(period: BookingPeriod, delayMinutes: number, now: Instant): BookingPeriod {
+  return postponePeriod(period, addMinutes(getLaterInstant(getExpectedArrival(period), now), delayMinutes));
+}
+
+/** A draft that replaces the released `booking` from `now` on. */
+export function createReplacementDraft(booking: Schemas['Booking'], now: Instant): BookingDraft {
+  return {
+    space: booking.space,
+    request: {
+      spaceId: booking.spaceId,
+      title: booking.title,
+      replacesBookingId: booking.id,
+      ...getRequestTimes(postponePeriod(booking, now)),
+    },
+  };
+}

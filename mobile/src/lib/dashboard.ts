@@ -1,0 +1,50 @@
+import type { Schemas } from '@/types/api';
+
+import { getExpectedArrival, isActiveBooking } from './bookingStatus';
+import { getLocalDate, getLocalTime, type Instant, type LocalDate } from './buildingTime';
+
+type Booking = Schemas['Booking'];
+
+export interface DaySection {
+  date: LocalDate;
+  data: Booking[];
+}
+
+/** A checked-in desk needs no attention until it ends, so the day's meetings come before it. */
+function getAttentionTime(booking: Booking): number {
+  const isDeskInUse = booking.space.type === 'desk' && booking.status === 'checkedIn';
+  return new Date(isDeskInUse ? booking.end : getExpectedArrival(booking)).getTime();
+}
+
+/** The current or next room or desk booking. */
+export function getFeaturedBooking(bookings: Booking[], now: Instant): Booking | undefined {
+  return bookings
+    .filter((booking) => booking.space.type !== 'locker' && isActiveBooking(booking, now))
+    .sort((first, second) => getAttentionTime(first) - getAttentionTime(second))[0];
+}
+
+/** Drops the bookings of earlier days, which a cached list still holds after midnight. */
+export function removePastDays(bookings: Booking[], now: Instant): Booking[] {
+  return bookings.filter(
+    ({ end, space }) => getLocalDate(end, space.timezone) >= getLocalDate(now, space.timezone),
+  );
+}
+
+/** Groups by the date in each booking's building. The section for `today` is first, even if empty. */
+export function groupBookingsByDay(bookings: Booking[], today: LocalDate): DaySection[] {
+  const bookingsByDate = new Map<LocalDate, Booking[]>([[today, []]]);
+  for (const booking of bookings) {
+    const startDate = getLocalDate(booking.start, booking.space.timezone);
+    const date = startDate < today ? today : startDate;
+    bookingsByDate.set(date, [...(bookingsByDate.get(date) ?? []), booking]);
+  }
+  return [...bookingsByDate]
+    .map(([date, data]) => ({ date, data }))
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+export function getDayPeriod(now: Instant, timeZone: string): 'morning' | 'afternoon' | 'evening' {
+  const time = getLocalTime(now, timeZone);
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
