@@ -10,3 +10,4 @@ output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   # Operations with this tag need the raw request, so they are registered as plain Echo routes.
   exclude-tags: [echoRoute]
+  skip-prune: true

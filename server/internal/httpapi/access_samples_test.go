@@ -1,0 +1,31 @@
+package httpapi_test
+
+import (
+	"testing"
+
+	"alcove/server/internal/apptest"
+)
+
+type object = map[string]any
+
+// sampleRequests holds a valid query and body for each operation with a path parameter that needs one.
+var sampleRequests = map[string]struct {
+	query string
+	body  any
+}{
+	"getFloorAvailability": {query: "?start=2027-02-09T00:00:00Z&end=2027-02-10T00:00:00Z"},
+	"updateBooking":        {body: object{"version": 1}},
+	"extendBooking":        {body: object{"currentEnd": "2027-02-09T10:00:00Z"}},
+}
+
+// createPathValues creates a resource of the fixture's employee for each path parameter.
+func createPathValues(t *testing.T, fixture *apptest.Fixture) map[string]string {
+	t.Helper()
+	room := fixture.CreateRoom()
+	return map[string]string{
+		"buildingId": fixture.Building.ID,
+		"floorId":    fixture.Floor.ID,
+		"spaceId":    room.ID,
+		"bookingId":  fixture.BookRoom(fixture.Employee, room, "14:00", "15:00").ID,
+	}
+}
