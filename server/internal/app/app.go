@@ -14,6 +14,7 @@ import (
 	"alcove/server/internal/config"
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi"
+	"alcove/server/internal/importer"
 	"alcove/server/internal/realtime"
 )
 
@@ -27,7 +28,8 @@ type Dependencies struct {
 type App struct {
 	httpapi.Services
 	Dependencies
-	Config config.Config
+	Config   config.Config
+	Importer *importer.Service
 	// Handler serves the API. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 	jobs    []*job
@@ -53,6 +55,7 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {
 		return err
 	}
+	app.Importer = importer.NewService(app.DB)
 
 	app.jobs = app.listJobs()
 	app.Handler, err = httpapi.NewHandler(app.Config, app.Services, app.Logger)

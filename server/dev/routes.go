@@ -1,0 +1,58 @@
+package main
+
+import (
+	"context"
+	"encoding/json"
+	"net/http"
+	"time"
+)
+
+// newHandler adds the /dev endpoints and CORS to the handler of the app.
+func (server *devServer) newHandler() http.Handler {
+	router := http.NewServeMux()
+	router.Handle("/", server.app.Handler)
+	router.HandleFunc("PUT /dev/clock", server.putClock)
+	return allowCrossOriginRequests(router)
+}
+
+func (server *devServer) putClock(response http.ResponseWriter, request *http.Request) {
+	var body struct {
+		Now time.Time `json:"now"`
+	}
+	if err := json.NewDecoder(request.Body).Decode(&body); err != nil || body.Now.IsZero() {
+		http.Error(response, `body must be {"now": "<RFC 3339 instant>"}`, http.StatusBadRequest)
+		return
+	}
+	if err := server.setClock(request.Context(), body.Now); err != nil {
+		http.Error(response, err.Error(), http.StatusInternalServerError)
+		return
+	}
+	response.WriteHeader(http.StatusNoContent)
+}
+
+func (server *devServer) setClock(ctx context.Context, now time.Time) error {
+	server.clock.Set(now)
+	if server.seeder != nil {
+		if err := server.seeder.Seed(ctx); err != nil {
+			return err
+		}
+	}
+	return server.app.RunJobs(ctx)
+}
+
+// allowCrossOriginRequests admits the browser preview, which is served from another port.
+func allowCrossOriginRequests(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(response http.ResponseWriter, request *http.Request) {
+		header := response.Header()
+		header.Set("Access-Control-Allow-Origin", "*")
+		header.Set("Access-Control-Expose-Headers", "*")
+		if request.Method != http.MethodOptions {
+			next.ServeHTTP(response, request)
+			return
+		}
+		header.Set("Access-Control-Allow-Methods", "*")
+		header.Set("Access-Control-Allow-Headers", "*, Authorization") // The wildcard excludes Authorization.
+		header.Set("Access-Control-Max-Age", "600")
+		response.WriteHeader(http.StatusNoContent)
+	})
+}
