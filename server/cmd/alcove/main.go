@@ -28,6 +28,9 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newServeCommand(),
+		newImportCommand(),
+		newBackupCommand(),
+		newRestoreCommand(),
 	)
 	return root
 }
