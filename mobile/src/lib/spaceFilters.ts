@@ -18,6 +18,6 @@ export function matchesFilters(space: Schemas['Space'], filters: SpaceFilters): 
 }
 
 /** Returns each kind of equipment in `spaces` once, sorted. */
-export function listEquipment(spaces: Schemas['Space'][]): string[] {
+export function listEquipment(spaces: Pick<Schemas['Space'], 'equipment'>[]): string[] {
   return [...new Set(spaces.flatMap((space) => space.equipment))].sort();
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/types/api';
 
+import { getExpectedArrival } from './bookingStatus';
 import { addMinutes, getLaterInstant, isBefore, type TimeRange } from './buildingTime';
 
 const defaultWindowMinutes = 60;
@@ -16,6 +17,6 @@ export function resolveTimeWindow(timeWindow: TimeRange | null, now: Date): Time
 
 /** A desk or locker gets its first hour only: over a whole day, every room would show as booked. */
 export function getBookingTimeWindow(booking: Schemas['Booking']): TimeRange {
-  const start = new Date(booking.arrivalAt ?? booking.start);
+  const start = new Date(getExpectedArrival(booking));
   return booking.space.type === 'room' ? { start, end: new Date(booking.end) } : createDefaultWindow(start);
 }

@@ -9,11 +9,12 @@ import { useNow } from '@/hooks/useNow';
 import {
   applyFormValues,
   getDraftFormValues,
+  getFormPeriod,
   getInitialFormValues,
   type BookingFormValues,
 } from '@/lib/bookingForm';
 import type { BookingDraft } from '@/lib/bookingRequest';
-import type { LocalDate, TimeRange } from '@/lib/buildingTime';
+import type { TimeRange } from '@/lib/buildingTime';
 import { clearBookingDraft, getBookingDraft } from '@/stores/bookingDraftStore';
 import type { Schemas } from '@/types/api';
 
@@ -23,9 +24,9 @@ import { openBookingConfirmation } from './bookingNavigation';
 
 interface BookingFormProps {
   space: Schemas['SpaceSummary'];
-  initialWindow: TimeRange;
-  /** Reports the form's date, at first and after each change. */
-  onDateChange: (date: LocalDate) => void;
+  initialRange: TimeRange;
+  /** Reports the times that the fields describe, at first and after each change. */
+  onRangeChange: (range: TimeRange) => void;
 }
 
 /**
@@ -45,16 +46,18 @@ function useResumedDraft(spaceId: string): BookingDraft | null {
   return draft;
 }
 
-function DateReporter({ onDateChange }: Pick<BookingFormProps, 'onDateChange'>): null {
-  const { date } = useFormikContext<BookingFormValues>().values;
+function RangeReporter({ space, onRangeChange }: Omit<BookingFormProps, 'initialRange'>): null {
+  const { start, end } = getFormPeriod(space, useFormikContext<BookingFormValues>().values);
+  const startMs = new Date(start).getTime();
+  const endMs = new Date(end).getTime();
   useEffect(() => {
-    onDateChange(date);
-  }, [date, onDateChange]);
+    onRangeChange({ start: new Date(startMs), end: new Date(endMs) });
+  }, [startMs, endMs, onRangeChange]);
   return null;
 }
 
 /** Starts a booking of `space` and leads to the confirmation. */
-export function BookingForm({ space, initialWindow, onDateChange }: BookingFormProps): ReactElement | null {
+export function BookingForm({ space, initialRange, onRangeChange }: BookingFormProps): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
   const { data: user } = useMe();
@@ -64,7 +67,7 @@ export function BookingForm({ space, initialWindow, onDateChange }: BookingFormP
   const draft = resumedDraft ?? { space, request: { spaceId: space.id } };
   const initialValues = resumedDraft
     ? getDraftFormValues(resumedDraft)
-    : getInitialFormValues(space, initialWindow, user.defaultArrivalTime, now);
+    : getInitialFormValues(space, initialRange, user.defaultArrivalTime, now);
 
   return (
     <BookingFormProvider
@@ -74,7 +77,7 @@ export function BookingForm({ space, initialWindow, onDateChange }: BookingFormP
     >
       {({ submitForm }) => (
         <View className="gap-3">
-          <DateReporter onDateChange={onDateChange} />
+          <RangeReporter space={space} onRangeChange={onRangeChange} />
           <BookingFields space={space} />
           <Button label={t('booking.form.submit')} onPress={() => void submitForm()} />
         </View>

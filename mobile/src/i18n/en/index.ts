@@ -4,5 +4,7 @@ export { booking } from './booking';
 export { common } from './common';
 export { dashboard } from './dashboard';
 export { errors } from './errors';
+export { map } from './map';
 export { navigation } from './navigation';
+export { space } from './space';
 export { time } from './time';

@@ -1,0 +1,61 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
+import { showSpaceOnMap } from '@/components/map/mapNavigation';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { useSpaceSearch } from '@/hooks/useSpaces';
+import { joinDetails } from '@/lib/text';
+import type { Schemas } from '@/types/api';
+
+export function SpaceSearchResults({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const searchQuery = useSpaceSearch(text);
+
+  function renderRow(space: Schemas['SpaceSummary']): ReactElement {
+    return (
+      <ListRow
+        key={space.id}
+        icon={spaceTypeIcons[space.type]}
+        title={space.name}
+        subtitle={joinDetails(
+          space.buildingName,
+          space.floorName,
+          space.type === 'room' && t('space.seats', { count: space.capacity }),
+          !space.bookable && t('space.status.unbookable'),
+        )}
+        onPress={() => showSpaceOnMap(space, { selectedSpaceId: space.id })}
+      />
+    );
+  }
+
+  if (text === '') {
+    return (
+      <EmptyState
+        icon={Search}
+        title={t('space.search.promptTitle')}
+        message={t('space.search.promptMessage')}
+      />
+    );
+  }
+  return (
+    <QueryView query={searchQuery}>
+      {(spaces) =>
+        spaces.length > 0 ? (
+          <ListGroup>{spaces.map(renderRow)}</ListGroup>
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title={t('space.search.noResultsTitle')}
+            message={t('space.search.noResultsMessage')}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookingForm } from '@/components/booking/BookingForm';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import type { TimeRange } from '@/lib/buildingTime';
+import type { SpaceState } from '@/lib/spaceStatus';
+import { toSpaceSummary } from '@/lib/spaceSummary';
+import type { Schemas } from '@/types/api';
+
+import { EquipmentList } from './EquipmentList';
+import { SpaceHeader } from './SpaceHeader';
+import { SpaceTimeline } from './SpaceTimeline';
+
+interface SpaceSheetProps {
+  state: SpaceState;
+  floor: Schemas['Floor'];
+  building: Schemas['Building'];
+  /** The map's window: `state` applies to it, and the form starts with it. */
+  timeWindow: TimeRange;
+  onClose: () => void;
+}
+
+export function SpaceSheet({ state, floor, building, timeWindow, onClose }: SpaceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const space = toSpaceSummary(state.space, floor, building);
+  const [formRange, setFormRange] = useState(timeWindow);
+
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <SpaceHeader space={space} state={state} />
+      <EquipmentList equipment={state.space.equipment} />
+      <SpaceTimeline space={space} selectedRange={formRange} />
+      {space.bookable ? (
+        <BookingForm space={space} initialRange={timeWindow} onRangeChange={setFormRange} />
+      ) : (
+        <Notice tone="neutral" message={t('space.unbookable')} />
+      )}
+    </Sheet>
+  );
+}

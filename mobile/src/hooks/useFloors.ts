@@ -1,0 +1,46 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getDayRange, type LocalDate } from '@/lib/buildingTime';
+import { callApi, fetchText } from '@/services/apiClient';
+import type { Schemas } from '@/types/api';
+
+export function getFloorSpacesQueryKey(floorId: string): string[] {
+  return ['floors', floorId, 'spaces'];
+}
+
+export function useFloorSpaces(floorId: string): UseQueryResult<Schemas['Space'][]> {
+  return useQuery({
+    queryKey: getFloorSpacesQueryKey(floorId),
+    queryFn: async () =>
+      (await callApi((api) => api.GET('/floors/{floorId}/spaces', { params: { path: { floorId } } }))).items,
+    meta: { persist: true },
+  });
+}
+
+export function useFloorPlan({ planSvgUrl }: Schemas['Floor']): UseQueryResult<string> {
+  return useQuery({
+    queryKey: ['plans', planSvgUrl],
+    queryFn: () => fetchText(planSvgUrl),
+    // A changed plan has a new URL.
+    staleTime: Infinity,
+    refetchOnReconnect: false,
+    meta: { persist: true },
+  });
+}
+
+/** Loads a whole day, so that any time window in it is coloured without a request. */
+export function useFloorAvailability(
+  floorId: string,
+  date: LocalDate,
+  timeZone: string,
+): UseQueryResult<Schemas['BusyInterval'][]> {
+  return useQuery({
+    queryKey: ['floors', floorId, 'availability', date],
+    queryFn: async () => {
+      const { start, end } = getDayRange(date, timeZone);
+      const params = { path: { floorId }, query: { start: start.toISOString(), end: end.toISOString() } };
+      return (await callApi((api) => api.GET('/floors/{floorId}/availability', { params }))).items;
+    },
+    meta: { persist: true, refetchOn: [{ floorId }] },
+  });
+}

@@ -1,0 +1,46 @@
+import type { Translations } from '../translations';
+
+export const space: Translations['space'] = {
+  types: { room: 'Besprechungsraum', desk: 'Arbeitsplatz', locker: 'Schließfach' },
+  seats_one: '{{count}} Platz',
+  seats_other: '{{count}} Plätze',
+  status: {
+    free: 'Frei',
+    booked: 'Gebucht',
+    occupied: 'Besetzt',
+    mine: 'Meins',
+    unbookable: 'Gesperrt',
+    unknown: 'Unbekannt',
+  },
+  until: 'bis {{time}}',
+  from: 'ab {{time}}',
+  statusWithTime: '{{status}} {{time}}',
+  unbookable: 'Hier ist zurzeit keine Buchung möglich.',
+  equipment: {
+    screen: 'Bildschirm',
+    video: 'Videokonferenz',
+    whiteboard: 'Whiteboard',
+    projector: 'Beamer',
+    phone: 'Telefon',
+    monitor: 'Monitor',
+    dock: 'Dockingstation',
+    standing: 'Höhenverstellbar',
+    accessible: 'Barrierefrei',
+  },
+  timeline: {
+    empty: 'Keine weiteren Buchungen an diesem Tag',
+    ownBooking: 'Deine Buchung',
+    showAll: 'Alle {{count}} anzeigen',
+    showFewer: 'Weniger anzeigen',
+    offline: 'Geh online, um die Buchungen dieses Tages zu sehen.',
+  },
+  search: {
+    title: 'Suche',
+    label: 'Raum, Platz oder Schließfach',
+    promptTitle: 'Nach Namen suchen',
+    promptMessage: 'Gib einen Raumnamen oder die Nummer eines Platzes oder Schließfachs ein.',
+    noResultsTitle: 'Nichts gefunden',
+    noResultsMessage: 'Prüfe die Schreibweise oder sieh auf der Karte nach.',
+    offline: 'Offline werden nur Etagen durchsucht, die du schon geöffnet hast.',
+  },
+};

@@ -1,0 +1,46 @@
+import type { Translations } from '../translations';
+
+export const space: Translations['space'] = {
+  types: { room: 'Vergaderruimte', desk: 'Bureau', locker: 'Kluisje' },
+  seats_one: '{{count}} plaats',
+  seats_other: '{{count}} plaatsen',
+  status: {
+    free: 'Vrij',
+    booked: 'Geboekt',
+    occupied: 'In gebruik',
+    mine: 'Van mij',
+    unbookable: 'Gesloten',
+    unknown: 'Onbekend',
+  },
+  until: 'tot {{time}}',
+  from: 'vanaf {{time}}',
+  statusWithTime: '{{status}} {{time}}',
+  unbookable: 'Deze plek is op dit moment niet te boeken.',
+  equipment: {
+    screen: 'Scherm',
+    video: 'Videobellen',
+    whiteboard: 'Whiteboard',
+    projector: 'Beamer',
+    phone: 'Telefoon',
+    monitor: 'Monitor',
+    dock: 'Dockingstation',
+    standing: 'Zit-stabureau',
+    accessible: 'Drempelvrij',
+  },
+  timeline: {
+    empty: 'Geen boekingen meer op deze dag',
+    ownBooking: 'Jouw boeking',
+    showAll: 'Toon alle {{count}}',
+    showFewer: 'Toon minder',
+    offline: 'Ga online om de boekingen van deze dag te zien.',
+  },
+  search: {
+    title: 'Zoeken',
+    label: 'Ruimte, bureau of kluisje',
+    promptTitle: 'Zoek een plek op naam',
+    promptMessage: 'Typ de naam van een ruimte, of het nummer van een bureau of kluisje.',
+    noResultsTitle: 'Geen plekken gevonden',
+    noResultsMessage: 'Controleer de spelling of kijk op de kaart.',
+    offline: 'Zolang je offline bent, zoek je alleen op verdiepingen die je eerder hebt geopend.',
+  },
+};
