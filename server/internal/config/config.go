@@ -15,6 +15,7 @@ type Config struct {
 	ListenAddress  string         `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
 	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	PublicURL      PublicURL      `env:"PUBLIC_URL"`
 }
 
 // Load reads the settings from environment, or from the process environment when it is nil.
