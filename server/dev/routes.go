@@ -12,6 +12,7 @@ func (server *devServer) newHandler() http.Handler {
 	router := http.NewServeMux()
 	router.Handle("/", server.app.Handler)
 	router.HandleFunc("PUT /dev/clock", server.putClock)
+	router.HandleFunc("GET /dev/mail", server.listMail)
 	return allowCrossOriginRequests(router)
 }
 
@@ -38,6 +39,20 @@ func (server *devServer) setClock(ctx context.Context, now time.Time) error {
 		}
 	}
 	return server.app.RunJobs(ctx)
+}
+
+// listMail first sends the mail that is due, so that a test need not wait for the job.
+func (server *devServer) listMail(response http.ResponseWriter, request *http.Request) {
+	if err := server.app.RunJobs(request.Context()); err != nil {
+		http.Error(response, err.Error(), http.StatusInternalServerError)
+		return
+	}
+	writeItems(response, server.mailSender.ListMail())
+}
+
+func writeItems(response http.ResponseWriter, items any) {
+	response.Header().Set("Content-Type", "application/json")
+	_ = json.NewEncoder(response).Encode(map[string]any{"items": items}) // It fails only when the client is gone.
 }
 
 // allowCrossOriginRequests admits the browser preview, which is served from another port.

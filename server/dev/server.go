@@ -20,8 +20,9 @@ import (
 
 // devServer is the app together with the fakes that it was given.
 type devServer struct {
-	app   *app.App
-	clock *fake.Clock
+	app        *app.App
+	clock      *fake.Clock
+	mailSender *fake.MailSender
 	// seeder is nil when --office replaces the demo office.
 	seeder *demo.Seeder
 }
@@ -38,13 +39,14 @@ func runServer(command *cobra.Command, options options) (err error) {
 	if err != nil {
 		return err
 	}
-	server := &devServer{clock: &fake.Clock{}}
+	server := &devServer{clock: &fake.Clock{}, mailSender: &fake.MailSender{}}
 	if !options.now.IsZero() {
 		server.clock.Set(options.now)
 	}
 	server.app, err = app.New(ctx, settings, app.Dependencies{
-		Clock:  server.clock,
-		Logger: slog.New(slog.NewTextHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
+		Clock:      server.clock,
+		MailSender: server.mailSender,
+		Logger:     slog.New(slog.NewTextHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
 	})
 	if err != nil {
 		return err

@@ -9,6 +9,7 @@ import (
 	"alcove/server/internal/app"
 	"alcove/server/internal/clock"
 	"alcove/server/internal/config"
+	"alcove/server/internal/mail"
 )
 
 // runWithApp returns a cobra RunE function that passes the production app to run.
@@ -18,9 +19,14 @@ func runWithApp(run func(command *cobra.Command, application *app.App, arguments
 		if err != nil {
 			return err
 		}
+		mailSender, err := mail.NewSMTPSender(settings.SMTP)
+		if err != nil {
+			return err
+		}
 		application, err := app.New(command.Context(), settings, app.Dependencies{
-			Clock:  clock.System{},
-			Logger: slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
+			Clock:      clock.System{},
+			MailSender: mailSender,
+			Logger:     slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
 		})
 		if err != nil {
 			return err

@@ -15,6 +15,7 @@ import (
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi"
 	"alcove/server/internal/importer"
+	"alcove/server/internal/mail"
 	"alcove/server/internal/realtime"
 )
 
@@ -22,6 +23,8 @@ import (
 type Dependencies struct {
 	Clock  clock.Clock
 	Logger *slog.Logger
+	// MailSender is nil when mail is not configured.
+	MailSender mail.Sender
 }
 
 // App is the wired application. The CLI and tests call its services directly.
@@ -30,6 +33,7 @@ type App struct {
 	Dependencies
 	Config   config.Config
 	Importer *importer.Service
+	Outbox   *mail.Outbox
 	// Handler serves the API. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 	jobs    []*job
@@ -50,6 +54,7 @@ func New(ctx context.Context, config config.Config, dependencies Dependencies) (
 
 func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Hub = realtime.NewHub()
+	app.Outbox = mail.NewOutbox(app.DB, app.Clock, app.MailSender, app.Logger)
 	app.Buildings = building.NewService(app.DB)
 	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub)
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {

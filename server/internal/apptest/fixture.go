@@ -25,7 +25,8 @@ const Today = "2027-02-09"
 type Fixture struct {
 	*app.App
 	Office
-	Clock *fake.Clock
+	Clock      *fake.Clock
+	MailSender *fake.MailSender
 	// Employee and Manager belong to Office.
 	Employee model.Actor
 	Manager  model.Actor
@@ -45,10 +46,11 @@ func NewFixture(t testing.TB, environments ...map[string]string) *Fixture {
 	settings, err := config.Load(variables)
 	require.NoError(t, err)
 
-	fixture := &Fixture{t: t, Clock: &fake.Clock{}, log: &logBuffer{}}
+	fixture := &Fixture{t: t, Clock: &fake.Clock{}, MailSender: &fake.MailSender{}, log: &logBuffer{}}
 	fixture.App, err = app.New(t.Context(), settings, app.Dependencies{
-		Clock:  fixture.Clock,
-		Logger: slog.New(slog.NewTextHandler(fixture.log, nil)),
+		Clock:      fixture.Clock,
+		MailSender: fixture.MailSender,
+		Logger:     slog.New(slog.NewTextHandler(fixture.log, nil)),
 	})
 	require.NoError(t, err)
 	t.Cleanup(func() {
