@@ -312,6 +312,68 @@ paths:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Stickers and lockers
+  /scan/{tagCode}:
+    get:
+      operationId: resolveScan
+      summary: Find the space of a sticker and what the user can do there now
+      description: Writes nothing. An unknown or rotated code gives 404.
+      x-access: licensed
+      parameters:
+        - { name: tagCode, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The space and the next step.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScanResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /s/{tagCode}:
+    get:
+      operationId: getStickerPage
+      summary: Get the page at the URL of a sticker, which links to the app
+      x-access: public
+      security: []
+      parameters:
+        - name: tagCode
+          in: path
+          required: true
+          schema: { type: string, pattern: '^[A-Za-z0-9_-]{1,64}$' }
+        - { name: Accept-Language, in: header, schema: { type: string, maxLength: 1000 } }
+      responses:
+        '200':
+          description: The same page whether or not the code exists.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /lockers:
+    get:
+      operationId: listLockers
+      summary: List the bookable lockers on a floor with their availability for one day
+      x-access: licensed
+      parameters:
+        - { name: floorId, in: query, required: true, schema: { type: string } }
+        - name: nearBookingId
+          in: query
+          description: |
+            An own booking that sets the day and the point to measure from. When omitted, the day
+            is today and the booking is the user's current or next room or desk on the floor.
+          schema: { type: string }
+      responses:
+        '200':
+          description: The lockers, by distance from `nearSpace`, or by name without one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [date, items]
+                properties:
+                  date: { type: string, format: date }
+                  nearSpace: { $ref: '#/components/schemas/SpaceSummary' }
+                  items: { type: array, items: { $ref: '#/components/schemas/Locker' } }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Live updates
   /events:
     get:
@@ -639,6 +701,53 @@ components:
         date: { type: string, format: date }
         arrivalAt: { type: string, format: date-time }
         title: { type: string, maxLength: 200, description: An empty string removes the title. }
+
+    # Stickers and lockers
+    ScanResult:
+      type: object
+      required: [outcome, space]
+      properties:
+        outcome: { $ref: '#/components/schemas/ScanOutcome' }
+        space: { $ref: '#/components/schemas/SpaceSummary' }
+        booking: { $ref: '#/components/schemas/Booking' }
+        offer: { $ref: '#/components/schemas/ScanOffer' }
+        busyFrom:
+          type: string
+          format: date-time
+          description: The start of the next booking today, when the space is free now.
+        busyUntil:
+          type: string
+          format: date-time
+          description: When the space is free again, when it is booked now.
+    ScanOutcome:
+      type: string
+      enum:
+        - checkIn # The check-in window of `booking` is open.
+        - checkOut # `booking` is checked in.
+        - startEarly # `booking` is later today and can move to `offer.start`.
+        - tooEarly # `booking` is later today and cannot start now.
+        - instantBooking # The space can be booked as in `offer`.
+        - taken # The space is booked until `busyUntil`.
+        - bookedLater # The space is free, but a booking from `busyFrom` leaves no room for another.
+        - lockerLimit # The user has had a locker today.
+        - notBookable
+    ScanOffer:
+      type: object
+      description: The times of a booking that starts now.
+      required: [start, ends]
+      properties:
+        start: { type: string, format: date-time }
+        ends:
+          type: array
+          description: The ends to choose from, the latest last. Empty if no new booking fits.
+          items: { type: string, format: date-time }
+    Locker:
+      type: object
+      required: [space, status]
+      properties:
+        space: { $ref: '#/components/schemas/SpaceSummary' }
+        status: { $ref: '#/components/schemas/LockerStatus' }
+    LockerStatus: { type: string, enum: [free, booked, mine] }
 
     # Live updates
     Event:

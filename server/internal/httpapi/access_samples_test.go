@@ -25,6 +25,7 @@ func createPathValues(t *testing.T, fixture *apptest.Fixture) map[string]string 
 	return map[string]string{
 		"buildingId": fixture.Building.ID,
 		"floorId":    fixture.Floor.ID,
+		"tagCode":    room.TagCode,
 		"spaceId":    room.ID,
 		"bookingId":  fixture.BookRoom(fixture.Employee, room, "14:00", "15:00").ID,
 	}
