@@ -43,7 +43,8 @@ func (source *source) readYAML(file string, schema mappingSchema) (mapping, bool
 	if !ok {
 		return mapping{}, false
 	}
-	tree, err := parser.ParseBytes([]byte(text), 0)
+	// Text pasted from a web page has no-break spaces, which YAML does not count as white space.
+	tree, err := parser.ParseBytes([]byte(strings.ReplaceAll(text, "\u00a0", " ")), 0)
 	if err != nil {
 		location, message := Location{File: file}, err.Error()
 		if syntaxError, ok := errors.AsType[yaml.Error](err); ok && syntaxError.GetToken() != nil {

@@ -60,10 +60,10 @@ func renderPreview(floor floorEntry, spaces []spaceEntry) (string, error) {
 	root := document.Root()
 	root.CreateAttr("viewBox",
 		fmt.Sprint(plan.MinX-margin, plan.MinY-margin, plan.Width+2*margin, plan.Height+2*margin))
-	root.CreateAttr("style", "background: white")
+	root.CreateAttr("style", "background: white; font-family: sans-serif")
 
 	canvas := overlay{unit: unit, group: addElement(root, "g", attributes{
-		"font-family": "sans-serif", "font-size": unit, "text-anchor": "middle", "stroke-width": unit / 12,
+		"font-size": unit, "text-anchor": "middle", "stroke-width": unit / 12,
 	})}
 	canvas.drawGrid(plan)
 	for _, department := range floor.Departments {

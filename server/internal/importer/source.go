@@ -58,5 +58,9 @@ func (source *source) readText(name string, maxMegabytes int) (string, bool) {
 		source.problems.addf(location, `text is not valid UTF-8; save the file as UTF-8 (in Excel: "CSV UTF-8")`)
 		return "", false
 	}
+	if strings.TrimSpace(validText) == "" {
+		source.problems.addf(Location{File: name}, "file is empty")
+		return "", false
+	}
 	return validText, true
 }

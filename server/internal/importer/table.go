@@ -87,6 +87,10 @@ func findHeader(text string, schema tableSchema) table {
 			if errors.Is(err, io.EOF) {
 				break
 			}
+			// A value under a trailing empty heading may have been shifted there by an unquoted delimiter.
+			for len(headings) > 0 && !hasText(headings[len(headings)-1]) {
+				headings = headings[:len(headings)-1]
+			}
 			columns, matchCount := matchColumns(headings, knownColumns)
 			if err == nil && matchCount > bestMatchCount {
 				headerRow, _ := reader.FieldPos(0)
@@ -149,8 +153,7 @@ func (source *source) newTableRecord(table table, schema tableSchema, values []s
 	for index, value := range values {
 		if index >= len(table.columns) && hasText(value) {
 			source.problems.addf(record.location,
-				`row has %d values but the header has %d; enclose a value that contains %q in ""`,
-				len(values), len(table.columns), table.delimiter)
+				`%.80q has no heading; add one, or enclose a value that contains %q in ""`, value, table.delimiter)
 			break
 		}
 		if index < len(table.columns) && table.columns[index] != "" {
