@@ -374,6 +374,174 @@ paths:
                   items: { type: array, items: { $ref: '#/components/schemas/Locker' } }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Visitors
+  /bookings/{bookingId}/visitors:
+    post:
+      operationId: addBookingVisitor
+      summary: Invite a visitor to an own room booking
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitorRequest' }
+      responses:
+        '201': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+  /buildings/{buildingId}/visitors:
+    get:
+      operationId: listBuildingVisitors
+      summary: List today's visitors of a building, and everyone who is still on site
+      x-access: manager
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+      responses:
+        '200':
+          description: Visitors by `expectedAt`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Visitor' } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: inviteVisitor
+      summary: Invite a visitor without a booking; `expectedAt` is required
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitorRequest' }
+      responses:
+        '201': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+  /buildings/{buildingId}/walk-ins:
+    post:
+      operationId: registerWalkIn
+      summary: Register an unannounced visitor as arrived, and tell their host
+      x-access: manager
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/WalkInRequest' }
+      responses:
+        '201': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+  /visitors:
+    get:
+      operationId: listOwnVisitors
+      summary: List own visitors from today on, and those who are still on site
+      x-access: licensed
+      responses:
+        '200':
+          description: Visitors by `expectedAt`, from every building.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Visitor' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /visitors/{visitorId}:
+    parameters:
+      - $ref: '#/components/parameters/VisitorId'
+    get:
+      operationId: getVisitor
+      summary: Get an own visitor or, as a manager, any visitor
+      x-access: licensed
+      responses:
+        '200': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateVisitor
+      summary: Change an expected visitor, as their host or a manager
+      x-access: licensed
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitorChanges' }
+      responses:
+        '200': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+  /visitors/{visitorId}/cancel:
+    post:
+      operationId: cancelVisitor
+      summary: Cancel an expected visitor, as their host or a manager
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/VisitorId'
+      responses:
+        '200': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+  /visitors/{visitorId}/status:
+    put:
+      operationId: setVisitorStatus
+      summary: Mark an arrival or a departure, or undo the last of them
+      x-access: manager
+      parameters:
+        - $ref: '#/components/parameters/VisitorId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [status]
+              properties:
+                status: { type: string, enum: [expected, arrived, left] }
+      responses:
+        '200': { $ref: '#/components/responses/Visitor' }
+        default: { $ref: '#/components/responses/Problem' }
+  /visitor-contacts:
+    get:
+      operationId: listVisitorContacts
+      summary: List the people whom the user has registered as visitors
+      x-access: licensed
+      responses:
+        '200':
+          description: At most 100 distinct people, most recent visit first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/VisitorContact' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /visitor-hosts:
+    get:
+      operationId: searchVisitorHosts
+      summary: Find the host of a walk-in by name, ignoring case and accents
+      x-access: manager
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+      responses:
+        '200':
+          description: At most 20 active users, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/VisitorHost' } }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Live updates
   /events:
     get:
@@ -403,6 +571,7 @@ components:
     BuildingId: { name: buildingId, in: path, required: true, schema: { type: string } }
     FloorId: { name: floorId, in: path, required: true, schema: { type: string } }
     SpaceId: { name: spaceId, in: path, required: true, schema: { type: string } }
+    VisitorId: { name: visitorId, in: path, required: true, schema: { type: string } }
     SearchText: { name: q, in: query, required: true, schema: { type: string, maxLength: 200 } }
     IdempotencyKey:
       name: Idempotency-Key
@@ -440,6 +609,11 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/User' }
+    Visitor:
+      description: The visitor.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Visitor' }
     Booking:
       description: The booking.
       content:
@@ -479,11 +653,14 @@ components:
         - check_in_not_open # 409
         - not_checked_in # 409
         - start_locked # 409: the booking is checked in
+        - visitor_limit # 409: 100 per booking
+        - visitor_status_conflict # 409: the status of the visitor does not allow the change
         - payload_too_large # 413
         - booking_too_short # 422
         - booking_too_long # 422
         - booking_in_past # 422
         - booking_too_far_ahead # 422
+        - visit_time_invalid # 422
         - idempotency_key_reused # 422
         - too_many_attempts # 429
         - internal_error # 500
@@ -671,6 +848,10 @@ components:
           description: Within the limits of 4 extensions and 8 hours. 0 for desks and lockers.
         source: { $ref: '#/components/schemas/BookingSource' }
         calendarEventId: { type: string }
+        visitors:
+          type: array
+          description: Omitted for all but the owner. Includes cancelled visitors.
+          items: { $ref: '#/components/schemas/Visitor' }
         version: { type: integer }
     BookingRequest:
       type: object
@@ -686,6 +867,11 @@ components:
         arrivalAt: { type: string, format: date-time }
         title: { type: string, maxLength: 200 }
         checkIn: { type: boolean, description: Also check in. The check-in window must be open. }
+        visitors:
+          type: array
+          description: Rooms only.
+          maxItems: 100
+          items: { $ref: '#/components/schemas/VisitorRequest' }
         replacesBookingId:
           type: string
           maxLength: 200
@@ -749,6 +935,78 @@ components:
         status: { $ref: '#/components/schemas/LockerStatus' }
     LockerStatus: { type: string, enum: [free, booked, mine] }
 
+    # Visitors
+    VisitorStatus: { type: string, enum: [expected, arrived, left, cancelled] }
+    InvitationStatus:
+      type: string
+      description: The state of the latest mail to a visitor. Omitted when there is no `email`.
+      enum:
+        - pending
+        - sent
+        - failed
+        - notSent # The server had no SMTP settings.
+    Visitor:
+      type: object
+      required: [id, hostId, hostName, buildingId, buildingName, timezone, name, expectedAt, status]
+      properties:
+        id: { type: string }
+        hostId: { type: string }
+        hostName: { type: string }
+        buildingId: { type: string }
+        buildingName: { type: string }
+        timezone: { type: string }
+        bookingId: { type: string }
+        bookingStatus: { $ref: '#/components/schemas/BookingStatus' }
+        roomName: { type: string }
+        name: { type: string }
+        company: { type: string }
+        email: { type: string }
+        expectedAt: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/VisitorStatus' }
+        arrivedAt: { type: string, format: date-time }
+        leftAt: { type: string, format: date-time }
+        invitationStatus: { $ref: '#/components/schemas/InvitationStatus' }
+    VisitorRequest:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 200 }
+        company: { type: string, maxLength: 200 }
+        email: { type: string, maxLength: 254, description: The invitation goes to this address. }
+        expectedAt:
+          type: string
+          format: date-time
+          description: With a booking, its start by default, and at most 24 hours earlier.
+    VisitorChanges:
+      type: object
+      description: An empty string removes `company` or `email`.
+      properties:
+        name: { type: string, minLength: 1, maxLength: 200 }
+        company: { type: string, maxLength: 200 }
+        email: { type: string, maxLength: 254 }
+        expectedAt: { type: string, format: date-time }
+    WalkInRequest:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 200 }
+        company: { type: string, maxLength: 200 }
+        hostId: { type: string, maxLength: 200, description: The caller by default. }
+    VisitorContact:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string }
+        company: { type: string }
+        email: { type: string }
+    VisitorHost:
+      type: object
+      required: [id, displayName, email]
+      properties:
+        id: { type: string }
+        displayName: { type: string }
+        email: { type: string }
+
     # Live updates
     Event:
       type: object
@@ -762,4 +1020,5 @@ components:
       enum:
         - ready # The token was accepted.
         - floorChanged # The availability on `floorId` changed; at most one a second per floor.
+        - visitorsChanged # An own visitor changed or, for a manager, any visitor.
         - bookingChanged # The own booking `bookingId` changed.

@@ -25,6 +25,10 @@ export const errors: Translations['errors'] = {
   check_in_not_open: 'Zum Einchecken ist es noch zu früh.',
   not_checked_in: 'Du hast noch nicht eingecheckt.',
   start_locked: 'Du hast eingecheckt, daher steht der Beginn fest.',
+  visitor_limit: 'Eine Buchung kann höchstens 100 Gäste haben.',
+  visitor_status_conflict: 'Dieser Besuch wurde gerade geändert. Prüfe ihn und versuche es erneut.',
+  visit_time_invalid:
+    'Wähle eine Ankunftszeit innerhalb des nächsten Jahres und nicht nach dem Ende des Meetings.',
   payload_too_large: 'Das ist zu groß zum Senden.',
   booking_too_short: 'Eine Raumbuchung dauert mindestens 15 Minuten.',
   booking_too_long: 'Eine Raumbuchung dauert höchstens 8 Stunden.',
