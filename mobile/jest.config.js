@@ -33,5 +33,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/server/buildDevServer.ts',
   testTimeout: 60_000,
 };

@@ -1,0 +1,40 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+
+import { networkState, type Fault } from './setup/networkAdapter';
+
+/** Requests of the app since the test began, each as `METHOD /path`. */
+export function listRequests(): string[] {
+  return networkState.requests;
+}
+
+/** While false, connections fail although the device has a network. */
+export function setServerAvailable(isAvailable: boolean): void {
+  networkState.isAvailable = isAvailable;
+  if (!isAvailable) networkState.sockets.forEach((socket) => socket.terminate());
+}
+
+export function setFlightMode(isEnabled: boolean): void {
+  const state = { isConnected: !isEnabled } as NetInfoState;
+  setServerAvailable(!isEnabled);
+  const addEventListener = jest.mocked(NetInfo.addEventListener);
+  // Like the library, report the current state to a listener that is added later.
+  addEventListener.mockImplementation((listener) => {
+    listener(state);
+    return jest.fn();
+  });
+  act(() => addEventListener.mock.lastCall?.[0](state));
+}
+
+/** Applies `fault` to the requests that match `METHOD /path`. Returns the function that removes it. */
+export function injectFault(request: string | RegExp, fault: Fault): () => void {
+  networkState.faults.set(request, fault);
+  return () => networkState.faults.delete(request);
+}
+
+export function resetNetwork(): void {
+  jest.mocked(NetInfo.addEventListener).mockClear();
+  setFlightMode(false);
+  networkState.faults.clear();
+  networkState.requests = [];
+}
