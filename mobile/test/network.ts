@@ -1,6 +1,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 
+import type { RequestPattern } from './server/requestPattern';
 import { networkState, type Fault } from './setup/networkAdapter';
 
 /** Requests of the app since the test began, each as `METHOD /path`. */
@@ -27,9 +28,9 @@ export function setFlightMode(isEnabled: boolean): void {
 }
 
 /** Applies `fault` to the requests that match `METHOD /path`. Returns the function that removes it. */
-export function injectFault(request: string | RegExp, fault: Fault): () => void {
-  networkState.faults.set(request, fault);
-  return () => networkState.faults.delete(request);
+export function injectFault(pattern: RequestPattern, fault: Fault): () => void {
+  networkState.faults.set(pattern, fault);
+  return () => networkState.faults.delete(pattern);
 }
 
 export function resetNetwork(): void {

@@ -10,6 +10,7 @@ import NodeWebSocket from 'ws';
 import type { Schemas } from '@/types/api';
 
 import { testClientHeader } from '../server/ApiUser';
+import { describeRequest, matchesRequest, type RequestPattern } from '../server/requestPattern';
 
 /** `pending` never reaches the server. `lostReply` does, but its reply never arrives. */
 export type Fault = 'pending' | 'lostReply' | { status: number; code?: Schemas['ErrorCode'] };
@@ -27,14 +28,14 @@ interface NativeRequestInit {
 
 export const networkState = {
   isAvailable: true,
-  faults: new Map<string | RegExp, Fault>(),
+  faults: new Map<RequestPattern, Fault>(),
   requests: [] as string[],
   sockets: new Set<NodeWebSocket>(),
 };
 
 function findFault(request: string): Fault | undefined {
   return [...networkState.faults].find(([pattern]) =>
-    typeof pattern === 'string' ? pattern === request : pattern.test(request),
+    matchesRequest(pattern, request),
   )?.[1];
 }
 
@@ -61,7 +62,7 @@ async function sendOverHttp(url: string, init: NativeRequestInit, body: Uint8Arr
 async function sendWithFaults(url: string, init: NativeRequestInit, body: Uint8Array | null): Promise<Reply> {
   if (init.headers.some(([name]) => name === testClientHeader)) return sendOverHttp(url, init, body);
 
-  const request = `${init.method} ${new URL(url).pathname}`;
+  const request = describeRequest(init.method, url);
   networkState.requests.push(request);
   if (!networkState.isAvailable) throw new Error(`connection refused: ${request}`);
 

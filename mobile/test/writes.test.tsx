@@ -1,0 +1,73 @@
+import { MutationObserver } from '@tanstack/react-query';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { callApi } from '@/services/apiClient';
+import { queryClient } from '@/services/queryClient';
+
+import { injectFault, listRequests, setFlightMode } from './network';
+import { renderSignedInApp } from './renderApp';
+import { shortenRequestTimeout } from './requestTimeouts';
+import { findDashboard } from './signInSteps';
+
+/** Stands for any write of the app: they all share the client and the mutation defaults. */
+function shareLocation(onSuccess = jest.fn()) {
+  const observer = new MutationObserver(queryClient, {
+    mutationFn: () => callApi((api) => api.PATCH('/me', { body: { shareLocation: true } })),
+    onSuccess,
+  });
+  return observer.mutate().catch(() => undefined);
+}
+
+it('blocks a write in flight mode with a toast', async () => {
+  await renderSignedInApp();
+  setFlightMode(true);
+
+  await shareLocation();
+
+  expect(await screen.findByText('You’re offline. Nothing was saved.')).toBeOnTheScreen();
+});
+
+it('does not send a blocked write after reconnecting', async () => {
+  await renderSignedInApp();
+  setFlightMode(true);
+  await shareLocation();
+  const requestCount = listRequests().length;
+
+  setFlightMode(false);
+  await waitFor(() => expect(listRequests().slice(requestCount)).toContain('GET /me'));
+
+  expect(listRequests()).not.toContain('PATCH /me');
+});
+
+it('completes a timed-out write through the Retry toast', async () => {
+  const { user, apiUser } = await renderSignedInApp();
+  const onSuccess = jest.fn();
+  shortenRequestTimeout();
+  const removeFault = injectFault('PATCH /me', 'pending');
+  await shareLocation(onSuccess);
+  removeFault();
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(onSuccess).toHaveBeenCalledTimes(1));
+  expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject({ shareLocation: true });
+});
+
+it('shows the licence message for an unlicensed type without locking the app', async () => {
+  await renderSignedInApp();
+  injectFault('PATCH /me', { status: 403, code: 'licence_required' });
+
+  await shareLocation();
+
+  expect(await screen.findByText(/licence doesn’t cover this type of space/)).toBeOnTheScreen();
+  expect(await findDashboard()).toBeOnTheScreen();
+});
+
+it('returns to sign-in when a write gets a 401', async () => {
+  await renderSignedInApp();
+  injectFault('PATCH /me', { status: 401, code: 'unauthenticated' });
+
+  await shareLocation();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
