@@ -15,7 +15,7 @@ function shareLocation(onSuccess = jest.fn()) {
     mutationFn: () => callApi((api) => api.PATCH('/me', { body: { shareLocation: true } })),
     onSuccess,
   });
-  return observer.mutate().catch(() => undefined);
+  return observer.mutate(undefined).catch(() => undefined);
 }
 
 it('blocks a write in flight mode with a toast', async () => {
