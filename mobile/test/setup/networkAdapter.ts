@@ -118,11 +118,12 @@ class TrackedWebSocket extends NodeWebSocket {
 }
 
 export function installNetworkAdapter(): void {
-  const { Headers, Request, Response } = jest.requireActual('whatwg-fetch');
-  const FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
-  jest.requireActual('expo/src/winter/FormData').installFormDataPatch(FormData);
+  // Comes first: importing whatwg-fetch reads the global `fetch`, which loads this module.
   jest.doMock('expo/src/winter/fetch/ExpoFetchModule', () => ({
     ExpoFetchModule: { NativeRequest, NativeResponse },
   }));
+  const { Headers, Request, Response } = jest.requireActual('whatwg-fetch');
+  const FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+  jest.requireActual('expo/src/winter/FormData').installFormDataPatch(FormData);
   Object.assign(globalThis, { Headers, Request, Response, FormData, WebSocket: TrackedWebSocket });
 }
