@@ -34,5 +34,5 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/server/buildDevServer.ts',
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

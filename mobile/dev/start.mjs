@@ -12,7 +12,9 @@ const host = options.localhost ? '127.0.0.1' : '0.0.0.0';
 function findFreePort(port) {
   return new Promise((resolve, reject) => {
     const server = createServer();
-    server.once('error', (error) => (error.code === 'EADDRINUSE' ? resolve(findFreePort(port + 1)) : reject(error)));
+    server.once('error', (error) =>
+      error.code === 'EADDRINUSE' ? resolve(findFreePort(port + 1)) : reject(error),
+    );
     server.listen(port, host, () => server.close(() => resolve(port)));
   });
 }
@@ -42,8 +44,10 @@ const commands = [
   },
 ];
 
-concurrently(commands, { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' }).result.catch(
-  () => {
-    process.exitCode = 1;
-  },
-);
+concurrently(commands, {
+  raw: true,
+  killOthersOn: ['success', 'failure'],
+  successCondition: 'first',
+}).result.catch(() => {
+  process.exitCode = 1;
+});

@@ -30,7 +30,12 @@ export default defineConfig({
     command: 'expo start --localhost --port 0 --max-workers 2',
     cwd: '../dev',
     // Expo searches upwards from RCT_METRO_PORT. A random start keeps concurrent runs apart.
-    env: { RCT_METRO_PORT: String(randomInt(20_000, 30_000)), CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      RCT_METRO_PORT: String(randomInt(20_000, 30_000)),
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     // Playwright passes the named group to the workers as METRO_URL.
     wait: { stdout: /Waiting on (?<metro_url>http:\S+)/ },
     stderr: 'ignore',

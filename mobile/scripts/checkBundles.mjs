@@ -17,7 +17,9 @@ function listFailures(platform) {
   const { sources } = readJson(`${bundle}.map`);
   console.log(`${platform}: ${size} bytes of bytecode from ${sources.length} modules`);
 
-  const failures = sources.filter((source) => developmentSource.test(source)).map((source) => `contains ${source}`);
+  const failures = sources
+    .filter((source) => developmentSource.test(source))
+    .map((source) => `contains ${source}`);
   // Proves that the source map names files in the form that `developmentSource` expects.
   if (!sources.includes(entrySource)) failures.push(`source map does not list ${entrySource}`);
   if (size >= maxBytecodeSize) failures.push(`size ${size} must be below ${maxBytecodeSize} bytes`);

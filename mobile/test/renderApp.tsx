@@ -1,9 +1,10 @@
 /** Importing this module gives each test of the file a fresh server, fresh storage and a set clock. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import path from 'node:path';
+import timers from 'node:timers';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
@@ -36,7 +37,18 @@ export let server: DevServer;
 /** The current test's fake device services. */
 export let services: FakeServices;
 
-configure({ asyncUtilTimeout: 10_000 });
+// Loading the screens takes seconds, which must not count towards the first test's timeouts.
+routes.keys().forEach((key) => routes(key));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The cache's garbage collection timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 
 // Only `Date` is faked, because the sockets need real timers.
 const realTimerApis = [

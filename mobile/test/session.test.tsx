@@ -104,6 +104,8 @@ describe('licence', () => {
 
     await renderSignedInApp();
 
-    await waitFor(() => expect(listRequests().filter((request) => request === 'GET /me').length).toBeGreaterThan(1));
+    await waitFor(() =>
+      expect(listRequests().filter((request) => request === 'GET /me').length).toBeGreaterThan(1),
+    );
   });
 });

@@ -8,7 +8,9 @@ describe('getErrorMessage', () => {
   });
 
   it('gives a general message for a code without a translation', () => {
-    expect(getErrorMessage(new ApiError('method_not_allowed'))).toBe('Something went wrong. Please try again.');
+    expect(getErrorMessage(new ApiError('method_not_allowed'))).toBe(
+      'Something went wrong. Please try again.',
+    );
   });
 
   it('hides the text of any other error', () => {

@@ -44,7 +44,11 @@ export class DevServer {
 
   /** Stops the server's clock at `now` and runs the jobs that are due. */
   async setClock(now: string): Promise<void> {
-    const init = { method: 'PUT', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify({ now }) };
+    const init = {
+      method: 'PUT',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ now }),
+    };
     await sendTestRequest(new Request(`${this.url}/dev/clock`, init));
   }
 

@@ -34,16 +34,16 @@ export const networkState = {
 };
 
 function findFault(request: string): Fault | undefined {
-  return [...networkState.faults].find(([pattern]) =>
-    matchesRequest(pattern, request),
-  )?.[1];
+  return [...networkState.faults].find(([pattern]) => matchesRequest(pattern, request))?.[1];
 }
 
 function createErrorReply({ status, code }: Exclude<Fault, string>): Reply {
   return {
     status,
     headers: [['Content-Type', code ? 'application/problem+json' : 'text/html']],
-    body: Buffer.from(code ? JSON.stringify({ title: code, status, code, detail: 'injected' }) : '<html></html>'),
+    body: Buffer.from(
+      code ? JSON.stringify({ title: code, status, code, detail: 'injected' }) : '<html></html>',
+    ),
   };
 }
 
