@@ -91,6 +91,52 @@ paths:
         '200': { $ref: '#/components/responses/User' }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Push notifications
+  /me/push:
+    get:
+      operationId: getPushAvailability
+      summary: Report whether the server can send remote notifications
+      x-access: signedIn
+      responses:
+        '200':
+          description: Without a gateway, a client registers no token and schedules reminders itself.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [isAvailable]
+                properties:
+                  isAvailable: { type: boolean }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: registerPushDevice
+      summary: Send reminders and notices to this device until the session ends
+      x-access: signedIn
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [platform, token]
+              properties:
+                platform: { type: string, enum: [ios, android] }
+                token:
+                  type: string
+                  pattern: '^[\w:-]+$'
+                  maxLength: 1024
+                  description: The APNs device token or the FCM registration token.
+      responses:
+        '204': { description: The token replaces any earlier one of the session. }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unregisterPushDevice
+      summary: Stop remote notifications to this device
+      x-access: signedIn
+      responses:
+        '204': { description: The session has no token. }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Buildings and spaces
   /buildings:
     get:
@@ -1015,6 +1061,8 @@ components:
         type: { $ref: '#/components/schemas/EventType' }
         floorId: { type: string }
         bookingId: { type: string }
+        message: { type: string, description: The text of a notice in the language of the user. }
+        route: { type: string, description: The screen of the app that a notice links to. }
     EventType:
       type: string
       enum:
@@ -1022,3 +1070,4 @@ components:
         - floorChanged # The availability on `floorId` changed; at most one a second per floor.
         - visitorsChanged # An own visitor changed or, for a manager, any visitor.
         - bookingChanged # The own booking `bookingId` changed.
+        - notice # Show `message` to the user.
