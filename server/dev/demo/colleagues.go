@@ -12,7 +12,7 @@ import (
 const (
 	attendanceRate = 0.9
 	lockerRate     = 0.3
-	halfHour       = 30 * time.Minute
+	meetingStep    = 30 * time.Minute
 )
 
 // reservedSpaceKeys are never booked by colleagues: the employee's desk and locker, and one space of each type to try.
@@ -103,11 +103,11 @@ func (building building) planDay(day localtime.Day) []model.Booking {
 
 // planMeetings fills about a third of the whole day, so that the map is also busy for a developer who works at night.
 func planMeetings(random *rand.Rand, room model.Space, organisers []model.User, day localtime.Day) (meetings []model.Booking) {
-	start := day.Start().Add(time.Duration(random.IntN(5)) * halfHour)
+	start := day.Start().Add(time.Duration(random.IntN(5)) * meetingStep)
 	for start.Before(day.End()) {
-		length := min(time.Duration(1+random.IntN(3))*halfHour, day.End().Sub(start))
+		length := min(time.Duration(1+random.IntN(3))*meetingStep, day.End().Sub(start))
 		meetings = append(meetings, newMeeting(pickItem(random, organisers), room, pickItem(random, meetingTitles), start, length))
-		start = start.Add(length + time.Duration(2+random.IntN(7))*halfHour)
+		start = start.Add(length + time.Duration(2+random.IntN(7))*meetingStep)
 	}
 	return meetings
 }

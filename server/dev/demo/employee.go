@@ -14,7 +14,7 @@ const (
 	employeeLockerKey = "locker-21"
 	// employeeDayCount days from today on have a desk booking.
 	employeeDayCount = 3
-	quarterHour      = 15 * time.Minute
+	startTimeStep    = 15 * time.Minute
 	minMeetingDelay  = 5 * time.Minute
 )
 
@@ -26,11 +26,11 @@ func (seeder *Seeder) seedEmployee(tx *gorm.DB, now time.Time) error {
 	}
 
 	desk := seeder.spaces[employeeDeskKey]
-	nextStart := now.Add(minMeetingDelay + quarterHour).Truncate(quarterHour)
+	nextStart := now.Add(minMeetingDelay + startTimeStep).Truncate(startTimeStep)
 	meetings := []model.Booking{
 		newMeeting(seeder.employee, seeder.spaces["fjord"], "Quarterly planning", nextStart, time.Hour),
-		newMeeting(seeder.employee, seeder.spaces["dune"], "Supplier review", nextStart.Add(4*time.Hour), 3*quarterHour),
-		newMeeting(seeder.employee, seeder.spaces["polder"], "Design critique", today.AddDays(2).At(11, 0), 6*quarterHour),
+		newMeeting(seeder.employee, seeder.spaces["dune"], "Supplier review", nextStart.Add(4*time.Hour), 45*time.Minute),
+		newMeeting(seeder.employee, seeder.spaces["polder"], "Design critique", today.AddDays(2).At(11, 0), 90*time.Minute),
 	}
 	if err := cancelColleagueMeetings(tx, meetings, now); err != nil {
 		return err

@@ -13,6 +13,7 @@ import (
 
 // fuzzFile checks that any content of the file is either read or refused with located, printable problems.
 func fuzzFile(f *testing.F, name string, seeds ...string) {
+	f.Helper()
 	for _, seed := range seeds {
 		f.Add(seed)
 	}

@@ -33,6 +33,8 @@ func TestRead_NamesFileRowAndCauseInManifest(t *testing.T) {
 		{"plan that is not SVG", "plan.svg }", "users.csv }", `"users.csv" is not a usable plan`},
 		{"area outside the plan", "100,100", "100,5000", "row 17, area: point 100,5000 is outside the plan"},
 		{"list without dashes", "- { key: tea", "{ key: tea", "row 20, serviceItems: expected a list"},
+		{"deep brackets", "Acme", strings.Repeat("[", 1000), "row 3: lists and mappings are nested too deeply"},
+		{"deep lists", "- { key: tea", strings.Repeat("- ", 1000), "row 20: lists and mappings are nested too deeply"},
 		{"second document", "buildings:", "---\nbuildings:", "expected 1 YAML document, found 2"},
 	} {
 		t.Run(test.name, func(t *testing.T) {

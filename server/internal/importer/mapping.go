@@ -7,11 +7,14 @@ import (
 
 	"github.com/goccy/go-yaml"
 	"github.com/goccy/go-yaml/ast"
+	"github.com/goccy/go-yaml/lexer"
 	"github.com/goccy/go-yaml/parser"
+	"github.com/goccy/go-yaml/token"
 )
 
 const (
 	maxYAMLMegabytes = 1
+	maxNestingDepth  = 100
 	// maxMappingCount bounds the expansion of nested aliases.
 	maxMappingCount = 50_000
 )
@@ -44,7 +47,12 @@ func (source *source) readYAML(file string, schema mappingSchema) (mapping, bool
 		return mapping{}, false
 	}
 	// Text pasted from a web page has no-break spaces, which YAML does not count as white space.
-	tree, err := parser.ParseBytes([]byte(strings.ReplaceAll(text, "\u00a0", " ")), 0)
+	tokens := lexer.Tokenize(strings.ReplaceAll(text, "\u00a0", " "))
+	if row, isTooDeep := findDeepNesting(tokens); isTooDeep {
+		source.problems.addf(Location{File: file, Row: row}, "lists and mappings are nested too deeply")
+		return mapping{}, false
+	}
+	tree, err := parser.Parse(tokens, 0)
 	if err != nil {
 		location, message := Location{File: file}, err.Error()
 		if syntaxError, ok := errors.AsType[yaml.Error](err); ok && syntaxError.GetToken() != nil {
@@ -68,6 +76,23 @@ func (source *source) readYAML(file string, schema mappingSchema) (mapping, bool
 		}
 	}
 	return document.readMapping(documents[0].Body, schema)
+}
+
+// findDeepNesting guards the parser, whose memory use is quadratic in the nesting depth.
+func findDeepNesting(tokens token.Tokens) (row int, isTooDeep bool) {
+	bracketDepth := 0
+	for _, current := range tokens {
+		switch current.Type {
+		case token.SequenceStartType, token.MappingStartType:
+			bracketDepth++
+		case token.SequenceEndType, token.MappingEndType:
+			bracketDepth = max(bracketDepth-1, 0)
+		}
+		if bracketDepth > maxNestingDepth || (current.Type == token.SequenceEntryType && current.Position.Column > maxNestingDepth) {
+			return current.Position.Line, true
+		}
+	}
+	return 0, false
 }
 
 func (document *yamlDocument) readMapping(node ast.Node, schema mappingSchema) (mapping, bool) {
