@@ -1,20 +1,16 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { LucideIcon } from 'lucide-react-native';
 import BadgeAlert from 'lucide-react-native/icons/badge-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Logo } from '@/components/ui/Logo';
-import { signOut } from '@/hooks/useAuth';
 import { useMe } from '@/hooks/useMe';
 import { getErrorMessage } from '@/lib/errorMessage';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useThemeColors } from '@/theme/useTheme';
+
+import { AccountLockScreen } from './AccountLockScreen';
 
 function LoadingScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,36 +20,6 @@ function LoadingScreen(): ReactElement {
       <Logo />
       <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
     </View>
-  );
-}
-
-interface LockedScreenProps {
-  meQuery: UseQueryResult;
-  icon: LucideIcon;
-  title: string;
-  message: string;
-}
-
-function LockedScreen({ meQuery: { isFetching, refetch }, ...props }: LockedScreenProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen
-      footer={
-        <>
-          <Button label={t('auth.signOut')} onPress={signOut} />
-          <Button
-            variant="text"
-            label={t('auth.checkAgain')}
-            isLoading={isFetching}
-            onPress={() => void refetch()}
-          />
-        </>
-      }
-    >
-      <View className="grow justify-center">
-        <EmptyState {...props} />
-      </View>
-    </Screen>
   );
 }
 
@@ -67,8 +33,8 @@ function LicenceCheck({ children }: PropsWithChildren): ReactNode {
     if (licenceRoom || licenceDesk) return children;
     const message = t('auth.noLicenceMessage', { organisation: name });
     return (
-      <LockedScreen
-        meQuery={meQuery}
+      <AccountLockScreen
+        query={meQuery}
         icon={BadgeAlert}
         title={t('errors.no_active_licence')}
         message={message}
@@ -77,8 +43,8 @@ function LicenceCheck({ children }: PropsWithChildren): ReactNode {
   }
   if (isPaused) {
     return (
-      <LockedScreen
-        meQuery={meQuery}
+      <AccountLockScreen
+        query={meQuery}
         icon={CloudOff}
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
@@ -87,11 +53,11 @@ function LicenceCheck({ children }: PropsWithChildren): ReactNode {
   }
   if (error) {
     return (
-      <LockedScreen
-        meQuery={meQuery}
+      <AccountLockScreen
+        query={meQuery}
         icon={CloudOff}
         title={t('common.loadFailedTitle')}
-        message={getErrorMessage(error)}
+        message={getErrorMessage(error, t)}
       />
     );
   }

@@ -49,7 +49,7 @@ export function SpaceTimeline({ space, selectedRange }: SpaceTimelineProps): Rea
     if (!entries) {
       if (isPaused) return <Notice message={t('space.timeline.offline')} />;
       return error ? (
-        <Notice message={getErrorMessage(error)} />
+        <Notice message={getErrorMessage(error, t)} />
       ) : (
         <Skeleton className="h-[74px] rounded-input" />
       );

@@ -11,7 +11,7 @@ import { EmptyState } from './EmptyState';
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={CloudAlert} title={t('common.loadFailedTitle')} message={getErrorMessage(error)}>
+    <EmptyState icon={CloudAlert} title={t('common.loadFailedTitle')} message={getErrorMessage(error, t)}>
       <Button label={t('common.retry')} variant="secondary" icon={RotateCw} onPress={onRetry} />
     </EmptyState>
   );
