@@ -13,6 +13,11 @@ info:
     - `signedIn`: any user
     - `licensed`: a user whose organisation has an active licence
     - `manager`: a licensed user with the manager role
+    - `apiKey`: no user
+
+    An API key is a bearer token too. It may call exactly the operations that list its scope in
+    `x-api-key-scopes`, while the organisation has an active licence. A `portal` key names a user in
+    the header `On-Behalf-Of: <e-mail address>` on every request, and acts as that user.
 security:
   - bearerAuth: []
 
@@ -143,6 +148,7 @@ paths:
       operationId: listBuildings
       summary: List the buildings with their floors and departments
       x-access: licensed
+      x-api-key-scopes: [display, portal]
       responses:
         '200':
           description: Buildings by name, floors by level.
@@ -159,6 +165,7 @@ paths:
       operationId: getFloorPlan
       summary: Get the plan of a floor
       x-access: licensed
+      x-api-key-scopes: [display, portal]
       parameters:
         - $ref: '#/components/parameters/FloorId'
       responses:
@@ -173,6 +180,7 @@ paths:
       operationId: listFloorSpaces
       summary: List the spaces of licensed types on a floor
       x-access: licensed
+      x-api-key-scopes: [display, portal]
       parameters:
         - $ref: '#/components/parameters/FloorId'
         - { name: If-None-Match, in: header, schema: { type: string } }
@@ -196,6 +204,7 @@ paths:
       operationId: getFloorAvailability
       summary: List the busy intervals on a floor, for at most 14 days
       x-access: licensed
+      x-api-key-scopes: [display, portal]
       parameters:
         - $ref: '#/components/parameters/FloorId'
         - { name: start, in: query, required: true, schema: { type: string, format: date-time } }
@@ -216,6 +225,7 @@ paths:
       operationId: searchSpaces
       summary: Find spaces by name, ignoring case and accents
       x-access: licensed
+      x-api-key-scopes: [display, portal]
       parameters:
         - $ref: '#/components/parameters/SearchText'
       responses:
@@ -234,6 +244,7 @@ paths:
       operationId: getSpaceTimeline
       summary: List the busy intervals of a space on one day
       x-access: licensed
+      x-api-key-scopes: [display]
       parameters:
         - $ref: '#/components/parameters/SpaceId'
         - name: date
@@ -258,6 +269,7 @@ paths:
       operationId: listBookings
       summary: List own bookings from today on
       x-access: licensed
+      x-api-key-scopes: [portal]
       responses:
         '200':
           description: Bookings by start, without cancelled and replaced ones.
@@ -273,6 +285,7 @@ paths:
       operationId: createBooking
       summary: Book a space
       x-access: licensed
+      x-api-key-scopes: [portal]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -290,6 +303,7 @@ paths:
       operationId: getBooking
       summary: Get an own booking
       x-access: licensed
+      x-api-key-scopes: [portal]
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Problem' }
@@ -297,6 +311,7 @@ paths:
       operationId: updateBooking
       summary: Change the times or the title of an own booking
       x-access: licensed
+      x-api-key-scopes: [portal]
       requestBody:
         required: true
         content:
@@ -310,6 +325,7 @@ paths:
       operationId: cancelBooking
       summary: Cancel an own booking or, as a manager, any booking
       x-access: licensed
+      x-api-key-scopes: [portal]
       parameters:
         - $ref: '#/components/parameters/BookingId'
       responses:
@@ -586,6 +602,99 @@ paths:
                 required: [items]
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/VisitorHost' } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Colleagues and occupancy
+  /colleagues:
+    get:
+      operationId: searchColleagues
+      summary: Find colleagues by the starts of the words of their name, ignoring case and accents
+      description: |
+        A colleague who shares their location is listed only with a room or desk booking today.
+        Any other is listed with `locationHidden`, whether they have a booking or not.
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+      responses:
+        '200':
+          description: At most 20 colleagues, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, isTruncated]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Colleague' } }
+                  isTruncated: { type: boolean, description: More colleagues match. }
+        default: { $ref: '#/components/responses/Problem' }
+  /occupancy:
+    get:
+      operationId: listOccupancy
+      summary: List the latest sensor reading of each space, unless it is older than 10 minutes
+      x-access: licensed
+      x-api-key-scopes: [display]
+      parameters:
+        - name: floorId
+          in: query
+          description: Every floor when omitted.
+          schema: { type: string, maxLength: 200 }
+      responses:
+        '200':
+          description: The readings for spaces of licensed types.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/OccupancyReading' } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: recordOccupancy
+      summary: Report sensor readings, in any order
+      x-access: apiKey
+      x-api-key-scopes: [sensor]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [items]
+              properties:
+                items:
+                  type: array
+                  maxItems: 5000
+                  items: { $ref: '#/components/schemas/SensorReading' }
+      responses:
+        '200':
+          description: Every reading that is not listed in `skipped` was accepted.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [acceptedCount, skipped]
+                properties:
+                  acceptedCount: { type: integer }
+                  skipped: { type: array, items: { $ref: '#/components/schemas/SkippedReading' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /buildings/{buildingId}/occupancy:
+    get:
+      operationId: countBuildingOccupancy
+      summary: Count the rooms and desks that are occupied, booked and free now
+      x-access: manager
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+      responses:
+        '200':
+          description: One item for each floor and licensed type that has bookable spaces.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/OccupancyCounts' } }
         default: { $ref: '#/components/responses/Problem' }
 
   # Live updates
@@ -922,6 +1031,11 @@ components:
           type: string
           maxLength: 200
           description: An own released booking that this one replaces.
+        source: { $ref: '#/components/schemas/BookingSource' }
+        calendarEventId:
+          type: string
+          maxLength: 1024
+          description: Like `source`, for a `portal` API key only.
     BookingChanges:
       type: object
       description: The fields that `BookingRequest` allows for the type of the space.
@@ -1053,6 +1167,70 @@ components:
         displayName: { type: string }
         email: { type: string }
 
+    # Colleagues and occupancy
+    Colleague:
+      type: object
+      required: [id, displayName, locationHidden]
+      properties:
+        id: { type: string }
+        displayName: { type: string }
+        locationHidden: { type: boolean }
+        location: { $ref: '#/components/schemas/ColleagueLocation' }
+    ColleagueLocation:
+      type: object
+      description: The running booking, a room before a desk; else the next today; else the last today.
+      required: [spaceId, spaceName, floorId, floorName, buildingId, buildingName, timezone]
+      properties:
+        spaceId: { type: string }
+        spaceName: { type: string }
+        floorId: { type: string }
+        floorName: { type: string }
+        buildingId: { type: string }
+        buildingName: { type: string }
+        timezone: { type: string }
+        arrivesAt: { type: string, format: date-time, description: Only before the arrival. }
+        endedAt: { type: string, format: date-time, description: Only after the end. }
+    SensorReading:
+      type: object
+      description: Names its space by exactly one of `spaceId` and `spaceKey`.
+      required: [occupied]
+      properties:
+        spaceId: { type: string, maxLength: 200 }
+        spaceKey: { type: string, maxLength: 200, description: The `key` in spaces.csv. }
+        occupied: { type: boolean }
+        measuredAt: { type: string, format: date-time, description: Now when omitted. }
+    SkippedReading:
+      type: object
+      required: [index, reason]
+      properties:
+        index: { type: integer, description: The zero-based index in `items`. }
+        reason:
+          type: string
+          enum:
+            - unknown_space
+            - in_future # by more than a minute
+            - expired # older than 10 minutes
+            - superseded # the space has a later reading
+    OccupancyReading:
+      type: object
+      required: [spaceId, occupied, measuredAt, expiresAt]
+      properties:
+        spaceId: { type: string }
+        occupied: { type: boolean }
+        measuredAt: { type: string, format: date-time }
+        expiresAt: { type: string, format: date-time, description: Ignore a cached reading after this. }
+    OccupancyCounts:
+      type: object
+      description: Each bookable space is counted once, as occupied, else booked, else free.
+      required: [floorId, type, occupiedCount, bookedCount, freeCount, sensorCount]
+      properties:
+        floorId: { type: string }
+        type: { $ref: '#/components/schemas/SpaceType' }
+        occupiedCount: { type: integer }
+        bookedCount: { type: integer }
+        freeCount: { type: integer }
+        sensorCount: { type: integer, description: The spaces that have a current reading. }
+
     # Live updates
     Event:
       type: object
@@ -1069,5 +1247,6 @@ components:
         - ready # The token was accepted.
         - floorChanged # The availability on `floorId` changed; at most one a second per floor.
         - visitorsChanged # An own visitor changed or, for a manager, any visitor.
+        - occupancyChanged # A space on `floorId` became occupied or vacant; coalesced likewise.
         - bookingChanged # The own booking `bookingId` changed.
         - notice # Show `message` to the user.

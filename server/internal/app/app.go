@@ -8,14 +8,17 @@ import (
 	"net/http"
 
 	"alcove/server/internal/account"
+	"alcove/server/internal/apikey"
 	"alcove/server/internal/booking"
 	"alcove/server/internal/building"
 	"alcove/server/internal/clock"
+	"alcove/server/internal/colleague"
 	"alcove/server/internal/config"
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi"
 	"alcove/server/internal/importer"
 	"alcove/server/internal/mail"
+	"alcove/server/internal/occupancy"
 	"alcove/server/internal/realtime"
 )
 
@@ -60,6 +63,9 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {
 		return err
 	}
+	app.APIKeys = apikey.NewService(app.DB, app.Clock)
+	app.Colleagues = colleague.NewService(app.DB, app.Clock)
+	app.Occupancy = occupancy.NewService(app.DB, app.Clock, app.Hub)
 	app.Importer = importer.NewService(app.DB)
 
 	app.jobs = app.listJobs()

@@ -1,7 +1,6 @@
 package booking
 
 import (
-	"cmp"
 	"context"
 	"crypto/sha256"
 	"encoding/hex"
@@ -25,8 +24,9 @@ type CreateInput struct {
 	CheckIn bool
 	// ReplacesBookingID names a released booking of the same user.
 	ReplacesBookingID string
-	// Source defaults to model.SourceApp.
-	Source model.BookingSource
+	// Source and CalendarEventID are for a portal key only.
+	Source          model.BookingSource
+	CalendarEventID string
 	// IdempotencyKey makes a repeated call with equal input return the first booking.
 	IdempotencyKey string
 }
@@ -70,6 +70,10 @@ func (service *Service) createBooking(tx *gorm.DB, actor model.Actor, input Crea
 
 // buildBooking applies every rule that does not depend on other bookings.
 func buildBooking(db *gorm.DB, actor model.Actor, input CreateInput, now time.Time) (model.Booking, error) {
+	source, err := getSource(actor, input)
+	if err != nil {
+		return model.Booking{}, err
+	}
 	space, err := building.GetLicensedSpace(db, actor, input.SpaceID)
 	if err != nil {
 		return model.Booking{}, err
@@ -93,7 +97,8 @@ func buildBooking(db *gorm.DB, actor model.Actor, input CreateInput, now time.Ti
 		Schedule:        schedule,
 		RequiresCheckIn: space.Type != model.SpaceLocker,
 		Status:          model.BookingReserved,
-		Source:          cmp.Or(input.Source, model.SourceApp),
+		Source:          source,
+		CalendarEventID: input.CalendarEventID,
 		Version:         1,
 	}
 	if err := setTitle(&booking, input.Title); err != nil {

@@ -3,10 +3,12 @@ package httpapi
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"strings"
 
 	"github.com/labstack/echo/v5"
 
+	"alcove/server/internal/apikey"
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/model"
 )
@@ -19,11 +21,16 @@ const (
 	accessSignedIn
 	accessLicensed
 	accessManager
+	// accessAPIKey admits no user, only the keys in x-api-key-scopes.
+	accessAPIKey
 )
 
 var accessLevelsByName = map[string]accessLevel{
 	"public": accessPublic, "signedIn": accessSignedIn, "licensed": accessLicensed, "manager": accessManager,
+	"apiKey": accessAPIKey,
 }
+
+var errNoActiveLicence = apperror.NoActiveLicence.Errorf("organisation has no active booking licence")
 
 func parseAccessLevel(value any) (accessLevel, error) {
 	level, isKnown := accessLevelsByName[fmt.Sprint(value)]
@@ -47,13 +54,20 @@ func getClientAddress(ctx context.Context) string { return ctx.Value(callerKey{}
 
 func (server *Server) authorizeRequest(c *echo.Context, operation operation) error {
 	request := c.Request()
-	_, token, _ := strings.Cut(request.Header.Get(echo.HeaderAuthorization), " ")
-	actor, err := server.authorizeToken(request.Context(), token, operation.access)
+	actor, err := server.authorizeCredentials(request.Context(), request.Header, operation)
 	if err != nil {
 		return err
 	}
 	c.SetRequest(request.WithContext(context.WithValue(request.Context(), callerKey{}, caller{actor, c.RealIP()})))
 	return nil
+}
+
+func (server *Server) authorizeCredentials(ctx context.Context, header http.Header, operation operation) (model.Actor, error) {
+	_, token, _ := strings.Cut(header.Get(echo.HeaderAuthorization), " ")
+	if operation.access != accessPublic && strings.HasPrefix(token, apikey.TokenPrefix) {
+		return server.authorizeAPIKey(ctx, token, header.Get(onBehalfOfHeader), operation.apiKeyScopes)
+	}
+	return server.authorizeToken(ctx, token, operation.access)
 }
 
 func (server *Server) authorizeToken(ctx context.Context, token string, access accessLevel) (model.Actor, error) {
@@ -65,7 +79,9 @@ func (server *Server) authorizeToken(ctx context.Context, token string, access a
 	case err != nil:
 		return model.Actor{}, err
 	case access >= accessLicensed && !actor.Licences.HasAny():
-		return model.Actor{}, apperror.NoActiveLicence.Errorf("organisation has no active booking licence")
+		return model.Actor{}, errNoActiveLicence
+	case access == accessAPIKey:
+		return model.Actor{}, apperror.Forbidden.Errorf("operation requires an API key")
 	case access >= accessManager && !actor.IsManager():
 		return model.Actor{}, apperror.Forbidden.Errorf("operation requires the manager role")
 	default:

@@ -72,6 +72,8 @@ func fromBookingRequest(body api.BookingRequest) booking.CreateInput {
 		Title:             getOrZero(body.Title),
 		CheckIn:           getOrZero(body.CheckIn),
 		ReplacesBookingID: getOrZero(body.ReplacesBookingID),
+		Source:            model.BookingSource(getOrZero(body.Source)),
+		CalendarEventID:   getOrZero(body.CalendarEventID),
 	}
 }
 

@@ -14,14 +14,16 @@ import (
 
 	"alcove/server"
 	"alcove/server/internal/apperror"
+	"alcove/server/internal/model"
 )
 
 const maxJSONBodyBytes = 1 << 20
 
 // operation is an entry of openapi.yaml.
 type operation struct {
-	route  *routers.Route
-	access accessLevel
+	route        *routers.Route
+	access       accessLevel
+	apiKeyScopes []model.APIKeyScope
 }
 
 type routeKey struct{ method, echoPath string }
@@ -37,13 +39,15 @@ var loadOperations = sync.OnceValues(func() (operationIndex, error) {
 	operations := operationIndex{}
 	for path, pathItem := range document.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
-			access, err := parseAccessLevel(definition.Extensions["x-access"])
-			if err != nil {
+			access, accessErr := parseAccessLevel(definition.Extensions["x-access"])
+			apiKeyScopes, scopesErr := parseAPIKeyScopes(definition.Extensions["x-api-key-scopes"])
+			if err := errors.Join(accessErr, scopesErr); err != nil {
 				return nil, fmt.Errorf("operation %s: %w", definition.OperationID, err)
 			}
 			operations[routeKey{method, toEchoPath.Replace(path)}] = operation{
-				route:  &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: definition},
-				access: access,
+				route:        &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: definition},
+				access:       access,
+				apiKeyScopes: apiKeyScopes,
 			}
 		}
 	}

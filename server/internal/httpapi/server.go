@@ -12,21 +12,27 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 
 	"alcove/server/internal/account"
+	"alcove/server/internal/apikey"
 	"alcove/server/internal/booking"
 	"alcove/server/internal/building"
+	"alcove/server/internal/colleague"
 	"alcove/server/internal/config"
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi/api"
+	"alcove/server/internal/occupancy"
 	"alcove/server/internal/realtime"
 )
 
 // Services are what the handlers call.
 type Services struct {
-	DB        *database.DB
-	Hub       *realtime.Hub
-	Accounts  *account.Service
-	Bookings  *booking.Service
-	Buildings *building.Service
+	DB         *database.DB
+	Hub        *realtime.Hub
+	Accounts   *account.Service
+	Bookings   *booking.Service
+	Buildings  *building.Service
+	APIKeys    *apikey.Service
+	Colleagues *colleague.Service
+	Occupancy  *occupancy.Service
 }
 
 // Server implements api.StrictServerInterface.

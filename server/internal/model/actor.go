@@ -39,6 +39,8 @@ type Actor struct {
 	SessionID      string
 	Role           Role
 	Licences       Licences
+	// APIKeyScope is empty for a session. Of the keys, only a portal key has a UserID and a Role.
+	APIKeyScope APIKeyScope
 }
 
 // IsManager reports whether the actor manages the buildings of the organisation.

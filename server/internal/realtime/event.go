@@ -5,9 +5,10 @@ type EventType string
 
 // The types of event.
 const (
-	EventReady          EventType = "ready"
-	EventFloorChanged   EventType = "floorChanged"
-	EventBookingChanged EventType = "bookingChanged"
+	EventReady            EventType = "ready"
+	EventFloorChanged     EventType = "floorChanged"
+	EventOccupancyChanged EventType = "occupancyChanged"
+	EventBookingChanged   EventType = "bookingChanged"
 )
 
 // Event tells a client what to refetch. It carries ids and no other data.
