@@ -44,10 +44,10 @@
     </style>
   </head>
   <body>
-    <svg width="72" height="72" viewBox="0 0 24 24" aria-hidden="true">
-      <rect width="24" height="24" rx="7" fill="#c2410c" />
-      <path d="M7 18v-7a5 5 0 0 1 10 0v7" fill="none" stroke="#fff" stroke-width="2" stroke-linecap="round" />
-      <circle cx="12" cy="14" r="1.7" fill="#fff" />
+    <svg width="72" height="72" viewBox="0 0 64 64" aria-hidden="true">
+      <rect width="64" height="64" rx="20" fill="#c2410c" />
+      <path d="M20 46V30a12 12 0 0 1 24 0v16" fill="none" stroke="#fff" stroke-width="4.5" stroke-linecap="round" />
+      <circle cx="32" cy="38" r="4.5" fill="#fff" />
     </svg>
     <h1>{{.Heading}}</h1>
     <a href="alcove://s/{{.TagCode}}">{{.Button}}</a>
