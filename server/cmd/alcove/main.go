@@ -30,6 +30,7 @@ func newRootCommand() *cobra.Command {
 		newServeCommand(),
 		newImportCommand(),
 		newAPIKeyCommand(),
+		newStickerCommand(),
 		newBackupCommand(),
 		newRestoreCommand(),
 	)

@@ -20,6 +20,7 @@ import (
 	"alcove/server/internal/mail"
 	"alcove/server/internal/occupancy"
 	"alcove/server/internal/realtime"
+	"alcove/server/internal/sticker"
 )
 
 // Dependencies are the parts that differ between production, the dev server and tests.
@@ -37,6 +38,7 @@ type App struct {
 	Config   config.Config
 	Importer *importer.Service
 	Outbox   *mail.Outbox
+	Stickers *sticker.Service
 	// Handler serves the API. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 	jobs    []*job
@@ -66,6 +68,7 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.APIKeys = apikey.NewService(app.DB, app.Clock)
 	app.Colleagues = colleague.NewService(app.DB, app.Clock)
 	app.Occupancy = occupancy.NewService(app.DB, app.Clock, app.Hub)
+	app.Stickers = sticker.NewService(app.DB, app.Config.PublicURL)
 	app.Importer = importer.NewService(app.DB)
 
 	app.jobs = app.listJobs()
