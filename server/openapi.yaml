@@ -697,6 +697,135 @@ paths:
                   items: { type: array, items: { $ref: '#/components/schemas/OccupancyCounts' } }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Suggestions, favourites and series
+  /buildings/{buildingId}/suggestions:
+    get:
+      operationId: listSuggestions
+      summary: Propose free spaces, best first
+      description: |
+        A desk is a favourite, else the most used of the last 90 days, else the nearest to it.
+        A room is the smallest fitting one on the floor nearest to the user. When no room is free,
+        the items are the rooms that are free soonest. A start in the past becomes the current
+        minute, and a space that a sensor reports as occupied is not suggested for that minute.
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+        - name: type
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/SpaceType' }
+        - { name: start, in: query, required: true, schema: { type: string, format: date-time } }
+        - { name: end, in: query, required: true, schema: { type: string, format: date-time } }
+        - name: capacity
+          in: query
+          description: The least number of seats.
+          schema: { type: integer, minimum: 1 }
+        - name: equipment
+          in: query
+          description: Every item must be present.
+          schema: { type: array, maxItems: 20, items: { type: string, maxLength: 200 } }
+        - name: nearSpaceId
+          in: query
+          description: Rank by distance to this space, rooms with at least its capacity first.
+          schema: { type: string }
+        - name: spaceId
+          in: query
+          description: Only this space. For a room, the items are its free times nearest to `start`.
+          schema: { type: string }
+        - name: limit
+          in: query
+          description: 10 when omitted.
+          schema: { type: integer, minimum: 1, maximum: 50 }
+      responses:
+        '200':
+          description: The suggestions.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, freeCount]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Suggestion' } }
+                  freeCount:
+                    type: integer
+                    description: How many matching spaces are free at the requested time.
+        default: { $ref: '#/components/responses/Problem' }
+  /favourites:
+    get:
+      operationId: listFavourites
+      summary: List the spaces that the user has starred
+      x-access: licensed
+      responses:
+        '200':
+          description: Spaces by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/SpaceSummary' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /spaces/{spaceId}/favourite:
+    parameters:
+      - $ref: '#/components/parameters/SpaceId'
+    put:
+      operationId: addFavourite
+      summary: Star a space
+      x-access: licensed
+      responses:
+        '204': { description: The space is a favourite. }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: removeFavourite
+      summary: Unstar a space
+      x-access: licensed
+      responses:
+        '204': { description: The space is not a favourite. }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/series:
+    post:
+      operationId: createBookingSeries
+      summary: Make several bookings, each repeated weekly at the same local time
+      description: A date that is refused does not affect the others. At most 100 bookings in all.
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SeriesRequest' }
+      responses:
+        '200':
+          description: One item for each requested booking, by date.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/SeriesItem' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/cancel-following:
+    post:
+      operationId: cancelFollowingBookings
+      summary: Cancel an own booking and the later ones of its series
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+      responses:
+        '200':
+          description: The bookings that were cancelled, by start.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Live updates
   /events:
     get:
@@ -801,6 +930,7 @@ components:
         - extension_blocked # 409
         - extension_limit # 409
         - locker_limit # 409
+        - desk_already_booked # Only in the preview of a series
         - space_not_bookable # 409
         - booking_released # 409
         - booking_not_active # 409: cancelled or ended
@@ -1003,6 +1133,7 @@ components:
           description: Within the limits of 4 extensions and 8 hours. 0 for desks and lockers.
         source: { $ref: '#/components/schemas/BookingSource' }
         calendarEventId: { type: string }
+        seriesId: { type: string, description: Shared by the weekly repeats of a booking. }
         visitors:
           type: array
           description: Omitted for all but the owner. Includes cancelled visitors.
@@ -1230,6 +1361,51 @@ components:
         bookedCount: { type: integer }
         freeCount: { type: integer }
         sensorCount: { type: integer, description: The spaces that have a current reading. }
+
+    # Suggestions and series
+    Suggestion:
+      type: object
+      required: [space, start, end, reason]
+      properties:
+        space: { $ref: '#/components/schemas/SpaceSummary' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        reason: { $ref: '#/components/schemas/SuggestionReason' }
+        nearSpaceName: { type: string, description: Set when `reason` is `nearby`. }
+    SuggestionReason:
+      type: string
+      enum:
+        - favourite
+        - mostUsed
+        - requested # The space that `nearSpaceId` names is free itself.
+        - nearby # On the floor of `nearSpaceName`.
+        - otherTime # `start` differs from the requested start.
+        - available
+    SeriesRequest:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items: { $ref: '#/components/schemas/BookingRequest' }
+        weekCount: { type: integer, minimum: 1, maximum: 12, description: 1 when omitted. }
+        dryRun: { type: boolean, description: Report the result and store nothing. }
+        replaceTakenDesks:
+          type: boolean
+          description: |
+            Only with `dryRun`. Previews the nearest free desk in place of a taken one, and gives
+            `desk_already_booked` for a date on which the user has a desk. To book what was
+            previewed, send one item per date.
+    SeriesItem:
+      type: object
+      description: Has either `booking` or `code`.
+      required: [date]
+      properties:
+        date: { type: string, format: date }
+        booking: { $ref: '#/components/schemas/Booking' }
+        code: { $ref: '#/components/schemas/ErrorCode' }
 
     # Live updates
     Event:

@@ -13,6 +13,7 @@ var (
 	ErrExtensionBlocked     = apperror.NewCode("extension_blocked", http.StatusConflict)
 	ErrExtensionLimit       = apperror.NewCode("extension_limit", http.StatusConflict)
 	ErrLockerLimit          = apperror.NewCode("locker_limit", http.StatusConflict)
+	ErrDeskAlreadyBooked    = apperror.NewCode("desk_already_booked", http.StatusConflict)
 	ErrSpaceNotBookable     = apperror.NewCode("space_not_bookable", http.StatusConflict)
 	ErrReleased             = apperror.NewCode("booking_released", http.StatusConflict)
 	ErrNotActive            = apperror.NewCode("booking_not_active", http.StatusConflict)

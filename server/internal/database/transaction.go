@@ -25,6 +25,22 @@ func (db *DB) Write(ctx context.Context, body func(tx *gorm.DB) error) error {
 // AfterCommit runs callback once tx, which must come from Write, has committed.
 // A rollback discards the callback.
 func AfterCommit(tx *gorm.DB, callback func()) {
-	callbacks := tx.Statement.Context.Value(afterCommitKey{}).(*[]func())
+	callbacks := getCallbacks(tx)
 	*callbacks = append(*callbacks, callback)
+}
+
+// RunInSavepoint runs body within tx. An error from body undoes only what body did, and
+// discards the callbacks that it registered.
+func RunInSavepoint(tx *gorm.DB, body func(tx *gorm.DB) error) error {
+	callbacks := getCallbacks(tx)
+	callbackCount := len(*callbacks)
+	err := tx.Transaction(body)
+	if err != nil {
+		*callbacks = (*callbacks)[:callbackCount]
+	}
+	return err
+}
+
+func getCallbacks(tx *gorm.DB) *[]func() {
+	return tx.Statement.Context.Value(afterCommitKey{}).(*[]func())
 }

@@ -18,6 +18,7 @@ export const errors: Translations['errors'] = {
   extension_blocked: 'Raum ist danach gebucht, Verlängern nicht möglich',
   extension_limit: 'Dieses Meeting lässt sich nicht weiter verlängern.',
   locker_limit: 'Du hast für diesen Tag schon ein Schließfach.',
+  desk_already_booked: 'Du hast an diesem Tag schon einen Schreibtisch.',
   space_not_bookable: 'Dieser Platz ist zurzeit nicht buchbar.',
   booking_released: 'Diese Buchung wurde freigegeben, weil niemand eingecheckt hat.',
   booking_not_active: 'Diese Buchung ist beendet oder wurde storniert.',

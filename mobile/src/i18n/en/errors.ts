@@ -17,6 +17,7 @@ export const errors = {
   extension_blocked: 'Room booked next, cannot extend',
   extension_limit: 'This meeting can’t be extended any further.',
   locker_limit: 'You already have a locker for that day.',
+  desk_already_booked: 'You already have a desk that day.',
   space_not_bookable: 'This space can’t be booked at the moment.',
   booking_released: 'This booking was released because nobody checked in.',
   booking_not_active: 'This booking has ended or was cancelled.',

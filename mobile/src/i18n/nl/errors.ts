@@ -18,6 +18,7 @@ export const errors: Translations['errors'] = {
   extension_blocked: 'Ruimte is hierna geboekt, verlengen kan niet',
   extension_limit: 'Deze vergadering kan niet verder worden verlengd.',
   locker_limit: 'Je hebt al een kluisje voor die dag.',
+  desk_already_booked: 'Je hebt die dag al een bureau.',
   space_not_bookable: 'Deze plek is nu niet te boeken.',
   booking_released: 'Deze boeking is vrijgegeven omdat niemand incheckte.',
   booking_not_active: 'Deze boeking is afgelopen of geannuleerd.',
