@@ -4,11 +4,15 @@ import Constants from 'expo-constants';
 import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { createApp } from '@/createApp';
 import { parseServerUrl } from '@/lib/serverUrl';
+import { camera } from '@/services/device/camera';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { nfcReader } from '@/services/device/nfcReader';
 import { secureStorage } from '@/services/device/secureStorage';
 
 const services: DeviceServices = {
   secureStorage,
+  camera,
+  nfcReader,
   DateTimePicker: NativeDateTimePicker,
 };
 

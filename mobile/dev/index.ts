@@ -6,19 +6,26 @@ import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { createApp } from '@/createApp';
+import { camera } from '@/services/device/camera';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { secureStorage } from '@/services/device/secureStorage';
 
 import { createFakeServices } from './fakes/createFakeServices';
+import { FakeNfcReader } from './fakes/FakeNfcReader';
 
 /** The real services that Expo Go can run. */
 const expoGoServices: Partial<DeviceServices> = {
   secureStorage,
+  camera,
   DateTimePicker: NativeDateTimePicker,
 };
 
 const isBrowser = Platform.OS === 'web';
-const services = { ...createFakeServices(), ...(isBrowser ? {} : expoGoServices) };
+const fakeServices = { ...createFakeServices(), nfcReader: new FakeNfcReader('demo-desk-2-06') };
+const services = { ...fakeServices, ...(isBrowser ? {} : expoGoServices) };
+
+// The debugger's console and Playwright control the fakes through this global.
+Object.assign(globalThis, { fakeServices });
 
 // server/dev runs on the host that serves the bundle, and start.mjs passes its port.
 const { hostname } = isBrowser ? window.location : new URL(`http://${Constants.expoConfig?.hostUri}`);

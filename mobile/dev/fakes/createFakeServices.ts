@@ -1,17 +1,23 @@
 import type { DeviceServices } from '@/services/device/deviceServices';
 
+import { FakeCamera } from './FakeCamera';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeNfcReader } from './FakeNfcReader';
 import { FakeSecureStorage } from './FakeSecureStorage';
 
 /** Narrows a service to its fake where tests control it. */
 export interface FakeServices extends DeviceServices {
   secureStorage: FakeSecureStorage;
+  camera: FakeCamera;
+  nfcReader: FakeNfcReader;
 }
 
 /** A fake for every device service, as the browser and Jest use them. */
 export function createFakeServices(): FakeServices {
   return {
     secureStorage: new FakeSecureStorage(),
+    camera: new FakeCamera(),
+    nfcReader: new FakeNfcReader(),
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -21,6 +21,7 @@ const variants = {
   dangerText: { tone: 'booked', className: '' },
   onAccent: { tone: 'accent', className: 'bg-on-accent' },
   onAccentMuted: { tone: 'on-accent', className: 'bg-accent-shade' },
+  overlay: { tone: 'on-accent', className: 'bg-overlay' },
 } satisfies Record<string, { tone: ColorName; className: string }>;
 
 const sizes = {

@@ -1,8 +1,12 @@
+import type { Camera } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
+import type { NfcReader } from './nfcReader';
 import type { SecureStorage } from './secureStorage';
 
 /** What the app needs from the device. Each entry point passes its own implementations. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
+  camera: Camera;
+  nfcReader: NfcReader;
   DateTimePicker: DateTimePicker;
 }

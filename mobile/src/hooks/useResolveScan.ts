@@ -1,0 +1,36 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { parseTagCode } from '@/lib/tagCode';
+import { callApi } from '@/services/apiClient';
+import { ApiError } from '@/services/apiError';
+import { playSuccessHaptic } from '@/services/haptics';
+import { isOnline } from '@/stores/connectivityStore';
+import type { Schemas } from '@/types/api';
+
+import { cacheBooking } from './useBookings';
+
+async function resolveScan(payload: string): Promise<Schemas['ScanResult']> {
+  const tagCode = parseTagCode(payload);
+  if (tagCode === null) throw new ApiError('not_found');
+  // Every scan leads to a write, so it is blocked like one.
+  if (!isOnline()) throw new ApiError('offline');
+
+  const result = await callApi((api) => api.GET('/scan/{tagCode}', { params: { path: { tagCode } } }));
+  if (result.outcome !== 'checkIn' || !result.booking) return result;
+
+  const params = { path: { bookingId: result.booking.id } };
+  const booking = await callApi((api) => api.POST('/bookings/{bookingId}/checkin', { params }));
+  cacheBooking(booking);
+  playSuccessHaptic();
+  return { ...result, booking };
+}
+
+/** Resolves a sticker's payload. With the outcome `checkIn`, the booking has been checked in. */
+export function useResolveScan(): UseMutationResult<Schemas['ScanResult'], Error, string> {
+  return useMutation({
+    mutationFn: resolveScan,
+    meta: {
+      inlineErrorCodes: ['not_found', 'licence_required', 'timeout', 'unreachable', 'internal_error'],
+    },
+  });
+}

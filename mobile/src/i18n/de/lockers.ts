@@ -1,0 +1,20 @@
+import type { Translations } from '../translations';
+
+export const lockers: Translations['lockers'] = {
+  title: 'Schließfächer',
+  near: 'Nahe {{name}}',
+  nearest: 'Am nächsten',
+  freeOnFloor: '{{count}} frei auf dieser Etage',
+  prompt: 'Brauchst du ein Schließfach?',
+  bookNearby: 'Schließfach in der Nähe buchen',
+  book: 'Buchen',
+  bookByName: '{{name}} buchen',
+  confirmTitle: '{{name}} buchen?',
+  confirmMessage: 'Du kannst ein Schließfach pro Tag buchen.',
+  confirm: 'Schließfach buchen',
+  justTaken: 'Gerade vergeben, wähle ein anderes Schließfach',
+  own: '{{name}} gehört dir',
+  returned: 'Du hast {{name}} zurückgegeben. Morgen kannst du wieder ein Schließfach buchen.',
+  emptyTitle: 'Hier gibt es keine Schließfächer',
+  emptyMessage: 'Versuch es auf einer anderen Etage.',
+};

@@ -1,0 +1,18 @@
+export const lockers = {
+  title: 'Lockers',
+  near: 'Near {{name}}',
+  nearest: 'Nearest free locker',
+  freeOnFloor: '{{count}} free on this floor',
+  prompt: 'Need a locker?',
+  bookNearby: 'Book a locker nearby',
+  book: 'Book',
+  bookByName: 'Book {{name}}',
+  confirmTitle: 'Book {{name}}?',
+  confirmMessage: 'You can have one locker a day.',
+  confirm: 'Book locker',
+  justTaken: 'Just taken, pick another locker',
+  own: '{{name}} is yours',
+  returned: 'You’ve returned {{name}}. You can book a locker again tomorrow.',
+  emptyTitle: 'No lockers here',
+  emptyMessage: 'Try another floor.',
+};
