@@ -13,6 +13,7 @@ func (server *devServer) newHandler() http.Handler {
 	router.Handle("/", server.app.Handler)
 	router.HandleFunc("PUT /dev/clock", server.putClock)
 	router.HandleFunc("GET /dev/mail", server.listMail)
+	router.HandleFunc("GET /dev/pushes", server.listPushes)
 	return allowCrossOriginRequests(router)
 }
 
@@ -48,6 +49,10 @@ func (server *devServer) listMail(response http.ResponseWriter, request *http.Re
 		return
 	}
 	writeItems(response, server.mailSender.ListMail())
+}
+
+func (server *devServer) listPushes(response http.ResponseWriter, _ *http.Request) {
+	writeItems(response, server.pushSender.ListPushes())
 }
 
 func writeItems(response http.ResponseWriter, items any) {

@@ -23,6 +23,7 @@ type devServer struct {
 	app        *app.App
 	clock      *fake.Clock
 	mailSender *fake.MailSender
+	pushSender *fake.PushSender
 	// seeder is nil when --office replaces the demo office.
 	seeder *demo.Seeder
 }
@@ -39,13 +40,14 @@ func runServer(command *cobra.Command, options options) (err error) {
 	if err != nil {
 		return err
 	}
-	server := &devServer{clock: &fake.Clock{}, mailSender: &fake.MailSender{}}
+	server := &devServer{clock: &fake.Clock{}, mailSender: &fake.MailSender{}, pushSender: &fake.PushSender{}}
 	if !options.now.IsZero() {
 		server.clock.Set(options.now)
 	}
 	server.app, err = app.New(ctx, settings, app.Dependencies{
 		Clock:      server.clock,
 		MailSender: server.mailSender,
+		PushSender: server.pushSender,
 		Logger:     slog.New(slog.NewTextHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
 	})
 	if err != nil {

@@ -10,6 +10,7 @@ import (
 	"alcove/server/internal/clock"
 	"alcove/server/internal/config"
 	"alcove/server/internal/mail"
+	"alcove/server/internal/push"
 )
 
 // runWithApp returns a cobra RunE function that passes the production app to run.
@@ -23,9 +24,14 @@ func runWithApp(run func(command *cobra.Command, application *app.App, arguments
 		if err != nil {
 			return err
 		}
+		pushSender, err := push.NewGorushSender(settings.Gorush)
+		if err != nil {
+			return err
+		}
 		application, err := app.New(command.Context(), settings, app.Dependencies{
 			Clock:      clock.System{},
 			MailSender: mailSender,
+			PushSender: pushSender,
 			Logger:     slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
 		})
 		if err != nil {

@@ -18,8 +18,11 @@ import (
 	"alcove/server/internal/httpapi"
 	"alcove/server/internal/importer"
 	"alcove/server/internal/mail"
+	"alcove/server/internal/notice"
 	"alcove/server/internal/occupancy"
+	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
+	"alcove/server/internal/reminder"
 	"alcove/server/internal/sticker"
 )
 
@@ -29,16 +32,20 @@ type Dependencies struct {
 	Logger *slog.Logger
 	// MailSender is nil when mail is not configured.
 	MailSender mail.Sender
+	// PushSender is nil when there is no push gateway.
+	PushSender push.Sender
 }
 
 // App is the wired application. The CLI and tests call its services directly.
 type App struct {
 	httpapi.Services
 	Dependencies
-	Config   config.Config
-	Importer *importer.Service
-	Outbox   *mail.Outbox
-	Stickers *sticker.Service
+	Config    config.Config
+	Importer  *importer.Service
+	Outbox    *mail.Outbox
+	Notices   *notice.Service
+	Reminders *reminder.Service
+	Stickers  *sticker.Service
 	// Handler serves the API. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 	jobs    []*job
@@ -60,6 +67,9 @@ func New(ctx context.Context, config config.Config, dependencies Dependencies) (
 func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Hub = realtime.NewHub()
 	app.Outbox = mail.NewOutbox(app.DB, app.Clock, app.MailSender, app.Logger)
+	app.Push = push.NewService(app.DB, app.PushSender, app.Logger)
+	app.Notices = notice.NewService(app.DB, app.Hub, app.Push, app.Outbox)
+	app.Reminders = reminder.NewService(app.DB, app.Clock, app.Push)
 	app.Buildings = building.NewService(app.DB)
 	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub)
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {

@@ -28,6 +28,8 @@ func (app *App) listJobs() []*job {
 	return []*job{
 		{name: "release overdue bookings", schedule: everyMinute, run: app.Bookings.ReleaseOverdueBookings},
 		{name: "delete ended sessions", schedule: everySecond, run: app.Accounts.DeleteEndedSessions},
+		{name: "send reminders", schedule: everyMinute, run: app.Reminders.SendDueReminders},
+		{name: "deliver notices", schedule: everySecond, run: app.Notices.DeliverNotices},
 		// Last, so that RunJobs also sends what the other jobs have queued.
 		{name: "send mail", schedule: everySecond, run: app.Outbox.SendDueMail},
 	}

@@ -27,6 +27,7 @@ type Fixture struct {
 	Office
 	Clock      *fake.Clock
 	MailSender *fake.MailSender
+	PushSender *fake.PushSender
 	// Employee and Manager belong to Office.
 	Employee model.Actor
 	Manager  model.Actor
@@ -46,10 +47,11 @@ func NewFixture(t testing.TB, environments ...map[string]string) *Fixture {
 	settings, err := config.Load(variables)
 	require.NoError(t, err)
 
-	fixture := &Fixture{t: t, Clock: &fake.Clock{}, MailSender: &fake.MailSender{}, log: &logBuffer{}}
+	fixture := &Fixture{t: t, Clock: &fake.Clock{}, MailSender: &fake.MailSender{}, PushSender: &fake.PushSender{}, log: &logBuffer{}}
 	fixture.App, err = app.New(t.Context(), settings, app.Dependencies{
 		Clock:      fixture.Clock,
 		MailSender: fixture.MailSender,
+		PushSender: fixture.PushSender,
 		Logger:     slog.New(slog.NewTextHandler(fixture.log, nil)),
 	})
 	require.NoError(t, err)
@@ -92,20 +94,24 @@ func (fixture *Fixture) SetTime(localTime string) {
 	fixture.Clock.Set(fixture.ParseTime(localTime))
 }
 
+// Write runs body in a transaction that must succeed.
+func (fixture *Fixture) Write(body func(tx *gorm.DB) error) {
+	fixture.t.Helper()
+	require.NoError(fixture.t, fixture.DB.Write(fixture.t.Context(), body))
+}
+
 // InsertRows stores rows, each a pointer to a model.
 func (fixture *Fixture) InsertRows(rows ...any) {
 	fixture.t.Helper()
 	for _, row := range rows {
-		require.NoError(fixture.t, fixture.DB.Write(fixture.t.Context(), func(tx *gorm.DB) error { return tx.Create(row).Error }))
+		fixture.Write(func(tx *gorm.DB) error { return tx.Create(row).Error })
 	}
 }
 
 // UpdateColumn sets one column of row, a pointer to a model with its primary key set.
 func (fixture *Fixture) UpdateColumn(row any, column string, value any) {
 	fixture.t.Helper()
-	require.NoError(fixture.t, fixture.DB.Write(fixture.t.Context(), func(tx *gorm.DB) error {
-		return tx.Model(row).Update(column, value).Error
-	}))
+	fixture.Write(func(tx *gorm.DB) error { return tx.Model(row).Update(column, value).Error })
 }
 
 // CountRows returns the number of rows in table.

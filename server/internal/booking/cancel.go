@@ -10,7 +10,7 @@ import (
 )
 
 // CancelBooking cancels a booking of actor or, for a manager, any user's booking in the
-// organisation. Repeating it changes nothing.
+// organisation, whose owner then gets a notice. Repeating it changes nothing.
 func (service *Service) CancelBooking(ctx context.Context, actor model.Actor, bookingID string) (model.Booking, error) {
 	return service.writeBooking(ctx, func(tx *gorm.DB, now time.Time) (model.Booking, error) {
 		query := tx.Where("bookings.user_id = ?", actor.UserID)
@@ -24,8 +24,10 @@ func (service *Service) CancelBooking(ctx context.Context, actor model.Actor, bo
 		if booking.Status == model.BookingCheckedOut {
 			return model.Booking{}, ErrNotActive.Errorf("booking ended at %s", formatTime(booking.EndsAt))
 		}
-		err = service.cancelBooking(tx, &booking)
-		return booking, err
+		if err := service.cancelBooking(tx, &booking); err != nil || actor.IsUser(booking.UserID) {
+			return booking, err
+		}
+		return booking, sendCancelledByManagerNotice(tx, booking)
 	})
 }
 

@@ -9,16 +9,18 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"alcove/server/internal/mail"
+	"alcove/server/internal/push"
 )
 
 // Config holds the settings. docs/configuration.md describes each of them.
 type Config struct {
-	DataDirectory  string          `env:"DATA_DIR" envDefault:"data"`
-	ListenAddress  string          `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
-	LogLevel       slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
-	TrustedProxies []netip.Prefix  `env:"TRUSTED_PROXIES"`
-	PublicURL      PublicURL       `env:"PUBLIC_URL"`
-	SMTP           mail.SMTPConfig `envPrefix:"SMTP_"`
+	DataDirectory  string            `env:"DATA_DIR" envDefault:"data"`
+	ListenAddress  string            `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
+	LogLevel       slog.Level        `env:"LOG_LEVEL" envDefault:"info"`
+	TrustedProxies []netip.Prefix    `env:"TRUSTED_PROXIES"`
+	PublicURL      PublicURL         `env:"PUBLIC_URL"`
+	SMTP           mail.SMTPConfig   `envPrefix:"SMTP_"`
+	Gorush         push.GorushConfig `envPrefix:"GORUSH_"`
 }
 
 // Load reads the settings from environment, or from the process environment when it is nil.

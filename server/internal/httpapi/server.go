@@ -20,6 +20,7 @@ import (
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi/api"
 	"alcove/server/internal/occupancy"
+	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
 )
 
@@ -30,6 +31,7 @@ type Services struct {
 	Accounts   *account.Service
 	Bookings   *booking.Service
 	Buildings  *building.Service
+	Push       *push.Service
 	APIKeys    *apikey.Service
 	Colleagues *colleague.Service
 	Occupancy  *occupancy.Service

@@ -9,11 +9,14 @@ const (
 	EventFloorChanged     EventType = "floorChanged"
 	EventOccupancyChanged EventType = "occupancyChanged"
 	EventBookingChanged   EventType = "bookingChanged"
+	EventNotice           EventType = "notice"
 )
 
-// Event tells a client what to refetch. It carries ids and no other data.
+// Event tells a client what to refetch. Only a notice carries more than ids.
 type Event struct {
 	Type      EventType `json:"type"`
 	FloorID   string    `json:"floorId,omitempty"`
 	BookingID string    `json:"bookingId,omitempty"`
+	Message   string    `json:"message,omitempty"`
+	Route     string    `json:"route,omitempty"`
 }

@@ -1,0 +1,57 @@
+package booking
+
+import (
+	"gorm.io/gorm"
+
+	"alcove/server/internal/model"
+)
+
+// CancelSpaceBookings cancels, in tx, the upcoming and running bookings of a space that can no
+// longer be used. Each holder gets one notice.
+func (service *Service) CancelSpaceBookings(tx *gorm.DB, spaceID string) error {
+	cancelled, err := service.cancelActiveBookings(tx, "bookings.space_id = ?", spaceID)
+	if err != nil {
+		return err
+	}
+	bookingsByUserID := map[string][]model.Booking{}
+	for _, booking := range cancelled {
+		if booking.UserID != "" {
+			bookingsByUserID[booking.UserID] = append(bookingsByUserID[booking.UserID], booking)
+		}
+	}
+	for _, bookings := range bookingsByUserID {
+		if err := sendSpaceUnavailableNotice(tx, bookings); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// CancelUserBookings cancels, in tx, the upcoming and running bookings of a user, without a notice.
+func (service *Service) CancelUserBookings(tx *gorm.DB, userID string) error {
+	_, err := service.cancelActiveBookings(tx, "bookings.user_id = ?", userID)
+	return err
+}
+
+// cancelActiveBookings returns the bookings that it has cancelled, by start.
+func (service *Service) cancelActiveBookings(tx *gorm.DB, condition, id string) ([]model.Booking, error) {
+	now := service.clock.Now()
+	bookings, err := findBookings(joinSpace(tx).
+		Where(condition, id).
+		Where("bookings.starts_at > ?", now.Add(-model.MaxBookingLength)).
+		Order("bookings.starts_at"), now)
+	if err != nil {
+		return nil, err
+	}
+	var cancelled []model.Booking
+	for _, booking := range bookings {
+		if !booking.Status.IsActive() {
+			continue
+		}
+		if err := service.cancelBooking(tx, &booking); err != nil {
+			return nil, err
+		}
+		cancelled = append(cancelled, booking)
+	}
+	return cancelled, nil
+}
