@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens the Space sheet of `spaceName` from the Map's list view, on Floor 2. */
+export async function openSpaceSheet(page: Page, spaceName: string): Promise<void> {
+  await clickButton(page, /switch floor$/);
+  await page.getByRole('radio', { name: /Floor 2/ }).click();
+  await clickButton(page, 'Show as list');
+  await clickButton(page, new RegExp(`^${spaceName}, `));
+}
+
+/** Sets the time field `label` to `time` (HH:mm) through the fake picker. */
+export async function pickTime(page: Page, label: string, time: string): Promise<void> {
+  await clickButton(page, new RegExp(`^${label}, `));
+  await page.getByLabel('HH:mm').fill(time);
+  await clickButton(page, 'Done');
+  await page.getByLabel('HH:mm').waitFor({ state: 'detached' });
+}

@@ -1,0 +1,91 @@
+import type { Schemas } from '@/types/api';
+
+import {
+  applyFormValues,
+  getChangedFields,
+  getFormPeriod,
+  getInitialFormValues,
+  type BookingFormValues,
+} from './bookingForm';
+import { postponePeriod } from './bookingRequest';
+
+const room: Schemas['SpaceSummary'] = {
+  id: 'room',
+  type: 'room',
+  name: 'Aspen',
+  capacity: 4,
+  bookable: true,
+  floorId: 'floor',
+  floorName: 'Floor 1',
+  buildingId: 'building',
+  buildingName: 'Canal House',
+  timezone: 'Europe/Amsterdam',
+};
+const desk = { ...room, type: 'desk' as const };
+const values: BookingFormValues = {
+  date: '2027-01-12',
+  startTime: '10:00',
+  endTime: '11:00',
+  isWholeDay: false,
+  title: '',
+};
+
+function createRange(start: string, end: string) {
+  return { start: new Date(start), end: new Date(end) };
+}
+
+describe('getInitialFormValues', () => {
+  const now = '2027-01-12T10:20:00Z';
+
+  it('proposes the current time as arrival once the default has passed', () => {
+    const range = createRange(now, '2027-01-12T11:20:00Z');
+
+    expect(getInitialFormValues(desk, range, '09:00', now)).toMatchObject({
+      isWholeDay: true,
+      startTime: '11:20',
+    });
+  });
+
+  it('proposes one hour for a room when the range exceeds 8 hours', () => {
+    const range = createRange('2027-01-12T23:00:00Z', '2027-01-13T22:59:00Z');
+
+    expect(getInitialFormValues(room, range, '09:00', now)).toMatchObject({
+      date: '2027-01-13',
+      startTime: '09:00',
+      endTime: '10:00',
+    });
+  });
+});
+
+describe('getFormPeriod', () => {
+  it('ends on the next day when the end time precedes the start time', () => {
+    const period = getFormPeriod(room, { ...values, startTime: '23:00', endTime: '01:00' });
+
+    expect(period.end).toEqual(new Date('2027-01-13T00:00:00Z'));
+  });
+});
+
+describe('applyFormValues', () => {
+  it('removes the whole-day fields when a desk changes to a start time', () => {
+    const request = { spaceId: desk.id, date: '2027-01-12', arrivalAt: '2027-01-12T08:00:00Z' };
+
+    expect(applyFormValues({ space: desk, request }, values).request).toEqual({
+      spaceId: desk.id,
+      start: '2027-01-12T09:00:00.000Z',
+    });
+  });
+});
+
+describe('getChangedFields', () => {
+  it('omits unchanged times', () => {
+    expect(getChangedFields(room, values, { ...values, title: 'Planning' })).toEqual({ title: 'Planning' });
+  });
+});
+
+describe('postponePeriod', () => {
+  it('keeps the length of a meeting when less than 15 minutes would remain', () => {
+    const period = { space: room, start: '2027-01-12T09:00:00Z', end: '2027-01-12T09:30:00Z' };
+
+    expect(postponePeriod(period, '2027-01-12T09:20:00Z').end).toEqual(new Date('2027-01-12T09:50:00Z'));
+  });
+});
