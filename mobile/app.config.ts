@@ -1,5 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
+const permissionTexts = {
+  en: {
+    NSCameraUsageDescription: 'Alcove uses the camera to scan stickers and to take photos of spaces.',
+    NFCReaderUsageDescription: 'Alcove uses NFC to read the sticker on a desk, room or locker.',
+  },
+  nl: {
+    NSCameraUsageDescription:
+      'Alcove gebruikt de camera om stickers te scannen en foto’s van plekken te maken.',
+    NFCReaderUsageDescription: 'Alcove gebruikt NFC om de sticker op een bureau, ruimte of kluisje te lezen.',
+  },
+  de: {
+    NSCameraUsageDescription: 'Alcove nutzt die Kamera, um Sticker zu scannen und Plätze zu fotografieren.',
+    NFCReaderUsageDescription:
+      'Alcove nutzt NFC, um den Sticker an einem Platz, Raum oder Schließfach zu lesen.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Alcove',
   slug: 'alcove',
@@ -23,10 +40,27 @@ const config: ExpoConfig = {
     },
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
+  locales: {
+    en: { ios: permissionTexts.en },
+    nl: { ios: permissionTexts.nl },
+    de: { ios: permissionTexts.de },
+  },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'nl', 'de'] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'react-native-nfc-manager',
+      { nfcPermission: permissionTexts.en.NFCReaderUsageDescription, includeNdefEntitlement: false },
+    ],
     [
       'expo-splash-screen',
       {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { LockerPrompt } from '@/components/lockers/LockerPrompt';
 import { showBookingOnMap } from '@/components/map/mapNavigation';
 import { Text } from '@/components/ui/Text';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
@@ -31,6 +32,7 @@ export function BookingDetail({ booking }: { booking: Schemas['Booking'] }): Rea
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       <BookingSummary period={booking} onPressSpace={() => showBookingOnMap(booking)} />
+      <LockerPrompt booking={booking} />
     </>
   );
 }

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
+import { openLockers } from '@/components/lockers/lockerNavigation';
 import { IconTile } from '@/components/ui/IconTile';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useLicences } from '@/hooks/useMe';
 import { shadows } from '@/theme/colors';
 import { compactMaxFontScale } from '@/theme/tokens';
 
@@ -26,12 +30,17 @@ function QuickAction({ label, icon, onPress }: Shortcut): ReactElement {
 }
 
 export function QuickActions(): ReactElement {
+  const { t } = useTranslation();
+  const { canBookDesks } = useLicences();
   const shortcuts = useBookingShortcuts();
   return (
     <View className="flex-row gap-2">
       {shortcuts.map((shortcut) => (
         <QuickAction key={shortcut.label} {...shortcut} />
       ))}
+      {canBookDesks && (
+        <QuickAction label={t('lockers.title')} icon={spaceTypeIcons.locker} onPress={() => openLockers()} />
+      )}
     </View>
   );
 }
