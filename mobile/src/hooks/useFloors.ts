@@ -41,6 +41,6 @@ export function useFloorAvailability(
       const params = { path: { floorId }, query: { start: start.toISOString(), end: end.toISOString() } };
       return (await callApi((api) => api.GET('/floors/{floorId}/availability', { params }))).items;
     },
-    meta: { persist: true, refetchOn: [{ floorId }] },
+    meta: { persist: true, refetchOn: [{ type: 'floorChanged', floorId }] },
   });
 }

@@ -7,6 +7,7 @@ import type { Schemas } from '@/types/api';
 import { useFloorAvailability, useFloorSpaces } from './useFloors';
 import { useLicences } from './useMe';
 import { useNow } from './useNow';
+import { useOccupiedSpaceIds } from './useOccupancy';
 
 export interface FloorSpaceStates {
   states: SpaceState[];
@@ -23,13 +24,14 @@ export function useSpaceStates(floorId: string, timeWindow: TimeRange, timeZone:
   const spacesQuery = useFloorSpaces(floorId);
   const availabilityQuery = useFloorAvailability(floorId, firstDate, timeZone);
   const lastDateQuery = useFloorAvailability(floorId, lastDate, timeZone);
+  const occupiedSpaceIds = useOccupiedSpaceIds(floorId);
 
   const laterIntervals = lastDate === firstDate ? [] : (lastDateQuery.data ?? []);
   const busyIntervals = availabilityQuery.data?.concat(laterIntervals);
   // The cache can be older than a change of licence.
   const spaces = spacesQuery.data?.filter((space) => canBook(space.type)) ?? [];
   return {
-    states: getSpaceStates(spaces, { busyIntervals, timeWindow, now }),
+    states: getSpaceStates(spaces, { busyIntervals, occupiedSpaceIds, timeWindow, now }),
     spacesQuery,
     availabilityQuery,
   };

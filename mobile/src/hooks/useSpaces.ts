@@ -36,7 +36,7 @@ export function useSpaceTimeline(
     placeholderData: floorIntervals?.filter((interval) => interval.spaceId === spaceId),
     // A timeline that is kept after its sheet closes could contradict the map when offline.
     gcTime: 0,
-    meta: { refetchOn: [{ floorId }] },
+    meta: { refetchOn: [{ type: 'floorChanged', floorId }] },
   });
 }
 
