@@ -24,6 +24,7 @@ import (
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/reminder"
 	"alcove/server/internal/sticker"
+	"alcove/server/internal/suggestion"
 )
 
 // Dependencies are the parts that differ between production, the dev server and tests.
@@ -70,6 +71,7 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Push = push.NewService(app.DB, app.PushSender, app.Logger)
 	app.Notices = notice.NewService(app.DB, app.Hub, app.Push, app.Outbox)
 	app.Reminders = reminder.NewService(app.DB, app.Clock, app.Push)
+	app.Suggestions = suggestion.NewService(app.DB, app.Clock)
 	app.Buildings = building.NewService(app.DB)
 	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub)
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {

@@ -29,6 +29,7 @@ type CreateInput struct {
 	CalendarEventID string
 	// IdempotencyKey makes a repeated call with equal input return the first booking.
 	IdempotencyKey string
+	seriesID       string
 }
 
 // CreateBooking books a space for actor.
@@ -99,6 +100,7 @@ func buildBooking(db *gorm.DB, actor model.Actor, input CreateInput, now time.Ti
 		Status:          model.BookingReserved,
 		Source:          source,
 		CalendarEventID: input.CalendarEventID,
+		SeriesID:        input.seriesID,
 		Version:         1,
 	}
 	if err := setTitle(&booking, input.Title); err != nil {

@@ -14,6 +14,7 @@ var sampleRequests = map[string]struct {
 	body  any
 }{
 	"getFloorAvailability": {query: "?start=2027-02-09T00:00:00Z&end=2027-02-10T00:00:00Z"},
+	"listSuggestions":      {query: "?type=room&start=2027-02-09T10:00:00Z&end=2027-02-09T11:00:00Z"},
 	"updateBooking":        {body: object{"version": 1}},
 	"extendBooking":        {body: object{"currentEnd": "2027-02-09T10:00:00Z"}},
 }

@@ -12,8 +12,7 @@ import (
 func (server *Server) ListBookings(ctx context.Context, _ api.ListBookingsRequestObject) (api.ListBookingsResponseObject, error) {
 	actor := getActor(ctx)
 	bookings, err := server.Bookings.ListBookings(ctx, actor)
-	items := convertItems(bookings, func(item model.Booking) api.Booking { return toBooking(actor, item) })
-	return api.ListBookings200JSONResponse{Items: items}, err
+	return api.ListBookings200JSONResponse{Items: toBookings(actor, bookings)}, err
 }
 
 // CreateBooking handles POST /bookings.
@@ -81,6 +80,10 @@ func toBookingResponse(ctx context.Context, source model.Booking) api.BookingJSO
 	return api.BookingJSONResponse(toBooking(getActor(ctx), source))
 }
 
+func toBookings(actor model.Actor, bookings []model.Booking) []api.Booking {
+	return convertItems(bookings, func(source model.Booking) api.Booking { return toBooking(actor, source) })
+}
+
 // toBooking includes the private fields only when actor owns the booking.
 func toBooking(actor model.Actor, source model.Booking) api.Booking {
 	converted := api.Booking{
@@ -100,6 +103,7 @@ func toBooking(actor model.Actor, source model.Booking) api.Booking {
 	}
 	if actor.IsUser(source.UserID) {
 		converted.UserID = &source.UserID
+		converted.SeriesID = omitZero(source.SeriesID)
 		converted.Title = omitZero(source.Title)
 		converted.CalendarEventID = omitZero(source.CalendarEventID)
 	}

@@ -22,19 +22,21 @@ import (
 	"alcove/server/internal/occupancy"
 	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
+	"alcove/server/internal/suggestion"
 )
 
 // Services are what the handlers call.
 type Services struct {
-	DB         *database.DB
-	Hub        *realtime.Hub
-	Accounts   *account.Service
-	Bookings   *booking.Service
-	Buildings  *building.Service
-	Push       *push.Service
-	APIKeys    *apikey.Service
-	Colleagues *colleague.Service
-	Occupancy  *occupancy.Service
+	DB          *database.DB
+	Hub         *realtime.Hub
+	Accounts    *account.Service
+	Bookings    *booking.Service
+	Buildings   *building.Service
+	Suggestions *suggestion.Service
+	Push        *push.Service
+	APIKeys     *apikey.Service
+	Colleagues  *colleague.Service
+	Occupancy   *occupancy.Service
 }
 
 // Server implements api.StrictServerInterface.

@@ -70,7 +70,9 @@ type Booking struct {
 	CalendarEventID string
 	IdempotencyKey  string
 	RequestChecksum string
-	Version         int
+	// SeriesID is shared by the weekly repeats of a booking, and otherwise empty.
+	SeriesID string
+	Version  int
 }
 
 // GetEffectiveStatus returns the status at now, whether or not the release job has run.
