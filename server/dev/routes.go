@@ -12,6 +12,7 @@ func (server *devServer) newHandler() http.Handler {
 	router := http.NewServeMux()
 	router.Handle("/", server.app.Handler)
 	router.HandleFunc("PUT /dev/clock", server.putClock)
+	router.HandleFunc("POST /dev/api-keys", server.createAPIKey)
 	router.HandleFunc("GET /dev/mail", server.listMail)
 	router.HandleFunc("GET /dev/pushes", server.listPushes)
 	return allowCrossOriginRequests(router)

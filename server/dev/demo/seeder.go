@@ -82,10 +82,13 @@ func (seeder *Seeder) SeedPeriodically(ctx context.Context) error {
 	}
 }
 
-// Seed adds the bookings that are due at the app's current time and have not been added yet.
+// Seed reports the sensors and adds the bookings that are due at the app's current time and have not been added yet.
 func (seeder *Seeder) Seed(ctx context.Context) error {
 	seeder.mutex.Lock()
 	defer seeder.mutex.Unlock()
+	if err := seeder.reportSensorReadings(ctx); err != nil {
+		return err
+	}
 	return seeder.app.DB.Write(ctx, func(tx *gorm.DB) error {
 		now := seeder.app.Clock.Now()
 		if err := seeder.seedEmployee(tx, now); err != nil {

@@ -3,6 +3,7 @@ package importer
 import (
 	"maps"
 
+	"alcove/server/internal/colleague"
 	"alcove/server/internal/model"
 	"alcove/server/internal/search"
 )
@@ -32,7 +33,10 @@ func (run *importRun) importUsers(entries []userEntry) error {
 			users.put(email, model.User{}, func(user *model.User) { user.Active = false })
 		}
 	}
-	return users.save()
+	if err := users.save(); err != nil {
+		return err
+	}
+	return colleague.OptimizeIndex(run.tx)
 }
 
 // validateUsers reports the conflicts of entries with stored users.
