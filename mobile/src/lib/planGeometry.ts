@@ -17,7 +17,7 @@ const spacingAtMaxZoom = 64;
 const spacingSampleCount = 64;
 const maxZoomRange = { min: 4, max: 40 };
 
-function getDistance(first: Point, second: Point): number {
+export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 

@@ -2,7 +2,7 @@ import type { Schemas } from '@/types/api';
 
 import { buildDeskGrid, buildRoom } from '../../test/spaceBuilders';
 import { getMarkerSpacing } from './planGeometry';
-import { getPlanLayout } from './planLayout';
+import { getDepartmentLabelBounds, getPlanLayout } from './planLayout';
 import { getFittedViewport } from './viewport';
 
 /** Lays out free `spaces` of a square plan in a view of 400 by 400 points. */
@@ -49,4 +49,19 @@ it('gives a room that is too small for a label a marker', () => {
     areas: [{ labelBounds: undefined }],
     markerBatches: [{ type: 'room', centers: [{ x: 15, y: 15 }] }],
   });
+});
+
+it.each([
+  ['inside its area', 60, 4],
+  ['above a marker near the top', 20, -6],
+  ['nowhere if a marker is on the edge', 2, undefined],
+])('labels a department %s', (_name, markerY, expectedTop) => {
+  const batch = {
+    status: 'free' as const,
+    type: 'desk' as const,
+    radius: 10,
+    centers: [{ x: 30, y: markerY }],
+  };
+
+  expect(getDepartmentLabelBounds(buildRoom(100).polygon ?? [], [batch])?.minY).toBe(expectedTop);
 });

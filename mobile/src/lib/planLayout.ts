@@ -4,6 +4,7 @@ import {
   getArea,
   getMarkerRadius,
   getPolygonBounds,
+  isPointInPolygon,
   maxMarkerRadius,
   type MarkerSpacing,
 } from './planGeometry';
@@ -31,7 +32,8 @@ export interface PlanLayout {
   markerBatches: MarkerBatch[];
 }
 
-const minLabelSize = { width: 56, height: 36 };
+const minLabelSize = { width: 52, height: 32 };
+const departmentLabel = { height: 16, inset: 4, maxOverhang: 12 };
 
 function isVisible({ minX, minY, width, height }: Bounds, { size }: PlanFrame): boolean {
   const margin = 2 * maxMarkerRadius;
@@ -82,4 +84,16 @@ export function getPlanLayout(
   // Own markers are larger and go on top.
   const markerBatches = [...batches.values()].sort((first, second) => first.radius - second.radius);
   return { areas, markerBatches };
+}
+
+/** Returns the top left of a department's `outline`, moved up to clear `markerBatches`, if a label fits there. */
+export function getDepartmentLabelBounds(outline: Point[], markerBatches: MarkerBatch[]): Bounds | undefined {
+  const { height, inset, maxOverhang } = departmentLabel;
+  const area = getPolygonBounds(outline);
+  const markerTops = markerBatches.flatMap(({ centers, radius }) =>
+    centers.filter((center) => isPointInPolygon(center, outline)).map(({ y }) => y - radius),
+  );
+  const minY = Math.min(area.minY + inset, Math.min(...markerTops) - height);
+  if (area.width < minLabelSize.width || minY < area.minY - maxOverhang) return undefined;
+  return { minX: area.minX + inset, minY, width: area.width + maxOverhang, height };
 }

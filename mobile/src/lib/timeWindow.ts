@@ -15,8 +15,12 @@ export function resolveTimeWindow(timeWindow: TimeRange | null, now: Date): Time
   return { start: getLaterInstant(timeWindow.start, now), end: timeWindow.end };
 }
 
-/** A desk or locker gets its first hour only: over a whole day, every room would show as booked. */
-export function getBookingTimeWindow(booking: Schemas['Booking']): TimeRange {
+/**
+ * Returns a window in which `booking` is the user's own, or null if the next hour is one.
+ * A desk or locker gets one hour only: over a whole day, every room would show as booked.
+ */
+export function getBookingTimeWindow(booking: Schemas['Booking'], now: Date): TimeRange | null {
+  if (!isBefore(now, booking.start)) return null;
   const start = new Date(getExpectedArrival(booking));
   return booking.space.type === 'room' ? { start, end: new Date(booking.end) } : createDefaultWindow(start);
 }

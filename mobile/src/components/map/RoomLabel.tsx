@@ -18,6 +18,7 @@ interface RoomLabelProps {
   onActivate: () => void;
 }
 
+const minWidthForSeats = 90;
 const minHeightForTwoLines = { detail: 56, name: 76 };
 
 export function RoomLabel({ state, bounds, colors, formatter, onActivate }: RoomLabelProps): ReactElement {
@@ -32,14 +33,14 @@ export function RoomLabel({ state, bounds, colors, formatter, onActivate }: Room
       aria-label={`${state.space.name}, ${formatter.formatStatus(state)}`}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onActivate}
-      className="absolute items-center justify-center px-1"
+      className="absolute items-center justify-center px-px"
       style={{ left, top, width, height }}
     >
       <Text variant="control" numberOfLines={height >= minHeightForTwoLines.name ? 2 : 1} {...textProps}>
         {state.space.name}
       </Text>
       <Text variant="footnote" numberOfLines={height >= minHeightForTwoLines.detail ? 2 : 1} {...textProps}>
-        {formatter.formatRoomDetail(state)}
+        {formatter.formatRoomDetail(state, width < minWidthForSeats)}
       </Text>
     </View>
   );

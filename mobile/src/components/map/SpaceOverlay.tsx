@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useStatusFormatter } from '@/components/space/useStatusFormatter';
 import type { MarkerSpacing } from '@/lib/planGeometry';
-import { getPlanLayout } from '@/lib/planLayout';
+import { getDepartmentLabelBounds, getPlanLayout } from '@/lib/planLayout';
 import type { SpaceState } from '@/lib/spaceStatus';
 import { toScreenPoint, type PlanFrame, type Point, type Viewport } from '@/lib/viewport';
 import { updateMap } from '@/stores/mapStore';
@@ -34,9 +34,10 @@ export function SpaceOverlay(props: SpaceOverlayProps): ReactElement {
 
   return (
     <View className="absolute inset-0">
-      {departments.map(({ id, name, area }) => (
-        <DepartmentLabel key={id} name={name} outline={area.map(projectPoint)} color={colors.secondary} />
-      ))}
+      {departments.map(({ id, name, area }) => {
+        const bounds = getDepartmentLabelBounds(area.map(projectPoint), layout.markerBatches);
+        return bounds && <DepartmentLabel key={id} name={name} bounds={bounds} color={colors.secondary} />;
+      })}
       <View aria-hidden className="absolute inset-0">
         <SpaceShapes
           layout={layout}

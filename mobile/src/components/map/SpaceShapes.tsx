@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Polygon, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { statusStyles } from '@/components/space/statusStyles';
 import type { PlanLayout, RoomArea } from '@/lib/planLayout';
 import type { Point, Size } from '@/lib/viewport';
 import type { ThemeColors } from '@/theme/colors';
 
+import { getAreaPath } from './areaPath';
 import { getMarkerShapePath } from './markerPaths';
 import { Markers } from './Markers';
 
@@ -30,13 +31,13 @@ function AreaShape({
 }): ReactElement {
   const { tint, marker } = statusStyles[state.status];
   return (
-    <Polygon
-      points={outline.map(({ x, y }) => `${x},${y}`).join(' ')}
+    <Path
+      testID={`area ${state.space.name}`}
+      d={getAreaPath(outline)}
       fill={colors[tint]}
       stroke={colors[isHighlighted ? 'foreground' : marker]}
       strokeOpacity={isHighlighted || state.status === 'mine' ? 1 : 0.45}
       strokeWidth={isHighlighted ? 3 : 1}
-      strokeLinejoin="round"
     />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { emptySpaceFilters } from '@/lib/spaceFilters';
 import { getBookingTimeWindow } from '@/lib/timeWindow';
+import { useClockStore } from '@/stores/clockStore';
 import { updateMap, useMapStore, type MapState } from '@/stores/mapStore';
 import { updatePreferences } from '@/stores/preferencesStore';
 import type { Schemas } from '@/types/api';
@@ -43,14 +44,14 @@ export function showSpaceOnMap(
 }
 
 export function showBookingOnMap(booking: Schemas['Booking']): void {
-  showSpaceOnMap(booking.space, { timeWindow: getBookingTimeWindow(booking) });
+  showSpaceOnMap(booking.space, { timeWindow: getBookingTimeWindow(booking, useClockStore.getState().now) });
 }
 
 /** Prepares the Map to show a saved booking as the user's own, without navigating. */
 export function moveMapToBooking(booking: Schemas['Booking']): void {
   const type = useMapStore.getState().filters.type && booking.space.type;
   moveMapToSpace(booking.space, {
-    timeWindow: getBookingTimeWindow(booking),
+    timeWindow: getBookingTimeWindow(booking, useClockStore.getState().now),
     filters: { ...emptySpaceFilters, type },
   });
 }

@@ -27,9 +27,8 @@ export function TimelineBar({ space, date, entries, selectedRange }: TimelineBar
   const colors = useThemeColors();
   const { formatTime } = useTimeFormatter(space.timezone);
   // Desks and lockers are booked until midnight, which would make every scale 24 hours long.
-  const roomTimes =
-    space.type === 'room' ? [...entries, selectedRange].flatMap(({ start, end }) => [start, end]) : [];
-  const scale = getTimelineScale(date, space.timezone, [now, ...roomTimes]);
+  const selectedTimes = space.type === 'room' ? [selectedRange.start, selectedRange.end] : [];
+  const scale = getTimelineScale(date, space.timezone, [now, ...selectedTimes]);
   const includesNow = !isBefore(now, scale.start) && isBefore(now, scale.end);
 
   function getBlockPosition({ start, end }: { start: Instant; end: Instant }): ViewStyle {

@@ -8,7 +8,7 @@ export interface StatusFormatter {
   /** "Free until 12:30" or "Booked" */
   formatStatus: (state: SpaceState) => string;
   /** The line below a room's name on the plan: "8 seats · free" or "until 11:30" */
-  formatRoomDetail: (state: SpaceState) => string;
+  formatRoomDetail: (state: SpaceState, isCompact: boolean) => string;
 }
 
 export function useStatusFormatter(timeZone: string): StatusFormatter {
@@ -28,12 +28,12 @@ export function useStatusFormatter(timeZone: string): StatusFormatter {
     return time ? t('space.statusWithTime', { status, time }) : status;
   }
 
-  function formatRoomDetail(state: SpaceState): string {
+  function formatRoomDetail(state: SpaceState, isCompact: boolean): string {
     const status = t(`space.status.${state.status}`).toLowerCase();
     const seats = t('space.seats', { count: state.space.capacity });
     switch (state.status) {
       case 'free':
-        return joinDetails(seats, status);
+        return joinDetails(!isCompact && seats, status);
       case 'unknown':
         return seats;
       case 'booked':
