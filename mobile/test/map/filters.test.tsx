@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { findSpace, showSpaceList } from '../mapSteps';
+import { listRequests } from '../network';
+import { toOfficeTime, users } from '../office';
+import { pickValue } from '../pickerSteps';
+import { renderSignedInApp, server } from '../renderApp';
+
+async function renderList() {
+  const app = await renderSignedInApp('/map');
+  await showSpaceList(app.user);
+  await findSpace('Aspen');
+  return app;
+}
+
+function listSpaceNames() {
+  return screen.getAllByText(/^(Aspen|Birch|Cedar|(Desk|Locker) [\d.]+)$/).map((text) => text.props.children);
+}
+
+it('filters by type', async () => {
+  const { user } = await renderList();
+
+  await user.press(screen.getByRole('button', { name: 'All types' }));
+  await user.press(screen.getByRole('radio', { name: 'Lockers' }));
+
+  expect(listSpaceNames()).toEqual(['Locker 11', 'Locker 12']);
+  expect(screen.getByText('2 lockers free')).toBeOnTheScreen();
+});
+
+it('filters by capacity', async () => {
+  const { user } = await renderList();
+
+  await user.press(screen.getByRole('button', { name: 'Filters' }));
+  await user.press(screen.getByRole('button', { name: '4 or more' }));
+  await user.press(screen.getByRole('button', { name: 'Show 2 spaces' }));
+
+  expect(listSpaceNames()).toEqual(['Aspen', 'Birch']);
+});
+
+it('requires every chosen piece of equipment', async () => {
+  const { user } = await renderList();
+
+  await user.press(screen.getByRole('button', { name: 'Filters' }));
+  await user.press(screen.getByRole('button', { name: 'Monitor' }));
+  await user.press(screen.getByRole('button', { name: 'Standing desk' }));
+
+  expect(listSpaceNames()).toEqual(['Desk 1.02']);
+});
+
+it('offers to clear filters that match nothing', async () => {
+  const { user } = await renderList();
+  await user.press(screen.getByRole('button', { name: 'Filters' }));
+  await user.press(screen.getByRole('button', { name: 'Monitor' }));
+  await user.press(screen.getByRole('button', { name: 'Whiteboard' }));
+  await user.press(screen.getByRole('button', { name: 'Show 0 spaces' }));
+
+  await user.press(screen.getByRole('button', { name: 'Clear filters' }));
+
+  expect(listSpaceNames()).toHaveLength(9);
+});
+
+it('hides what the organisation has no licence for', async () => {
+  const { user } = await renderSignedInApp('/map', users.roomsOnly);
+
+  await showSpaceList(user);
+
+  expect(await findSpace('Willow')).toBeOnTheScreen();
+  expect(screen.queryByText('Desk 0.01')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'All types' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Find my desk' })).toBeNull();
+});
+
+describe('time window', () => {
+  async function bookAspenAsColleague(date?: string) {
+    const colleague = await server.signIn(users.colleague);
+    await colleague.createBooking('Aspen', {
+      start: toOfficeTime('14:00', date),
+      end: toOfficeTime('15:00', date),
+    });
+  }
+
+  it('colours another time of the day without a request', async () => {
+    await bookAspenAsColleague();
+    const { user } = await renderList();
+    await user.press(screen.getByRole('button', { name: 'Now–10:00, change time' }));
+    await pickValue(user, 'Start', '14:00');
+    const requestCount = listRequests().length;
+
+    await user.press(screen.getByRole('button', { name: 'Show availability' }));
+
+    expect(await findSpace('Aspen', 'Booked until 15:00')).toBeOnTheScreen();
+    expect(screen.getByText('Today 14:00–15:00')).toBeOnTheScreen();
+    expect(listRequests()).toHaveLength(requestCount);
+  });
+
+  it('loads another date', async () => {
+    await bookAspenAsColleague('2027-01-13');
+    const { user } = await renderList();
+
+    await user.press(screen.getByRole('button', { name: /change time/ }));
+    await pickValue(user, 'Date', '2027-01-13');
+    await pickValue(user, 'End', '17:00');
+    await user.press(screen.getByRole('button', { name: 'Show availability' }));
+
+    expect(await findSpace('Aspen', 'Booked from 14:00')).toBeOnTheScreen();
+  });
+
+  it('refuses a window in the past', async () => {
+    const { user } = await renderList();
+
+    await user.press(screen.getByRole('button', { name: /change time/ }));
+    await pickValue(user, 'Start', '07:00');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That time has passed. Pick a later one.');
+    expect(screen.getByRole('button', { name: 'Show availability' })).toBeDisabled();
+  });
+});

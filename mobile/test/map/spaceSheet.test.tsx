@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { findSpace, openSpaceFromList, showSpaceList, tapRoom } from '../mapSteps';
+import { setFlightMode } from '../network';
+import { toOfficeTime, users } from '../office';
+import { pickValue } from '../pickerSteps';
+import { renderSignedInApp, server } from '../renderApp';
+
+function buildMeeting(start: string, end: string, date?: string) {
+  return { title: 'Budget review', start: toOfficeTime(start, date), end: toOfficeTime(end, date) };
+}
+
+it('shows the details and the status of a room', async () => {
+  await (await server.signIn(users.colleague)).createBooking('Aspen', buildMeeting('12:30', '13:00'));
+  await renderSignedInApp('/map');
+
+  await tapRoom('Aspen');
+
+  expect(screen.getByText('Meeting room · Floor 1 · 8 seats')).toBeOnTheScreen();
+  expect(screen.getByText('Free until 12:30')).toBeOnTheScreen();
+  expect(screen.getByText('Video call')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Book now' })).toBeOnTheScreen();
+});
+
+it('names a holder who shares their location, but not their title', async () => {
+  const colleague = await server.signIn(users.colleague);
+  await colleague.callApi((api) => api.PATCH('/me', { body: { shareLocation: true } }));
+  await colleague.createBooking('Aspen', buildMeeting('11:00', '12:00'));
+  await renderSignedInApp('/map');
+
+  await tapRoom('Aspen');
+
+  expect(await screen.findByText(users.colleague.displayName)).toBeOnTheScreen();
+  expect(screen.queryByText(/Budget review/)).toBeNull();
+});
+
+it('adds a booking to the open timeline', async () => {
+  const { apiUser } = await renderSignedInApp('/map');
+  await tapRoom('Aspen');
+  await screen.findByText('No more bookings on this day');
+
+  await apiUser.createBooking('Aspen', buildMeeting('11:00', '12:00'));
+
+  expect(await screen.findByText('Your booking · Budget review')).toBeOnTheScreen();
+});
+
+it('shows the later bookings of a busy day on request', async () => {
+  const colleague = await server.signIn(users.colleague);
+  for (const hour of ['11', '12', '13'])
+    await colleague.createBooking('Aspen', buildMeeting(`${hour}:00`, `${hour}:30`));
+  const { user } = await renderSignedInApp('/map');
+  await tapRoom('Aspen');
+  expect(screen.queryByText('13:00–13:30')).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'Show all 3' }));
+
+  expect(screen.getByText('13:00–13:30')).toBeOnTheScreen();
+});
+
+it('follows the date of the form', async () => {
+  await (
+    await server.signIn(users.colleague)
+  ).createBooking('Aspen', buildMeeting('11:00', '12:00', '2027-01-13'));
+  const { user } = await renderSignedInApp('/map');
+  await tapRoom('Aspen');
+
+  await pickValue(user, 'Date', '2027-01-13');
+
+  expect(await screen.findByText('11:00–12:00')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+});
+
+it('shows the timeline offline', async () => {
+  await (await server.signIn(users.colleague)).createBooking('Aspen', buildMeeting('11:00', '12:00'));
+  const { user } = await renderSignedInApp('/map');
+  await showSpaceList(user);
+  const row = await findSpace('Aspen');
+  setFlightMode(true);
+
+  await user.press(row);
+
+  expect(await screen.findByText('11:00–12:00')).toBeOnTheScreen();
+});
+
+it('has no form for a closed space', async () => {
+  const { user } = await renderSignedInApp('/map');
+
+  await openSpaceFromList(user, 'Desk 1.04');
+
+  expect(screen.getByText('This space can’t be booked at the moment.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Book now' })).toBeNull();
+});
