@@ -6,6 +6,7 @@ import { createApp } from '@/createApp';
 import { parseServerUrl } from '@/lib/serverUrl';
 import { camera } from '@/services/device/camera';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { createExpoPushService } from '@/services/device/expoPushService';
 import { nfcReader } from '@/services/device/nfcReader';
 import { secureStorage } from '@/services/device/secureStorage';
 
@@ -13,6 +14,7 @@ const services: DeviceServices = {
   secureStorage,
   camera,
   nfcReader,
+  push: createExpoPushService(),
   DateTimePicker: NativeDateTimePicker,
 };
 

@@ -8,6 +8,7 @@ import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { createApp } from '@/createApp';
 import { camera } from '@/services/device/camera';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { createExpoPushService } from '@/services/device/expoPushService';
 import { secureStorage } from '@/services/device/secureStorage';
 
 import { createFakeServices } from './fakes/createFakeServices';
@@ -17,6 +18,8 @@ import { FakeNfcReader } from './fakes/FakeNfcReader';
 const expoGoServices: Partial<DeviceServices> = {
   secureStorage,
   camera,
+  // server/dev only records pushes, so the phone registers no token and schedules its own reminders.
+  push: { ...createExpoPushService(), register: async () => null },
   DateTimePicker: NativeDateTimePicker,
 };
 

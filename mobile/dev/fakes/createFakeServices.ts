@@ -3,6 +3,7 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import { FakeCamera } from './FakeCamera';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeNfcReader } from './FakeNfcReader';
+import { FakePushService } from './FakePushService';
 import { FakeSecureStorage } from './FakeSecureStorage';
 
 /** Narrows a service to its fake where tests control it. */
@@ -10,6 +11,7 @@ export interface FakeServices extends DeviceServices {
   secureStorage: FakeSecureStorage;
   camera: FakeCamera;
   nfcReader: FakeNfcReader;
+  push: FakePushService;
 }
 
 /** A fake for every device service, as the browser and Jest use them. */
@@ -18,6 +20,7 @@ export function createFakeServices(): FakeServices {
     secureStorage: new FakeSecureStorage(),
     camera: new FakeCamera(),
     nfcReader: new FakeNfcReader(),
+    push: new FakePushService(),
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -36,6 +36,13 @@ export function useCreateBooking(
   });
 }
 
+/** Caches the result of a successful change and confirms it with `message`. */
+export function showSavedBooking(booking: Booking, message: string): void {
+  cacheBooking(booking);
+  playSuccessHaptic();
+  showToast({ message, tone: 'success' });
+}
+
 function useBookingMutation<Variables = void>(
   booking: Booking,
   createCall: (variables: Variables, params: { path: { bookingId: string } }) => ApiCall<Booking>,
@@ -43,11 +50,7 @@ function useBookingMutation<Variables = void>(
 ): BookingMutation<Variables> {
   return useMutation({
     mutationFn: (variables) => callApi(createCall(variables, { path: { bookingId: booking.id } })),
-    onSuccess: (savedBooking) => {
-      cacheBooking(savedBooking);
-      playSuccessHaptic();
-      showToast({ message: successMessage, tone: 'success' });
-    },
+    onSuccess: (savedBooking) => showSavedBooking(savedBooking, successMessage),
     // A refusal often means that the cached booking is out of date.
     onError: () => invalidateBooking(booking),
   });

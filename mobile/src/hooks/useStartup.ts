@@ -8,15 +8,15 @@ import { useDeviceServices } from './useDeviceServices';
 
 /** Returns true once the fonts, the stored session and the cache are loaded. Needs no network. */
 export function useStartup(): boolean {
-  const { secureStorage } = useDeviceServices();
+  const services = useDeviceServices();
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const [areServicesStarted, setServicesStarted] = useState(false);
 
   useEffect(() => {
-    const startup = startServices(secureStorage);
+    const startup = startServices(services);
     void startup.then(() => setServicesStarted(true));
     return () => void startup.then((stopServices) => stopServices());
-  }, [secureStorage]);
+  }, [services]);
 
   return areServicesStarted && (areFontsLoaded || fontError !== null);
 }

@@ -4,8 +4,9 @@ import { AppState } from 'react-native';
 import { refreshClock, startClock } from '@/stores/clockStore';
 
 import { startConnectivityMonitor } from './connectivity';
-import type { SecureStorage } from './device/secureStorage';
+import type { DeviceServices } from './device/deviceServices';
 import { persistQueryCache, restoreQueryCache } from './queryPersistence';
+import { clearNotificationsOnSessionEnd } from './reminderSchedule';
 import { persistSession, restoreSession } from './sessionPersistence';
 
 function startForegroundMonitor(): () => void {
@@ -18,12 +19,13 @@ function startForegroundMonitor(): () => void {
 }
 
 /** Restores the session and its cache, then starts the background services. Resolves to the stop function. */
-export async function startServices(secureStorage: SecureStorage): Promise<() => void> {
+export async function startServices({ secureStorage, push }: DeviceServices): Promise<() => void> {
   await restoreSession(secureStorage);
   await restoreQueryCache();
   const stopFunctions = [
     persistSession(secureStorage),
     persistQueryCache(),
+    clearNotificationsOnSessionEnd(push),
     startConnectivityMonitor(),
     startForegroundMonitor(),
     startClock(),

@@ -11,6 +11,8 @@ interface Preferences {
   language: LanguagePreference;
   /** The building chosen in the top bar. */
   buildingId: string | null;
+  /** True once the user has accepted or declined the Dashboard's offer of notifications. */
+  isNotificationOfferAnswered: boolean;
 }
 
 export const usePreferencesStore = create<Preferences>()(
@@ -19,6 +21,7 @@ export const usePreferencesStore = create<Preferences>()(
       theme: 'system',
       language: 'system',
       buildingId: null,
+      isNotificationOfferAnswered: false,
     }),
     { name: 'preferences', storage: createJSONStorage(() => AsyncStorage) },
   ),

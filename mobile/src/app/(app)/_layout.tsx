@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { LicenceGate } from '@/components/auth/LicenceGate';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
+import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useStickerLinks } from '@/components/scan/useStickerLinks';
 import { useEventSocket } from '@/hooks/useEventSocket';
+import { useLanguageSync } from '@/hooks/useUpdateMe';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -12,7 +14,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 function LicensedStack(): ReactElement {
   useEventSocket();
   useStickerLinks();
-  return <Stack screenOptions={useStackOptions()} />;
+  useLanguageSync();
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <NotificationHost />
+    </>
+  );
 }
 
 export default function AppLayout(): ReactElement {

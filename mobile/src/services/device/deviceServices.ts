@@ -1,6 +1,7 @@
 import type { Camera } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
 import type { NfcReader } from './nfcReader';
+import type { PushService } from './pushService';
 import type { SecureStorage } from './secureStorage';
 
 /** What the app needs from the device. Each entry point passes its own implementations. */
@@ -8,5 +9,6 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   camera: Camera;
   nfcReader: NfcReader;
+  push: PushService;
   DateTimePicker: DateTimePicker;
 }

@@ -1,0 +1,20 @@
+import type { Translations } from '../translations';
+
+export const reminders: Translations['reminders'] = {
+  body: {
+    meetingEnding: 'Dein Meeting endet um {{time}}.',
+    checkInDue: 'Check vor {{time}} ein, sonst wird deine Buchung freigegeben.',
+  },
+  channels: {
+    meetingEnding: 'Meeting-Ende',
+    checkInDue: 'Check-in-Erinnerungen',
+    notice: 'Buchungen und Gäste',
+  },
+  offer: {
+    title: 'Keine Buchung verlieren',
+    message: 'Lass dich ans Einchecken und ans Ende deines Meetings erinnern.',
+    accept: 'Aktivieren',
+    decline: 'Nicht jetzt',
+  },
+  view: 'Ansehen',
+};

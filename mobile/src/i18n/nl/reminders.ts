@@ -1,0 +1,20 @@
+import type { Translations } from '../translations';
+
+export const reminders: Translations['reminders'] = {
+  body: {
+    meetingEnding: 'Je vergadering eindigt om {{time}}.',
+    checkInDue: 'Check in vóór {{time}}, anders wordt je boeking vrijgegeven.',
+  },
+  channels: {
+    meetingEnding: 'Einde vergadering',
+    checkInDue: 'Incheckherinneringen',
+    notice: 'Boekingen en bezoekers',
+  },
+  offer: {
+    title: 'Raak geen boeking kwijt',
+    message: 'Krijg een herinnering om in te checken, en een voordat je vergadering eindigt.',
+    accept: 'Aanzetten',
+    decline: 'Niet nu',
+  },
+  view: 'Bekijken',
+};

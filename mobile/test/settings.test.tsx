@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useLocales, type Locale } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+import { setFlightMode } from './network';
+import { users } from './office';
+import { renderSignedInApp, server, services, setAppState } from './renderApp';
+import type { ApiUser } from './server/ApiUser';
+
+function waitForSavedUser(apiUser: ApiUser, expected: object) {
+  return waitFor(async () => expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject(expected));
+}
+
+async function openSettings(account = users.employee) {
+  const app = await renderSignedInApp('/settings', account);
+  await screen.findByText(account.displayName);
+
+  async function selectOption(setting: RegExp, option: string) {
+    await app.user.press(screen.getByRole('button', { name: setting }));
+    await app.user.press(await screen.findByRole('radio', { name: option }));
+  }
+  return { ...app, selectOption };
+}
+
+it('shows the account and its server', async () => {
+  await openSettings(users.manager);
+
+  expect(screen.getByText(users.manager.email)).toBeOnTheScreen();
+  expect(screen.getByText(/Office manager/)).toBeOnTheScreen();
+  expect(screen.getByText(`Server: ${server.url}`)).toBeOnTheScreen();
+});
+
+it('saves the reminder lead time', async () => {
+  const { apiUser, selectOption } = await openSettings();
+
+  await selectOption(/Meeting reminder/, '5 min before the end');
+
+  await waitForSavedUser(apiUser, { reminderMinutes: 5 });
+  expect(screen.getByRole('button', { name: /5 min before the end/ })).toBeOnTheScreen();
+});
+
+it('saves location sharing', async () => {
+  const { apiUser } = await openSettings();
+
+  fireEvent(screen.getByLabelText('Share my location'), 'valueChange', true);
+
+  await waitForSavedUser(apiUser, { shareLocation: true });
+  expect(screen.getByLabelText('Share my location')).toBeChecked();
+});
+
+it('keeps location sharing off when the change is blocked offline', async () => {
+  await openSettings();
+  setFlightMode(true);
+
+  fireEvent(screen.getByLabelText('Share my location'), 'valueChange', true);
+
+  expect(await screen.findByText('You’re offline. Nothing was saved.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText('Share my location')).not.toBeChecked());
+});
+
+it('stores the chosen theme', async () => {
+  const { selectOption } = await openSettings();
+
+  await selectOption(/Theme/, 'Dark');
+
+  expect(usePreferencesStore.getState().theme).toBe('dark');
+});
+
+it('applies a chosen language to the app, the server and the notification buttons', async () => {
+  const { apiUser, selectOption } = await openSettings();
+
+  await selectOption(/Language/, 'Nederlands');
+
+  expect(await screen.findByRole('heading', { name: 'Instellingen' })).toBeOnTheScreen();
+  await waitForSavedUser(apiUser, { language: 'nl' });
+  expect(services.push.labels?.actions.checkIn).toBe('Inchecken');
+});
+
+it('sends a language that was chosen offline after reconnecting', async () => {
+  const { apiUser, selectOption } = await openSettings();
+  setFlightMode(true);
+  await selectOption(/Language/, 'Deutsch');
+
+  setFlightMode(false);
+
+  await waitForSavedUser(apiUser, { language: 'de' });
+});
+
+it('sends the language of the phone to the server', async () => {
+  const englishLocales = useLocales();
+  jest.mocked(useLocales).mockReturnValue([{ languageCode: 'de', regionCode: 'DE' } as Locale]);
+
+  const { apiUser } = await openSettings();
+
+  await waitForSavedUser(apiUser, { language: 'de' });
+  jest.mocked(useLocales).mockReturnValue(englishLocales);
+});
+
+it('asks for the notification permission', async () => {
+  await services.push.setPermission('requestable');
+  const { user } = await openSettings();
+
+  await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+
+  expect(await screen.findByText('On')).toBeOnTheScreen();
+});
+
+it('opens the phone’s settings after a refusal, and notices the change on return', async () => {
+  await services.push.setPermission('denied');
+  const { user } = await openSettings();
+
+  await user.press(await screen.findByRole('button', { name: /phone’s settings/ }));
+  setAppState('background');
+  await services.push.setPermission('granted');
+  setAppState('active');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(await screen.findByText('On')).toBeOnTheScreen();
+});
+
+it('signs out after confirmation', async () => {
+  const { user, apiUser } = await openSettings();
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await user.press(await screen.findByRole('button', { name: 'Yes, sign out' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  await waitFor(() => expect(apiUser.listBookings()).rejects.toThrow('401'));
+});
