@@ -25,6 +25,7 @@ import (
 	"alcove/server/internal/reminder"
 	"alcove/server/internal/sticker"
 	"alcove/server/internal/suggestion"
+	"alcove/server/internal/visitor"
 )
 
 // Dependencies are the parts that differ between production, the dev server and tests.
@@ -73,7 +74,9 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Reminders = reminder.NewService(app.DB, app.Clock, app.Push)
 	app.Suggestions = suggestion.NewService(app.DB, app.Clock)
 	app.Buildings = building.NewService(app.DB)
-	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub)
+	app.Visitors = visitor.NewService(app.DB, app.Clock, app.Hub, app.Outbox, int(app.Config.VisitorRetentionDays))
+	app.Outbox.AddStatusListener(app.Visitors.PublishInvitationStatus)
+	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub, app.Visitors)
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {
 		return err
 	}

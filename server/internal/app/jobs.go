@@ -28,6 +28,7 @@ func (app *App) listJobs() []*job {
 	return []*job{
 		{name: "release overdue bookings", schedule: everyMinute, run: app.Bookings.ReleaseOverdueBookings},
 		{name: "delete ended sessions", schedule: everySecond, run: app.Accounts.DeleteEndedSessions},
+		{name: "anonymise old visits", schedule: everyMinute, run: app.Visitors.AnonymiseOldVisits},
 		{name: "send reminders", schedule: everyMinute, run: app.Reminders.SendDueReminders},
 		{name: "deliver notices", schedule: everySecond, run: app.Notices.DeliverNotices},
 		// Last, so that RunJobs also sends what the other jobs have queued.

@@ -34,5 +34,8 @@ func (service *Service) CancelBooking(ctx context.Context, actor model.Actor, bo
 // cancelBooking is the one path by which a booking is cancelled.
 func (service *Service) cancelBooking(tx *gorm.DB, booking *model.Booking) error {
 	booking.Status = model.BookingCancelled
+	if err := service.cancelAttachments(tx, *booking); err != nil {
+		return err
+	}
 	return service.saveBooking(tx, booking)
 }

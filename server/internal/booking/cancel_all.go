@@ -27,10 +27,13 @@ func (service *Service) CancelSpaceBookings(tx *gorm.DB, spaceID string) error {
 	return nil
 }
 
-// CancelUserBookings cancels, in tx, the upcoming and running bookings of a user, without a notice.
+// CancelUserBookings cancels, in tx, the upcoming and running bookings of a user and their
+// upcoming visitors, without a notice.
 func (service *Service) CancelUserBookings(tx *gorm.DB, userID string) error {
-	_, err := service.cancelActiveBookings(tx, "bookings.user_id = ?", userID)
-	return err
+	if _, err := service.cancelActiveBookings(tx, "bookings.user_id = ?", userID); err != nil {
+		return err
+	}
+	return service.visitors.CancelHostVisitors(tx, userID)
 }
 
 // cancelActiveBookings returns the bookings that it has cancelled, by start.

@@ -13,6 +13,7 @@ import (
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/building"
 	"alcove/server/internal/model"
+	"alcove/server/internal/visitor"
 )
 
 // CreateInput describes a new booking.
@@ -20,6 +21,8 @@ type CreateInput struct {
 	SpaceID string
 	Times
 	Title string
+	// Visitors are for rooms only.
+	Visitors []visitor.Input
 	// CheckIn also checks the booking in, which requires its check-in window to be open.
 	CheckIn bool
 	// ReplacesBookingID names a released booking of the same user.
@@ -62,9 +65,12 @@ func (service *Service) createBooking(tx *gorm.DB, actor model.Actor, input Crea
 	service.publishChange(tx, booking)
 
 	if input.ReplacesBookingID != "" {
-		if err := service.replaceReleasedBooking(tx, actor, input.ReplacesBookingID, now); err != nil {
+		if err := service.replaceReleasedBooking(tx, actor, input.ReplacesBookingID, booking, now); err != nil {
 			return model.Booking{}, err
 		}
+	}
+	if err := service.createAttachments(tx, booking, input, now); err != nil {
+		return model.Booking{}, err
 	}
 	return booking, saveDefaultArrival(tx, booking, now)
 }
@@ -120,13 +126,16 @@ func setTitle(booking *model.Booking, title string) error {
 	return nil
 }
 
-func (service *Service) replaceReleasedBooking(tx *gorm.DB, actor model.Actor, releasedID string, now time.Time) error {
+func (service *Service) replaceReleasedBooking(tx *gorm.DB, actor model.Actor, releasedID string, replacement model.Booking, now time.Time) error {
 	released, err := GetOwnBooking(tx, actor, releasedID, now)
 	if err != nil {
 		return err
 	}
 	if released.Status != model.BookingReleased || released.Replaced {
 		return ErrVersionConflict.Errorf("replacesBookingId %s must name a released booking that has no replacement", releasedID)
+	}
+	if err := service.moveAttachments(tx, released, replacement, now); err != nil {
+		return err
 	}
 	released.Replaced = true
 	return service.saveBooking(tx, &released)

@@ -14,7 +14,12 @@ import (
 
 // GetBooking returns a booking of actor.
 func (service *Service) GetBooking(ctx context.Context, actor model.Actor, bookingID string) (model.Booking, error) {
-	return GetOwnBooking(service.db.Read(ctx), actor, bookingID, service.clock.Now())
+	db, now := service.db.Read(ctx), service.clock.Now()
+	booking, err := GetOwnBooking(db, actor, bookingID, now)
+	if err != nil {
+		return model.Booking{}, err
+	}
+	return withAttachments(db, booking, now)
 }
 
 // ListBookings returns the bookings of actor from today on, by start, without cancelled and
@@ -26,10 +31,14 @@ func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]
 		Where("bookings.user_id = ? AND bookings.starts_at > ? AND bookings.status <> 'cancelled' AND NOT bookings.replaced",
 			actor.UserID, now.Add(-2*model.MaxBookingLength)).
 		Order("bookings.starts_at"), now)
-	return slices.DeleteFunc(bookings, func(booking model.Booking) bool {
+	if err != nil {
+		return nil, err
+	}
+	bookings = slices.DeleteFunc(bookings, func(booking model.Booking) bool {
 		today := localtime.GetDayOf(now, booking.Space.Location())
 		return !booking.EndsAt.After(today.Start()) || actor.Licences.RequireSpaceType(booking.Space.Type) != nil
-	}), err
+	})
+	return bookings, loadAttachments(service.db.Read(ctx), bookings, now)
 }
 
 // GetOwnBooking returns a booking of actor with its space and its effective status at now.

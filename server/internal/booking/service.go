@@ -14,19 +14,21 @@ import (
 	"alcove/server/internal/database"
 	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
+	"alcove/server/internal/visitor"
 )
 
-// Service implements the booking operations. The bookings that it returns have their Space
-// loaded and their effective status in Status.
+// Service implements the booking operations. The bookings that it returns have their Space and
+// attachments loaded, and their effective status in Status.
 type Service struct {
-	db    *database.DB
-	clock clock.Clock
-	hub   *realtime.Hub
+	db       *database.DB
+	clock    clock.Clock
+	hub      *realtime.Hub
+	visitors *visitor.Service
 }
 
 // NewService returns the service.
-func NewService(db *database.DB, clock clock.Clock, hub *realtime.Hub) *Service {
-	return &Service{db: db, clock: clock, hub: hub}
+func NewService(db *database.DB, clock clock.Clock, hub *realtime.Hub, visitors *visitor.Service) *Service {
+	return &Service{db: db, clock: clock, hub: hub, visitors: visitors}
 }
 
 // writeBooking runs write in a transaction and returns its booking.
@@ -36,8 +38,11 @@ func (service *Service) writeBooking(
 	var booking model.Booking
 	err := service.db.Write(ctx, func(tx *gorm.DB) (err error) {
 		now := service.clock.Now()
-		booking, err = write(tx, now)
+		if booking, err = write(tx, now); err != nil {
+			return err
+		}
 		booking.Status = booking.GetEffectiveStatus(now)
+		booking, err = withAttachments(tx, booking, now)
 		return err
 	})
 	if err != nil {

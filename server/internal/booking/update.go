@@ -34,7 +34,11 @@ func (service *Service) UpdateBooking(ctx context.Context, actor model.Actor, bo
 			}
 		}
 		if input.Times != (Times{}) {
+			previous := *booking
 			if err := rescheduleBooking(tx, booking, input.Times, now); err != nil {
+				return err
+			}
+			if err := service.moveAttachments(tx, previous, *booking, now); err != nil {
 				return err
 			}
 		}

@@ -14,13 +14,14 @@ import (
 
 // Config holds the settings. docs/configuration.md describes each of them.
 type Config struct {
-	DataDirectory  string            `env:"DATA_DIR" envDefault:"data"`
-	ListenAddress  string            `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
-	LogLevel       slog.Level        `env:"LOG_LEVEL" envDefault:"info"`
-	TrustedProxies []netip.Prefix    `env:"TRUSTED_PROXIES"`
-	PublicURL      PublicURL         `env:"PUBLIC_URL"`
-	SMTP           mail.SMTPConfig   `envPrefix:"SMTP_"`
-	Gorush         push.GorushConfig `envPrefix:"GORUSH_"`
+	DataDirectory        string            `env:"DATA_DIR" envDefault:"data"`
+	ListenAddress        string            `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
+	LogLevel             slog.Level        `env:"LOG_LEVEL" envDefault:"info"`
+	TrustedProxies       []netip.Prefix    `env:"TRUSTED_PROXIES"`
+	PublicURL            PublicURL         `env:"PUBLIC_URL"`
+	SMTP                 mail.SMTPConfig   `envPrefix:"SMTP_"`
+	VisitorRetentionDays DayCount          `env:"VISITOR_RETENTION_DAYS" envDefault:"30"`
+	Gorush               push.GorushConfig `envPrefix:"GORUSH_"`
 }
 
 // Load reads the settings from environment, or from the process environment when it is nil.

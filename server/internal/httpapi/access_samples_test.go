@@ -16,6 +16,11 @@ var sampleRequests = map[string]struct {
 	"getFloorAvailability": {query: "?start=2027-02-09T00:00:00Z&end=2027-02-10T00:00:00Z"},
 	"listSuggestions":      {query: "?type=room&start=2027-02-09T10:00:00Z&end=2027-02-09T11:00:00Z"},
 	"updateBooking":        {body: object{"version": 1}},
+	"addBookingVisitor":    {body: object{"name": "Kim"}},
+	"inviteVisitor":        {body: object{"name": "Kim", "expectedAt": "2027-02-09T10:00:00Z"}},
+	"registerWalkIn":       {body: object{"name": "Kim"}},
+	"updateVisitor":        {body: object{"name": "Kim"}},
+	"setVisitorStatus":     {body: object{"status": "arrived"}},
 	"extendBooking":        {body: object{"currentEnd": "2027-02-09T10:00:00Z"}},
 }
 
@@ -27,6 +32,7 @@ func createPathValues(t *testing.T, fixture *apptest.Fixture) map[string]string 
 		"buildingId": fixture.Building.ID,
 		"floorId":    fixture.Floor.ID,
 		"tagCode":    room.TagCode,
+		"visitorId":  fixture.InviteVisitor(fixture.Employee, "14:00").ID,
 		"spaceId":    room.ID,
 		"bookingId":  fixture.BookRoom(fixture.Employee, room, "14:00", "15:00").ID,
 	}

@@ -23,6 +23,7 @@ import (
 	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/suggestion"
+	"alcove/server/internal/visitor"
 )
 
 // Services are what the handlers call.
@@ -32,6 +33,7 @@ type Services struct {
 	Accounts    *account.Service
 	Bookings    *booking.Service
 	Buildings   *building.Service
+	Visitors    *visitor.Service
 	Suggestions *suggestion.Service
 	Push        *push.Service
 	APIKeys     *apikey.Service

@@ -75,9 +75,9 @@ func (outbox *Outbox) deliverMail(ctx context.Context, row outboxMail) error {
 	return outbox.db.Write(context.WithoutCancel(ctx), func(tx *gorm.DB) error {
 		switch {
 		case sendErr == nil:
-			return finishMail(tx, row, StatusSent)
+			return outbox.finishMail(tx, row, StatusSent)
 		case errors.Is(sendErr, ErrRejected), errors.Is(sendErr, errExpired):
-			return finishMail(tx, row, StatusFailed)
+			return outbox.finishMail(tx, row, StatusFailed)
 		default:
 			retryAt := outbox.clock.Now().Add(firstRetryDelay << min(row.AttemptCount, maxRetryDoublings))
 			return tx.Model(&row).Updates(map[string]any{"attempt_count": row.AttemptCount + 1, "next_attempt_at": retryAt}).Error
@@ -85,9 +85,14 @@ func (outbox *Outbox) deliverMail(ctx context.Context, row outboxMail) error {
 	})
 }
 
-func finishMail(tx *gorm.DB, row outboxMail, status Status) error {
+func (outbox *Outbox) finishMail(tx *gorm.DB, row outboxMail, status Status) error {
 	if row.Key == "" {
 		return tx.Delete(&row).Error
+	}
+	for _, listener := range outbox.statusListeners {
+		if err := listener(tx, row.Key); err != nil {
+			return err
+		}
 	}
 	return tx.Model(&row).Updates(map[string]any{"status": status, "message": gorm.Expr("NULL")}).Error
 }

@@ -34,17 +34,26 @@ type outboxMail struct {
 	NextAttemptAt time.Time
 }
 
+// StatusListener runs in the transaction that marks the message with key as sent or failed.
+type StatusListener func(tx *gorm.DB, key string) error
+
 // Outbox stores messages with the change that causes them, and sends them afterwards.
 type Outbox struct {
-	db     *database.DB
-	clock  clock.Clock
-	sender Sender
-	logger *slog.Logger
+	db              *database.DB
+	clock           clock.Clock
+	sender          Sender
+	logger          *slog.Logger
+	statusListeners []StatusListener
 }
 
 // NewOutbox returns an outbox. A nil sender means that mail is not configured.
 func NewOutbox(db *database.DB, clock clock.Clock, sender Sender, logger *slog.Logger) *Outbox {
 	return &Outbox{db: db, clock: clock, sender: sender, logger: logger}
+}
+
+// AddStatusListener registers listener. Call it before the first SendDueMail.
+func (outbox *Outbox) AddStatusListener(listener StatusListener) {
+	outbox.statusListeners = append(outbox.statusListeners, listener)
 }
 
 // IsConfigured reports whether this server can send mail.

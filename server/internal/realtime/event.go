@@ -9,6 +9,7 @@ const (
 	EventFloorChanged     EventType = "floorChanged"
 	EventOccupancyChanged EventType = "occupancyChanged"
 	EventBookingChanged   EventType = "bookingChanged"
+	EventVisitorsChanged  EventType = "visitorsChanged"
 	EventNotice           EventType = "notice"
 )
 

@@ -66,6 +66,17 @@ func (hub *Hub) PublishToUser(userID string, event Event) {
 	}
 }
 
+// PublishToManagers sends event to every connection of the managers of an organisation.
+func (hub *Hub) PublishToManagers(organisationID string, event Event) {
+	hub.mutex.RLock()
+	defer hub.mutex.RUnlock()
+	for subscription := range hub.byOrganisation[organisationID] {
+		if subscription.actor.IsManager() {
+			subscription.enqueue(&event)
+		}
+	}
+}
+
 // PublishToOrganisation sends event to every connection of an organisation. Equal events are
 // coalesced to one a second, and the last of them is never dropped.
 func (hub *Hub) PublishToOrganisation(organisationID string, event Event) {
