@@ -1,5 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import createClient, { type Client } from 'openapi-fetch';
+
+import type { paths } from '@/types/api.gen';
 
 import { ApiUser, sendTestRequest } from './ApiUser';
 import { devServerBinary } from './buildDevServer';
@@ -40,6 +43,14 @@ export class DevServer {
 
   signIn({ email }: { email: string }): Promise<ApiUser> {
     return ApiUser.signIn(this.url, email, testPassword);
+  }
+
+  /** A client with a new API key of the organisation with the import key `organisation`. */
+  async createApiKeyClient(organisation: string, scope: string): Promise<Client<paths>> {
+    const init = { method: 'POST', body: JSON.stringify({ organisation, scope }) };
+    const response = await sendTestRequest(new Request(`${this.url}/dev/api-keys`, init));
+    const headers = { Authorization: `Bearer ${await response.text()}` };
+    return createClient<paths>({ baseUrl: this.url, headers, fetch: sendTestRequest });
   }
 
   /** Stops the server's clock at `now` and runs the jobs that are due. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
 import { useContentBottomInset } from '@/components/navigation/useContentBottomInset';
+import { OfficeTodayCard } from '@/components/officeToday/OfficeTodayCard';
 import { Card } from '@/components/ui/Card';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
@@ -53,6 +54,7 @@ export function Dashboard(): ReactElement {
         <View className="gap-3">
           <Greeting timeZone={timeZone} />
           {featuredBooking && <FeaturedBookingCard key={featuredBooking.id} booking={featuredBooking} />}
+          <OfficeTodayCard />
           <QueryView query={query} skeleton={<DashboardSkeleton />}>
             {() => (bookings.length > 0 ? <QuickActions /> : <NoBookings />)}
           </QueryView>

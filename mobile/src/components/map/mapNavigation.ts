@@ -28,6 +28,18 @@ export function showSpaceTypeOnMap(
   navigateToMap();
 }
 
+/** Opens the Map on a floor of the current building, with all its spaces, for the next hour. */
+export function showFloorOnMap(floorId: string): void {
+  updateMap({
+    floorId,
+    filters: emptySpaceFilters,
+    timeWindow: null,
+    highlight: null,
+    selectedSpaceId: null,
+  });
+  navigateToMap();
+}
+
 /** Opens the Map with `space` highlighted and centred, for the next hour unless `changes` has a window. */
 export function showSpaceOnMap(
   space: SpaceLocation,

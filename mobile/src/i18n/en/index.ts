@@ -7,6 +7,8 @@ export { errors } from './errors';
 export { lockers } from './lockers';
 export { map } from './map';
 export { navigation } from './navigation';
+export { officeToday } from './officeToday';
+export { people } from './people';
 export { reminders } from './reminders';
 export { scan } from './scan';
 export { settings } from './settings';

@@ -1,0 +1,18 @@
+export const people = {
+  searchLabel: 'Search colleagues',
+  promptTitle: 'Find a colleague',
+  promptMessage: 'Type a name to see where they’re working today.',
+  noResultsTitle: 'Nobody found for today',
+  noResultsMessage: 'Check the spelling. They may also have no desk or room booked today.',
+  moreResults: 'More colleagues match. Type more of the name.',
+  locationHidden: 'Location hidden',
+  leftAt: 'left at {{time}}',
+  showOnMap: 'Show on map: {{name}}',
+  invitation: {
+    title: 'Let colleagues find you',
+    message:
+      'They’ll see the desk or room you booked for today, and nothing else. You can turn this off in Settings.',
+    action: 'Share my location',
+    done: 'Colleagues can now find you',
+  },
+};

@@ -1,0 +1,21 @@
+import type { Translations } from '../translations';
+
+export const people: Translations['people'] = {
+  searchLabel: 'Collega’s zoeken',
+  promptTitle: 'Vind een collega',
+  promptMessage: 'Typ een naam om te zien waar iemand vandaag werkt.',
+  noResultsTitle: 'Niemand gevonden voor vandaag',
+  noResultsMessage:
+    'Controleer de spelling. Misschien heeft je collega vandaag geen bureau of ruimte geboekt.',
+  moreResults: 'Er zijn meer resultaten. Typ meer van de naam.',
+  locationHidden: 'Locatie verborgen',
+  leftAt: 'vertrokken om {{time}}',
+  showOnMap: 'Toon op kaart: {{name}}',
+  invitation: {
+    title: 'Laat collega’s je vinden',
+    message:
+      'Ze zien alleen het bureau of de ruimte die je voor vandaag hebt geboekt. Je kunt dit uitzetten in Instellingen.',
+    action: 'Mijn locatie delen',
+    done: 'Collega’s kunnen je nu vinden',
+  },
+};
