@@ -38,6 +38,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#C2410C',
     },
+    // Without it, Android 12 and later may deliver a scheduled reminder an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    googleServicesFile: process.env.ALCOVE_APP_GOOGLE_SERVICES_FILE,
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   locales: {
@@ -61,6 +64,7 @@ const config: ExpoConfig = {
       'react-native-nfc-manager',
       { nfcPermission: permissionTexts.en.NFCReaderUsageDescription, includeNdefEntitlement: false },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C2410C' }],
     [
       'expo-splash-screen',
       {
