@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const permissionTexts = {
   en: {
@@ -79,4 +80,9 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.ALCOVE_APP_SERVER_URL },
 };
 
-export default config;
+// The offline cache holds plans of up to 5 MB each, and Android's default limit is 6 MB in total.
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  const otherItems = gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+  return { ...gradleConfig, modResults: [...otherItems, { type: 'property', key, value: '100' }] };
+});
