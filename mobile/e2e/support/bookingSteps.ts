@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { openFloorPlan } from './mapSteps';
+
 export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Opens the Space sheet of `spaceName` from the Map's list view, on Floor 2. */
 export async function openSpaceSheet(page: Page, spaceName: string): Promise<void> {
-  await clickButton(page, /switch floor$/);
-  await page.getByRole('radio', { name: /Floor 2/ }).click();
+  await openFloorPlan(page, 'Floor 2');
   await clickButton(page, 'Show as list');
   await clickButton(page, new RegExp(`^${spaceName}, `));
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { arrangeBooking } from '../booking/bookingSteps';
 import { expectRoomColor, findSpace, layOutPlan, showSpaceList, tapPlan } from '../mapSteps';
 import { injectFault, setFlightMode } from '../network';
 import { today, toOfficeTime, users } from '../office';
@@ -45,7 +46,7 @@ it('turns an own room blue', async () => {
 
 it('frees a room whose booking is released', async () => {
   await renderPlan();
-  await (await server.signIn(users.colleague)).createBooking('Aspen', meeting);
+  await arrangeBooking('Aspen', meeting, users.colleague);
   await findSpace('Aspen', 'Booked');
 
   await setClock(toOfficeTime('09:15'));
@@ -59,7 +60,7 @@ it("includes the next day's bookings when the window crosses midnight", async ()
     start: toOfficeTime('00:00', '2027-01-13'),
     end: toOfficeTime('01:00', '2027-01-13'),
   };
-  await (await server.signIn(users.colleague)).createBooking('Aspen', nightMeeting);
+  await arrangeBooking('Aspen', nightMeeting, users.colleague);
 
   await renderSignedInApp('/map');
   await layOutPlan();
@@ -122,6 +123,15 @@ describe('Find my desk', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled());
   });
 
+  it('opens the Map from Home', async () => {
+    await arrangeBooking('Desk 2.01', { date: today }, users.employee);
+    const { user } = await renderSignedInApp();
+
+    await user.press(await screen.findByRole('button', { name: 'My desk' }));
+
+    expect(await screen.findByLabelText('Plan of Floor 2')).toBeOnTheScreen();
+  });
+
   it('says so when the only desk is for tomorrow', async () => {
     const { user, apiUser } = await renderPlan();
     await apiUser.createBooking('Desk 2.01', { date: '2027-01-13' });
@@ -136,7 +146,7 @@ describe('Find my desk', () => {
 describe('without data', () => {
   it('shows the plan and its colours from the cache after an offline cold start', async () => {
     await renderPlan();
-    await (await server.signIn(users.colleague)).createBooking('Aspen', meeting);
+    await arrangeBooking('Aspen', meeting, users.colleague);
     await waitForStoredText('isOwnBooking');
     await closeApp();
     setFlightMode(true);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { findSpace, openSpaceFromList, showSpaceList, tapRoom } from '../mapSteps';
+import { arrangeBooking, renderSpaceSheet } from '../booking/bookingSteps';
+import { findSpace, showSpaceList, tapRoom } from '../mapSteps';
 import { setFlightMode } from '../network';
 import { toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
@@ -11,7 +12,7 @@ function buildMeeting(start: string, end: string, date?: string) {
 }
 
 it('shows the details and the status of a room', async () => {
-  await (await server.signIn(users.colleague)).createBooking('Aspen', buildMeeting('12:30', '13:00'));
+  await arrangeBooking('Aspen', buildMeeting('12:30', '13:00'), users.colleague);
   await renderSignedInApp('/map');
 
   await tapRoom('Aspen');
@@ -58,9 +59,7 @@ it('shows the later bookings of a busy day on request', async () => {
 });
 
 it('follows the date of the form', async () => {
-  await (
-    await server.signIn(users.colleague)
-  ).createBooking('Aspen', buildMeeting('11:00', '12:00', '2027-01-13'));
+  await arrangeBooking('Aspen', buildMeeting('11:00', '12:00', '2027-01-13'), users.colleague);
   const { user } = await renderSignedInApp('/map');
   await tapRoom('Aspen');
 
@@ -71,7 +70,7 @@ it('follows the date of the form', async () => {
 });
 
 it('shows the timeline offline', async () => {
-  await (await server.signIn(users.colleague)).createBooking('Aspen', buildMeeting('11:00', '12:00'));
+  await arrangeBooking('Aspen', buildMeeting('11:00', '12:00'), users.colleague);
   const { user } = await renderSignedInApp('/map');
   await showSpaceList(user);
   const row = await findSpace('Aspen');
@@ -83,9 +82,7 @@ it('shows the timeline offline', async () => {
 });
 
 it('has no form for a closed space', async () => {
-  const { user } = await renderSignedInApp('/map');
-
-  await openSpaceFromList(user, 'Desk 1.04');
+  await renderSpaceSheet('Desk 1.04');
 
   expect(screen.getByText('This space can’t be booked at the moment.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book now' })).toBeNull();

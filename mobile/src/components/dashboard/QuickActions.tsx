@@ -1,9 +1,11 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
 import { openLockers } from '@/components/lockers/lockerNavigation';
+import { useFindMyDesk } from '@/components/map/useFindMyDesk';
 import { IconTile } from '@/components/ui/IconTile';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -33,11 +35,13 @@ export function QuickActions(): ReactElement {
   const { t } = useTranslation();
   const { canBookDesks } = useLicences();
   const shortcuts = useBookingShortcuts();
+  const findMyDesk = useFindMyDesk();
   return (
     <View className="flex-row gap-2">
       {shortcuts.map((shortcut) => (
         <QuickAction key={shortcut.label} {...shortcut} />
       ))}
+      {canBookDesks && <QuickAction label={t('map.myDesk')} icon={LocateFixed} onPress={findMyDesk} />}
       {canBookDesks && (
         <QuickAction label={t('lockers.title')} icon={spaceTypeIcons.locker} onPress={() => openLockers()} />
       )}

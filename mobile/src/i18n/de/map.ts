@@ -9,6 +9,7 @@ export const map: Translations['map'] = {
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
   findMyDesk: 'Meinen Platz finden',
+  myDesk: 'Mein Platz',
   noDeskToday: 'Heute kein Platz gebucht',
   noFloorsTitle: 'Noch keine Etagen',
   noFloorsMessage: 'Die Karte erscheint, sobald dein Office-Management eine Etage angelegt hat.',

@@ -7,6 +7,7 @@ export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   findMyDesk: 'Find my desk',
+  myDesk: 'My desk',
   noDeskToday: 'No desk booked today',
   noFloorsTitle: 'No floors yet',
   noFloorsMessage: 'The map appears once your office manager has added a floor.',

@@ -9,6 +9,7 @@ export const map: Translations['map'] = {
   zoomIn: 'Inzoomen',
   zoomOut: 'Uitzoomen',
   findMyDesk: 'Vind mijn bureau',
+  myDesk: 'Mijn bureau',
   noDeskToday: 'Vandaag geen bureau geboekt',
   noFloorsTitle: 'Nog geen verdiepingen',
   noFloorsMessage: 'De kaart verschijnt zodra je officemanager een verdieping heeft toegevoegd.',
