@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { createApp } from '@/createApp';
@@ -26,6 +26,9 @@ const expoGoServices: Partial<DeviceServices> = {
 const isBrowser = Platform.OS === 'web';
 const fakeServices = { ...createFakeServices(), nfcReader: new FakeNfcReader('demo-desk-2-06') };
 const services = { ...fakeServices, ...(isBrowser ? {} : expoGoServices) };
+
+// react-native-web lacks this function, which a text field in a sheet calls when it loses focus.
+if (isBrowser) Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 // The debugger's console and Playwright control the fakes through this global.
 Object.assign(globalThis, { fakeServices });

@@ -1,18 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useThemeColors } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 
+const shortScreenHeight = 640;
+
 /** An arch that holds a lamp over a desk, or `icon` instead. */
 export function AlcoveIllustration({ icon }: { icon?: LucideIcon }): ReactElement {
   const colors = useThemeColors();
+  const regularScale = icon ? 0.75 : 1;
+  // On a short screen, the buttons below need the space.
+  const scale = useWindowDimensions().height < shortScreenHeight ? 0.55 : regularScale;
   return (
     <View aria-hidden className="items-center justify-center">
-      <Svg width={icon ? 135 : 180} height={icon ? 114 : 152} viewBox="0 0 180 152">
+      <Svg width={180 * scale} height={152 * scale} viewBox="0 0 180 152">
         <Path d="M25 148V67a65 65 0 0 1 130 0v81Z" fill={colors.illustration} />
         {!icon && (
           <G strokeWidth={4} strokeLinecap="round">
@@ -27,7 +32,7 @@ export function AlcoveIllustration({ icon }: { icon?: LucideIcon }): ReactElemen
       </Svg>
       {icon && (
         <View className="absolute pt-3">
-          <Icon icon={icon} tone="primary" size={40} />
+          <Icon icon={icon} tone="primary" size={52 * scale} />
         </View>
       )}
     </View>

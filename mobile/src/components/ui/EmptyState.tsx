@@ -14,14 +14,14 @@ interface EmptyStateProps extends PropsWithChildren {
 /** `children` are the buttons for the next step. */
 export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
   return (
-    <View className="gap-6 py-8">
+    <View className="gap-5 py-6">
       <AlcoveIllustration icon={icon} />
       <View className="items-center gap-1.5">
         <Text variant="heading" role="heading" className="text-center">
           {title}
         </Text>
         {message ? (
-          <Text tone="secondary" className="max-w-[300px] text-center">
+          <Text tone="secondary" className="max-w-[280px] text-center">
             {message}
           </Text>
         ) : null}
