@@ -1,4 +1,4 @@
-import { clickButton, openSpaceSheet, pickTime } from '../support/bookingSteps';
+import { clickButton, fillSheetField, openSpaceSheet, pickTime } from '../support/bookingSteps';
 import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 
@@ -10,7 +10,7 @@ test('booking a room with a conflict', async ({ app, page, server, capture }) =>
 
   await pickTime(page, 'Start', '14:00');
   await pickTime(page, 'End', '15:00');
-  await page.getByLabel('Title').fill('Design review');
+  await fillSheetField(page, 'Title', 'Design review');
   await capture('booking/form-room');
 
   await clickButton(page, 'Book now');
@@ -46,7 +46,7 @@ test('booking detail', async ({ app, page, capture }) => {
   await capture('booking/detail');
 
   await clickButton(page, 'Edit booking');
-  await page.getByLabel('Title').fill('Quarterly planning with the international product leadership');
+  await fillSheetField(page, 'Title', 'Quarterly planning with the international product leadership');
   await capture('booking/edit');
 
   await clickButton(page, 'Save');

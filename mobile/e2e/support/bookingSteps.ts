@@ -13,10 +13,16 @@ export async function openSpaceSheet(page: Page, spaceName: string): Promise<voi
   await clickButton(page, new RegExp(`^${spaceName}, `));
 }
 
+/** Clicking waits until the sheet is at rest. `fill` alone would scroll the page to the moving field. */
+export async function fillSheetField(page: Page, label: string, text: string): Promise<void> {
+  await page.getByLabel(label).click();
+  await page.getByLabel(label).fill(text);
+}
+
 /** Sets the time field `label` to `time` (HH:mm) through the fake picker. */
 export async function pickTime(page: Page, label: string, time: string): Promise<void> {
   await clickButton(page, new RegExp(`^${label}, `));
-  await page.getByLabel('HH:mm').fill(time);
+  await fillSheetField(page, 'HH:mm', time);
   await clickButton(page, 'Done');
   await page.getByLabel('HH:mm').waitFor({ state: 'detached' });
 }
