@@ -96,6 +96,207 @@ paths:
         '200': { $ref: '#/components/responses/User' }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Passwords and sessions
+  /auth/code:
+    post:
+      operationId: requestPasswordCode
+      summary: Mail a single-use code for a first or forgotten password
+      description: The reply is the same whether or not the account exists.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, language]
+              properties:
+                email: { type: string, minLength: 1, maxLength: 254 }
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '202': { description: An active user with this address will get a code. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password/reset:
+    post:
+      operationId: resetPassword
+      summary: Set a password with a code, end all sessions and start a new one
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code, newPassword]
+              properties:
+                email: { type: string, minLength: 1, maxLength: 254 }
+                code: { type: string, minLength: 1, maxLength: 40 }
+                newPassword: { $ref: '#/components/schemas/NewPassword' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Change the password and end the other sessions
+      x-access: signedIn
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentPassword, newPassword]
+              properties:
+                currentPassword: { type: string, minLength: 1, maxLength: 200 }
+                newPassword: { $ref: '#/components/schemas/NewPassword' }
+      responses:
+        '204': { description: The password has changed. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/signout-others:
+    post:
+      operationId: signOutOtherSessions
+      summary: End every session of the user except the current one
+      x-access: signedIn
+      responses:
+        '204': { description: The other tokens no longer work. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Passkeys
+  /auth/passkey/options:
+    post:
+      operationId: beginPasskeySignIn
+      summary: Get a single-use challenge for signing in with a passkey
+      x-access: public
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/PasskeyOptions' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/passkey/verify:
+    post:
+      operationId: signInWithPasskey
+      summary: Start a session with a signed challenge
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasskeyCredential' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/passkeys/options:
+    post:
+      operationId: beginPasskeyRegistration
+      summary: Get a single-use challenge for adding a passkey
+      description: It needs the password, so that a stolen token cannot be turned into lasting access.
+      x-access: signedIn
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [password]
+              properties:
+                password: { type: string, minLength: 1, maxLength: 200 }
+      responses:
+        '200': { $ref: '#/components/responses/PasskeyOptions' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/passkeys:
+    get:
+      operationId: listPasskeys
+      summary: List the passkeys of the signed-in user, oldest first
+      x-access: signedIn
+      responses:
+        '200':
+          description: The passkeys.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Passkey' } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: addPasskey
+      summary: Store the passkey that answers a registration challenge
+      x-access: signedIn
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, credential]
+              properties:
+                name: { type: string, pattern: '\S', maxLength: 200 }
+                credential: { $ref: '#/components/schemas/PasskeyCredential' }
+      responses:
+        '201':
+          description: The passkey.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Passkey' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/passkeys/{passkeyId}:
+    delete:
+      operationId: removePasskey
+      summary: Remove a passkey of the signed-in user
+      x-access: signedIn
+      parameters:
+        - { name: passkeyId, in: path, required: true, schema: { type: string } }
+      responses:
+        '204': { description: The passkey no longer signs in. }
+        default: { $ref: '#/components/responses/Problem' }
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAssociation
+      summary: Name the iOS apps that may use this domain's passkeys and sticker links
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The file in Apple's format. Without a configured app, the reply is 404.
+          content:
+            application/json:
+              schema: { type: object }
+        default: { $ref: '#/components/responses/Problem' }
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssociation
+      summary: Name the Android app that may use this domain's passkeys and sticker links
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The file in Google's format. Without a configured app, the reply is 404.
+          content:
+            application/json:
+              schema: { type: array, items: { type: object } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Crash reports
+  /crash-reports:
+    post:
+      operationId: reportCrash
+      summary: Write a crash of the app to the server's log
+      description: A report has no field for the message of the error, which can hold personal data.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CrashReport' }
+      responses:
+        '204': { description: The report is logged. }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Push notifications
   /me/push:
     get:
@@ -888,6 +1089,16 @@ components:
             properties:
               token: { type: string }
               user: { $ref: '#/components/schemas/User' }
+    PasskeyOptions:
+      description: The options for the authenticator, with the challenge.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [publicKey]
+            properties:
+              publicKey:
+                description: WebAuthn's PublicKeyCredentialRequestOptionsJSON or PublicKeyCredentialCreationOptionsJSON.
     User:
       description: The signed-in user.
       content:
@@ -920,6 +1131,8 @@ components:
         - invalid_request # 400
         - unauthenticated # 401
         - invalid_credentials # 401
+        - invalid_code # 401: wrong, used or expired
+        - invalid_passkey # 401
         - forbidden # 403
         - no_active_licence # 403: the organisation has neither licence
         - licence_required # 403: the type of the space is not licensed
@@ -940,6 +1153,9 @@ components:
         - start_locked # 409: the booking is checked in
         - visitor_limit # 409: 100 per booking
         - visitor_status_conflict # 409: the status of the visitor does not allow the change
+        - mail_unavailable # 409: the server has no SMTP settings
+        - passkeys_unavailable # 409: the server is associated with no app
+        - passkey_limit # 409: 20 per user
         - payload_too_large # 413
         - booking_too_short # 422
         - booking_too_long # 422
@@ -947,6 +1163,8 @@ components:
         - booking_too_far_ahead # 422
         - visit_time_invalid # 422
         - idempotency_key_reused # 422
+        - password_too_short # 422
+        - password_too_long # 422
         - too_many_attempts # 429
         - internal_error # 500
 
@@ -982,6 +1200,39 @@ components:
       type: string
       enum: [en, nl, de]
       description: The language of the mail and pushes that the server sends to the user.
+    NewPassword:
+      type: string
+      maxLength: 200
+      description: At least 10 characters (`password_too_short`) and at most 72 bytes (`password_too_long`).
+    Passkey:
+      type: object
+      required: [id, name, createdAt]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt: { type: string, format: date-time }
+    PasskeyCredential:
+      description: WebAuthn's RegistrationResponseJSON or AuthenticationResponseJSON.
+      x-go-type: json.RawMessage
+    CrashReport:
+      type: object
+      additionalProperties: false
+      required: [errorType, frames, appVersion, platform]
+      properties:
+        errorType: { type: string, pattern: '^\w{1,100}$', example: TypeError }
+        frames: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/StackFrame' } }
+        appVersion: { type: string, pattern: '^[\w.+-]{1,40}$' }
+        platform: { type: string, pattern: '^[a-z]{1,20}$', example: ios }
+    StackFrame:
+      type: object
+      additionalProperties: false
+      required: [function, line, column]
+      description: A position in the app's JavaScript bundle.
+      properties:
+        function: { type: string, pattern: '^[\w$.]{0,100}$' }
+        line: { type: integer, minimum: 0 }
+        column: { type: integer, minimum: 0 }
     Organisation:
       type: object
       required: [id, name, licenceRoom, licenceDesk, licenceExpires]
