@@ -1027,6 +1027,61 @@ paths:
                   items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Calendar feed
+  /me/calendar-feed:
+    get:
+      operationId: getCalendarFeedStatus
+      summary: Report whether the user has a calendar feed
+      x-access: licensed
+      responses:
+        '200':
+          description: The address itself is not stored, so it cannot be read again.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [active]
+                properties:
+                  active: { type: boolean }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createCalendarFeed
+      summary: Create a secret feed address, which revokes the previous one
+      x-access: licensed
+      responses:
+        '201':
+          description: The address.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [url]
+                properties:
+                  url: { type: string, description: Relative to the server. }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: revokeCalendarFeed
+      summary: Revoke the feed address
+      x-access: licensed
+      responses:
+        '204': { description: The address no longer works. }
+        default: { $ref: '#/components/responses/Problem' }
+  /calendar-feeds/{feedToken}/alcove.ics:
+    get:
+      operationId: getCalendarFeed
+      summary: Get a user's upcoming bookings and those of the last 30 days
+      x-access: public
+      security: []
+      parameters:
+        - { name: feedToken, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: An iCalendar file.
+          content:
+            text/calendar; charset=utf-8:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Live updates
   /events:
     get:

@@ -31,6 +31,8 @@ func newRootCommand() *cobra.Command {
 		newImportCommand(),
 		newAPIKeyCommand(),
 		newStickerCommand(),
+		newCalendarCommand(),
+		newWebhookCommand(),
 		newBackupCommand(),
 		newRestoreCommand(),
 	)

@@ -11,6 +11,7 @@ import (
 	"alcove/server/internal/apikey"
 	"alcove/server/internal/booking"
 	"alcove/server/internal/building"
+	"alcove/server/internal/calendar"
 	"alcove/server/internal/clock"
 	"alcove/server/internal/colleague"
 	"alcove/server/internal/config"
@@ -26,6 +27,7 @@ import (
 	"alcove/server/internal/sticker"
 	"alcove/server/internal/suggestion"
 	"alcove/server/internal/visitor"
+	"alcove/server/internal/webhook"
 )
 
 // Dependencies are the parts that differ between production, the dev server and tests.
@@ -48,6 +50,7 @@ type App struct {
 	Notices   *notice.Service
 	Reminders *reminder.Service
 	Stickers  *sticker.Service
+	Webhooks  *webhook.Service
 	// Handler serves the API. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 	jobs    []*job
@@ -85,6 +88,8 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Occupancy = occupancy.NewService(app.DB, app.Clock, app.Hub)
 	app.Stickers = sticker.NewService(app.DB, app.Config.PublicURL)
 	app.Importer = importer.NewService(app.DB)
+	app.Calendars = calendar.NewService(app.DB, app.Clock, app.Bookings, app.Logger)
+	app.Webhooks = webhook.NewService(app.DB, app.Clock, app.Logger)
 
 	app.jobs = app.listJobs()
 	app.Handler, err = httpapi.NewHandler(app.Config, app.Services, app.Logger)

@@ -30,6 +30,8 @@ func (app *App) listJobs() []*job {
 		{name: "delete ended sessions", schedule: everySecond, run: app.Accounts.DeleteEndedSessions},
 		{name: "anonymise old visits", schedule: everyMinute, run: app.Visitors.AnonymiseOldVisits},
 		{name: "send reminders", schedule: everyMinute, run: app.Reminders.SendDueReminders},
+		{name: "sync room calendars", schedule: everyMinute, run: app.Calendars.SyncDueRooms},
+		{name: "deliver webhooks", schedule: everySecond, run: app.Webhooks.DeliverDueEvents},
 		{name: "deliver notices", schedule: everySecond, run: app.Notices.DeliverNotices},
 		// Last, so that RunJobs also sends what the other jobs have queued.
 		{name: "send mail", schedule: everySecond, run: app.Outbox.SendDueMail},

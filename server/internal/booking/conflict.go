@@ -11,7 +11,7 @@ import (
 )
 
 // checkAvailability returns an error unless booking may hold its space for its schedule.
-func checkAvailability(db *gorm.DB, booking model.Booking, now time.Time) error {
+func checkAvailability(db *gorm.DB, booking model.Booking, held Interval, now time.Time) error {
 	if err := requireBookable(booking.Space); err != nil {
 		return err
 	}
@@ -20,7 +20,7 @@ func checkAvailability(db *gorm.DB, booking model.Booking, now time.Time) error 
 			return err
 		}
 	}
-	isTaken, err := hasOverlap(db, booking, now)
+	isTaken, err := hasOverlap(db, booking, held, now)
 	if isTaken {
 		return ErrConflict.Errorf("space is booked between %s and %s",
 			formatTime(booking.StartsAt), formatTime(booking.EndsAt))
@@ -35,9 +35,12 @@ func requireBookable(space model.SpaceSummary) error {
 	return nil
 }
 
-func hasOverlap(db *gorm.DB, booking model.Booking, now time.Time) (bool, error) {
+// hasOverlap ignores overlaps within held, the interval that booking has had so far: an event from
+// the calendar of its room may have arrived there since.
+func hasOverlap(db *gorm.DB, booking model.Booking, held Interval, now time.Time) (bool, error) {
 	return database.HasRows(db.Table("bookings").
-		Where("space_id = ? AND id <> ?", booking.SpaceID, booking.ID).
+		Where("space_id = ? AND (max(starts_at, ?) < ? OR min(ends_at, ?) > ?)",
+			booking.SpaceID, booking.StartsAt, held.Start, booking.EndsAt, held.End).
 		Scopes(model.FilterBlockingBookings(booking.StartsAt, booking.EndsAt, now)))
 }
 

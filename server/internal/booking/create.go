@@ -55,14 +55,16 @@ func (service *Service) createBooking(tx *gorm.DB, actor model.Actor, input Crea
 	if err != nil {
 		return model.Booking{}, err
 	}
-	if err := checkAvailability(tx, booking, now); err != nil {
+	if err := checkAvailability(tx, booking, Interval{}, now); err != nil {
 		return model.Booking{}, err
 	}
 	booking.IdempotencyKey, booking.RequestChecksum = input.IdempotencyKey, checksum
 	if err := tx.Create(&booking).Error; err != nil {
 		return model.Booking{}, err
 	}
-	service.publishChange(tx, booking)
+	if err := service.publishChange(tx, booking); err != nil {
+		return model.Booking{}, err
+	}
 
 	if input.ReplacesBookingID != "" {
 		if err := service.replaceReleasedBooking(tx, actor, input.ReplacesBookingID, booking, now); err != nil {

@@ -30,11 +30,12 @@ func (service *Service) ExtendBooking(ctx context.Context, actor model.Actor, bo
 		if err := checkExtensionRules(*booking, currentEnd, now); err != nil {
 			return err
 		}
+		held := getInterval(*booking)
 		booking.EndsAt = booking.EndsAt.Add(extensionLength)
 		booking.ExtensionCount++
 		booking.CheckInClosesAt = getCheckInDeadline(booking.StartsAt, booking.EndsAt)
 
-		isTaken, err := hasOverlap(tx, *booking, now)
+		isTaken, err := hasOverlap(tx, *booking, held, now)
 		if err != nil {
 			return err
 		}

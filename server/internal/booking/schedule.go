@@ -12,7 +12,8 @@ const (
 	minRoomLength      = 15 * time.Minute
 	maxRoomLength      = 8 * time.Hour
 	checkInGracePeriod = 15 * time.Minute
-	maxDaysAhead       = 365
+	// MaxDaysAhead is how many days before its date a booking can be made.
+	MaxDaysAhead = 365
 )
 
 // Times are the times of a booking as requested. A room takes Start and End. A desk takes
@@ -50,10 +51,10 @@ func (scheduler scheduler) buildSchedule(times Times) (model.Schedule, error) {
 	if !schedule.EndsAt.After(schedule.StartsAt) {
 		return model.Schedule{}, ErrTooShort.Errorf("start %s must be before 23:59", formatTime(schedule.StartsAt))
 	}
-	lastDay := scheduler.getDayOf(scheduler.currentMinute).AddDays(maxDaysAhead)
+	lastDay := scheduler.getDayOf(scheduler.currentMinute).AddDays(MaxDaysAhead)
 	if !schedule.StartsAt.Before(lastDay.End()) {
 		return model.Schedule{}, ErrTooFarAhead.Errorf("start %s must be at most %d days ahead",
-			formatTime(schedule.StartsAt), maxDaysAhead)
+			formatTime(schedule.StartsAt), MaxDaysAhead)
 	}
 	return schedule, nil
 }

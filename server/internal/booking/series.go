@@ -171,6 +171,10 @@ func postponeInput(input CreateInput, dayCount int, location *time.Location) Cre
 		Date:      postpone(input.Date, time.UTC),
 		ArrivalAt: postpone(input.ArrivalAt, location),
 	}
+	input.Visitors = slices.Clone(input.Visitors)
+	for index, visitor := range input.Visitors {
+		input.Visitors[index].ExpectedAt = postpone(visitor.ExpectedAt, location)
+	}
 	input.CheckIn, input.ReplacesBookingID = false, ""
 	return input
 }

@@ -10,6 +10,7 @@ import (
 	"alcove/server/internal/apptest"
 	"alcove/server/internal/booking"
 	"alcove/server/internal/model"
+	"alcove/server/internal/visitor"
 )
 
 func createSeries(t *testing.T, fixture *apptest.Fixture, input booking.SeriesInput, items ...booking.CreateInput) []booking.SeriesResult {
@@ -131,4 +132,14 @@ func TestCancelFollowingBookings_CancelsOnlyItselfOutsideSeries(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{second.ID}, listOwnBookingIDs(t, fixture))
+}
+
+func TestCreateSeries_RepeatsVisitorsAtSameLocalTime(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	item := fixture.NewRoomInput(fixture.CreateRoom(), "10:00", "11:00")
+	item.Visitors = []visitor.Input{{Contact: model.Contact{Name: "Jonas Berg"}, ExpectedAt: new(fixture.ParseTime("09:45"))}}
+
+	results := createSeries(t, fixture, booking.SeriesInput{WeekCount: 2}, item)
+
+	assert.Equal(t, fixture.ParseTime("2027-02-16 09:45"), fixture.GetBooking(fixture.Employee, results[1].Booking.ID).Visitors[0].ExpectedAt)
 }

@@ -15,6 +15,7 @@ import (
 	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/visitor"
+	"alcove/server/internal/webhook"
 )
 
 // Service implements the booking operations. The bookings that it returns have their Space and
@@ -76,15 +77,23 @@ func (service *Service) saveBooking(tx *gorm.DB, booking *model.Booking) error {
 	if err != nil {
 		return err
 	}
-	service.publishChange(tx, *booking)
-	return nil
+	return service.publishChange(tx, *booking)
 }
 
-func (service *Service) publishChange(tx *gorm.DB, booking model.Booking) {
+// publishChange announces a stored change to the open apps and the webhooks.
+func (service *Service) publishChange(tx *gorm.DB, booking model.Booking) error {
 	database.AfterCommit(tx, func() {
-		service.hub.PublishToUser(booking.UserID,
-			realtime.Event{Type: realtime.EventBookingChanged, BookingID: booking.ID})
-		service.hub.PublishToOrganisation(booking.OrganisationID,
-			realtime.Event{Type: realtime.EventFloorChanged, FloorID: booking.FloorID})
+		service.hub.PublishToUser(booking.UserID, realtime.Event{Type: realtime.EventBookingChanged, BookingID: booking.ID})
+	})
+	service.publishFloorChange(tx, booking.Space)
+	if booking.UserID == "" {
+		return nil
+	}
+	return webhook.EnqueueBooking(tx, booking, service.clock.Now())
+}
+
+func (service *Service) publishFloorChange(tx *gorm.DB, space model.SpaceSummary) {
+	database.AfterCommit(tx, func() {
+		service.hub.PublishToOrganisation(space.OrganisationID, realtime.Event{Type: realtime.EventFloorChanged, FloorID: space.FloorID})
 	})
 }

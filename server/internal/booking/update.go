@@ -57,10 +57,11 @@ func rescheduleBooking(tx *gorm.DB, booking *model.Booking, changes Times, now t
 	} else if booking.Status == model.BookingCheckedIn {
 		return ErrStartLocked.Errorf("start %s of a checked-in booking cannot change", formatTime(booking.StartsAt))
 	}
+	held := getInterval(*booking)
 	if booking.Schedule, err = scheduler.buildSchedule(times); err != nil {
 		return err
 	}
-	return checkAvailability(tx, *booking, now)
+	return checkAvailability(tx, *booking, held, now)
 }
 
 // mergeTimes completes changes with the current times of booking.

@@ -15,6 +15,7 @@ import (
 	"alcove/server/internal/apikey"
 	"alcove/server/internal/booking"
 	"alcove/server/internal/building"
+	"alcove/server/internal/calendar"
 	"alcove/server/internal/colleague"
 	"alcove/server/internal/config"
 	"alcove/server/internal/database"
@@ -33,6 +34,7 @@ type Services struct {
 	Accounts    *account.Service
 	Bookings    *booking.Service
 	Buildings   *building.Service
+	Calendars   *calendar.Service
 	Visitors    *visitor.Service
 	Suggestions *suggestion.Service
 	Push        *push.Service

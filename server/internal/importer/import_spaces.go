@@ -45,6 +45,7 @@ func (run *importRun) updateSpace(space *model.Space, entry spaceEntry) {
 	space.X, space.Y = entry.X, entry.Y
 	space.Polygon = entry.Polygon
 	space.Bookable = entry.Bookable
+	space.CalendarURL = entry.CalendarURL
 }
 
 // validateSpaces reports the conflicts of entries with stored spaces.

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"math"
 	"net/mail"
+	"net/url"
 	"regexp"
 	"slices"
 	"strconv"
@@ -149,4 +150,16 @@ func parseTagCode(text string) (string, error) {
 		return "", errors.New(`must have at most 64 characters from A-Z, a-z, 0-9, "-" and "_"`)
 	}
 	return text, nil
+}
+
+// parseCalendarURL reads webcal, which calendar programs offer for subscribing, as https.
+func parseCalendarURL(text string) (string, error) {
+	address, err := url.Parse(text)
+	if err != nil || address.Host == "" || !slices.Contains([]string{"https", "http", "webcal"}, address.Scheme) {
+		return "", errors.New("must be an https, http or webcal address")
+	}
+	if address.Scheme == "webcal" {
+		address.Scheme = "https"
+	}
+	return address.String(), nil
 }

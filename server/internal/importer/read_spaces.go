@@ -11,7 +11,7 @@ const maxCapacity = 9999
 var spacesSchema = tableSchema{
 	file:            "spaces.csv",
 	requiredColumns: []string{"key", "floor_key", "type", "name", "x", "y"},
-	optionalColumns: []string{"department_key", "capacity", "equipment", "polygon", "bookable", "tag_code"},
+	optionalColumns: []string{"department_key", "capacity", "equipment", "polygon", "bookable", "tag_code", "calendar_url"},
 }
 
 // readSpaces checks references only if isManifestValid, or one mistake in office.yaml would be reported for every row.
@@ -32,16 +32,20 @@ func (source *source) readSpaces(floors []floorEntry, isManifestValid bool) (spa
 
 func readSpace(record record) spaceEntry {
 	space := model.Space{
-		Key:       getRequired(record, "key", parseKey),
-		Type:      getRequired(record, "type", newEnumParser(model.SpaceRoom, model.SpaceDesk, model.SpaceLocker)),
-		Name:      getRequired(record, "name", parseText),
-		Capacity:  getOptional(record, "capacity", newIntegerParser(1, maxCapacity), 1),
-		Equipment: getOptional(record, "equipment", parseEquipment, []string{}),
-		X:         getRequired(record, "x", newNumberParser(record.decimalSeparator)),
-		Y:         getRequired(record, "y", newNumberParser(record.decimalSeparator)),
-		Polygon:   getOptional(record, "polygon", parsePolygon, nil),
-		Bookable:  getOptional(record, "bookable", parseBoolean, true),
-		TagCode:   getOptional(record, "tag_code", parseTagCode, ""),
+		Key:         getRequired(record, "key", parseKey),
+		Type:        getRequired(record, "type", newEnumParser(model.SpaceRoom, model.SpaceDesk, model.SpaceLocker)),
+		Name:        getRequired(record, "name", parseText),
+		Capacity:    getOptional(record, "capacity", newIntegerParser(1, maxCapacity), 1),
+		Equipment:   getOptional(record, "equipment", parseEquipment, []string{}),
+		X:           getRequired(record, "x", newNumberParser(record.decimalSeparator)),
+		Y:           getRequired(record, "y", newNumberParser(record.decimalSeparator)),
+		Polygon:     getOptional(record, "polygon", parsePolygon, nil),
+		Bookable:    getOptional(record, "bookable", parseBoolean, true),
+		TagCode:     getOptional(record, "tag_code", parseTagCode, ""),
+		CalendarURL: getOptional(record, "calendar_url", parseCalendarURL, ""),
+	}
+	if space.CalendarURL != "" && space.Type != model.SpaceRoom {
+		record.reportf("calendar_url", "must be empty, because only a room can have a calendar")
 	}
 	return spaceEntry{
 		Space:         space,

@@ -112,6 +112,8 @@ type Space struct {
 	Polygon    []Point `gorm:"serializer:json"`
 	Bookable   bool
 	TagCode    string
+	// CalendarURL is the published calendar of a room, or empty. It is a secret.
+	CalendarURL string
 }
 
 // NewTagCode returns a random code for the sticker of a space.

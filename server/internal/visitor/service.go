@@ -17,6 +17,7 @@ import (
 	"alcove/server/internal/mail"
 	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
+	"alcove/server/internal/webhook"
 )
 
 // The codes with which visitor operations are refused.
@@ -55,6 +56,9 @@ func (service *Service) saveChanges(tx *gorm.DB, changes ...change) error {
 			return err
 		}
 		if err := tx.Omit(clause.Associations).Save(&change.after).Error; err != nil {
+			return err
+		}
+		if err := webhook.EnqueueVisitor(tx, change.after, change.before.ID == "", service.clock.Now()); err != nil {
 			return err
 		}
 		if err := sendArrivalNotice(tx, change); err != nil {
