@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BookingTextContext } from '@/lib/bookingText';
-import type { Schemas } from '@/types/api';
 
 import { useNow } from './useNow';
 import { useTimeFormatter } from './useTimeFormatter';
 
-export function useBookingTextContext(space: Schemas['SpaceSummary']): BookingTextContext {
+export function useBookingTextContext({ timezone }: { timezone: string }): BookingTextContext {
   const { t } = useTranslation();
-  return { t, formatter: useTimeFormatter(space.timezone), now: useNow() };
+  return { t, formatter: useTimeFormatter(timezone), now: useNow() };
 }

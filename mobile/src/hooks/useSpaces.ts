@@ -8,6 +8,7 @@ import {
 
 import type { LocalDate } from '@/lib/buildingTime';
 import { toSpaceSummary } from '@/lib/spaceSummary';
+import { matchesSearchText } from '@/lib/text';
 import { callApi } from '@/services/apiClient';
 import type { Schemas } from '@/types/api';
 
@@ -40,24 +41,16 @@ export function useSpaceTimeline(
   });
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 function searchCachedSpaces(
   queryClient: QueryClient,
   buildings: Schemas['Building'][],
   text: string,
 ): SpaceSummary[] {
-  const terms = normalizeSearchText(text).split(/\s+/);
   return buildings
     .flatMap((building) =>
       building.floors.flatMap((floor) =>
         (queryClient.getQueryData<Schemas['Space'][]>(getFloorSpacesQueryKey(floor.id)) ?? [])
-          .filter((space) => terms.every((term) => normalizeSearchText(space.name).includes(term)))
+          .filter((space) => matchesSearchText(space.name, text))
           .map((space) => toSpaceSummary(space, floor, building)),
       ),
     )

@@ -14,3 +14,18 @@ export function getInitials(name: string): string {
     .map((word) => [...word][0] ?? '');
   return [letters.shift(), letters.pop()].join('').toUpperCase();
 }
+
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Whether `text` contains every word of `searchText`, ignoring case and accents. */
+export function matchesSearchText(text: string, searchText: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(searchText)
+    .split(/\s+/)
+    .every((term) => normalizedText.includes(term));
+}

@@ -5,6 +5,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { DraftVisitors } from '@/components/visitors/DraftVisitors';
 import { useCreateBooking } from '@/hooks/useBookingMutations';
 import { applyFormValues, getDraftFormValues } from '@/lib/bookingForm';
 import { getRequestPeriod, type BookingDraft } from '@/lib/bookingRequest';
@@ -46,6 +47,7 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
         {getBookingTitle({ space, title: request.title })}
       </Text>
       <BookingSummary period={period} onPressTime={() => setIsEditing(true)} />
+      <DraftVisitors draft={draft} />
       <SecondDeskNotice period={period} />
       {space.type !== 'locker' && <Notice message={t('booking.confirm.checkInRule')} />}
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LockerPrompt } from '@/components/lockers/LockerPrompt';
 import { showBookingOnMap } from '@/components/map/mapNavigation';
 import { Text } from '@/components/ui/Text';
+import { BookingVisitors } from '@/components/visitors/BookingVisitors';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { formatCheckInHint, formatCountdown, getBookingTitle } from '@/lib/bookingText';
 import { getEffectiveStatus } from '@/lib/bookingStatus';
@@ -32,6 +33,7 @@ export function BookingDetail({ booking }: { booking: Schemas['Booking'] }): Rea
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       <BookingSummary period={booking} onPressSpace={() => showBookingOnMap(booking)} />
+      <BookingVisitors booking={booking} />
       <LockerPrompt booking={booking} />
     </>
   );

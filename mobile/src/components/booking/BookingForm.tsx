@@ -1,9 +1,11 @@
 import { useFormikContext } from 'formik';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { openDraftVisitors } from '@/components/visitors/visitorNavigation';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import {
@@ -21,6 +23,7 @@ import type { Schemas } from '@/types/api';
 import { BookingFields } from './BookingFields';
 import { BookingFormProvider } from './BookingFormProvider';
 import { openBookingConfirmation } from './bookingNavigation';
+import { DraftStepButton } from './DraftStepButton';
 
 interface BookingFormProps {
   space: Schemas['SpaceSummary'];
@@ -79,6 +82,16 @@ export function BookingForm({ space, initialRange, onRangeChange }: BookingFormP
         <View className="gap-3">
           <RangeReporter space={space} onRangeChange={onRangeChange} />
           <BookingFields space={space} />
+          {space.type === 'room' && (
+            <View className="flex-row flex-wrap gap-2">
+              <DraftStepButton
+                label={t('visitors.add')}
+                icon={UserPlus}
+                draft={draft}
+                onOpen={openDraftVisitors}
+              />
+            </View>
+          )}
           <Button label={t('booking.form.submit')} onPress={() => void submitForm()} />
         </View>
       )}

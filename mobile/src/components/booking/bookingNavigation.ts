@@ -12,6 +12,11 @@ export function openBookingConfirmation(draft: BookingDraft): void {
   router.push('/bookings/confirm');
 }
 
+/** Ends an optional step. It takes the step's place if the user has not seen the confirmation yet. */
+export function returnToBookingConfirmation(): void {
+  router.dismissTo('/bookings/confirm');
+}
+
 export function navigateToDashboard(): void {
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');

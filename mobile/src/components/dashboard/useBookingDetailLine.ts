@@ -2,6 +2,7 @@ import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
 import { formatPeriod } from '@/lib/bookingText';
 import { joinDetails } from '@/lib/text';
+import { removeCancelledVisitors } from '@/lib/visitorList';
 import type { Schemas } from '@/types/api';
 
 /** "14:00–14:45 · Dune · Floor 2". The building and its zone appear only for another building's booking. */
@@ -9,6 +10,7 @@ export function useBookingDetailLine(booking: Schemas['Booking']): string {
   const { space } = booking;
   const textContext = useBookingTextContext(space);
   const isInOtherBuilding = useCurrentBuilding()?.id !== space.buildingId;
+  const visitorCount = removeCancelledVisitors(booking.visitors).length;
 
   return joinDetails(
     formatPeriod(booking, textContext),
@@ -16,5 +18,6 @@ export function useBookingDetailLine(booking: Schemas['Booking']): string {
     booking.title ? space.name : undefined,
     isInOtherBuilding && space.buildingName,
     space.floorName,
+    visitorCount > 0 && textContext.t('visitors.count', { count: visitorCount }),
   );
 }

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { joinDetails } from '@/lib/text';
+import { getNextStatus } from '@/lib/visitorStatus';
+import { formatVisitTime } from '@/lib/visitorText';
+import type { Schemas } from '@/types/api';
+
+import { MarkVisitorButton } from './MarkVisitorButton';
+import { VisitorRow } from './VisitorRow';
+
+/** A visitor in the building's list. The button is beside the row, where screen readers reach it. */
+export function ReceptionRow({ visitor }: { visitor: Schemas['Visitor'] }): ReactElement {
+  const textContext = useBookingTextContext(visitor);
+  const { t, now } = textContext;
+  const nextStatus = getNextStatus(visitor, now);
+  const details = joinDetails(
+    formatVisitTime(visitor, textContext),
+    !visitor.arrivedAt && t('visitors.hostedBy', { name: visitor.hostName }),
+  );
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end">
+      <View className="grow basis-52">
+        <VisitorRow visitor={visitor} details={details} hasBadge={!nextStatus} />
+      </View>
+      {nextStatus && (
+        <MarkVisitorButton
+          className="-ml-2.5 mr-3.5 py-2"
+          visitor={visitor}
+          status={nextStatus}
+          size="small"
+          variant={nextStatus === 'arrived' ? 'tinted' : 'neutral'}
+        />
+      )}
+    </View>
+  );
+}

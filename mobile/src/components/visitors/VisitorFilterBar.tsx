@@ -1,0 +1,92 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { SearchField } from '@/components/ui/SearchField';
+import { visitorStatuses, type VisitorFilters } from '@/lib/visitorList';
+
+const scopes = ['building', 'own'] as const;
+export type VisitorScope = (typeof scopes)[number];
+
+interface VisitorFilterBarProps {
+  scope: VisitorScope;
+  onScopeChange: (scope: VisitorScope) => void;
+  filters: VisitorFilters;
+  onFiltersChange: (filters: VisitorFilters) => void;
+}
+
+export function VisitorFilterBar({
+  scope,
+  onScopeChange,
+  filters,
+  onFiltersChange,
+}: VisitorFilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'scope' | 'status'>();
+  const [isSearching, setIsSearching] = useState(false);
+
+  function formatStatus(status: VisitorFilters['status']): string {
+    return t(status ? `visitors.status.${status}` : 'visitors.filter.anyStatus');
+  }
+
+  function toggleSearch(): void {
+    setIsSearching(!isSearching);
+    onFiltersChange({ ...filters, searchText: '' });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={t(`visitors.scope.${scope}`)}
+          isSelected
+          hasChevron
+          onPress={() => setOpenSheet('scope')}
+        />
+        <Chip
+          label={formatStatus(filters.status)}
+          isSelected={filters.status !== undefined}
+          hasChevron
+          onPress={() => setOpenSheet('status')}
+        />
+        <Chip
+          label={t('visitors.filter.search')}
+          icon={Search}
+          isSelected={isSearching}
+          onPress={toggleSearch}
+        />
+      </ChipRow>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('visitors.filter.searchLabel')}
+          value={filters.searchText}
+          onChangeText={(searchText) => onFiltersChange({ ...filters, searchText })}
+        />
+      )}
+      <OptionSheet
+        isOpen={openSheet === 'scope'}
+        onClose={() => setOpenSheet(undefined)}
+        title={t('visitors.filter.scopeTitle')}
+        options={scopes.map((value) => ({
+          value,
+          label: t(`visitors.scope.${value}`),
+          description: t(`visitors.scopeHint.${value}`),
+        }))}
+        value={scope}
+        onSelect={onScopeChange}
+      />
+      <OptionSheet
+        isOpen={openSheet === 'status'}
+        onClose={() => setOpenSheet(undefined)}
+        title={t('visitors.filter.statusTitle')}
+        options={[undefined, ...visitorStatuses].map((value) => ({ value, label: formatStatus(value) }))}
+        value={filters.status}
+        onSelect={(status) => onFiltersChange({ ...filters, status })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/navigation/Screen';
+import { navigateBack, ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useDiscardGuard } from '@/components/navigation/useDiscardGuard';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useRegisterWalkIn } from '@/hooks/useVisitorMutations';
+import { createContactSchema, toContactFormValues, type ContactFormValues } from '@/lib/visitorForm';
+import type { Schemas } from '@/types/api';
+
+import { ContactFields } from './ContactFields';
+import { HostField } from './HostField';
+
+export function WalkInForm({ building }: { building: Schemas['Building'] }): ReactElement {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useRegisterWalkIn(building.id);
+  const [host, setHost] = useState<Schemas['VisitorHost']>();
+  const form = useFormik({
+    initialValues: toContactFormValues({}),
+    validationSchema: createContactSchema(t),
+    onSubmit: registerWalkIn,
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty);
+
+  function registerWalkIn({ name, company }: ContactFormValues): void {
+    mutate({ name, company, hostId: host?.id }, { onSuccess: leaveScreen });
+  }
+
+  function leaveScreen(): void {
+    allowLeaving();
+    navigateBack();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('visitors.walkIn.title')} />}
+      footer={
+        <Button
+          label={t('visitors.walkIn.submit')}
+          isLoading={isPending}
+          onPress={() => void form.submitForm()}
+        />
+      }
+    >
+      <Text variant="caption">{building.name}</Text>
+      <FormikProvider value={form}>
+        <Card className="gap-3 p-4">
+          <ContactFields hasEmail={false} />
+        </Card>
+      </FormikProvider>
+      <HostField host={host} onChange={setHost} />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import type { Translations } from '../translations';
+
+export const visitors: Translations['visitors'] = {
+  title: 'Gäste',
+  colleaguesSegment: 'Kollegen',
+  count_one: '{{count}} Gast',
+  count_other: '{{count}} Gäste',
+  add: 'Gäste hinzufügen',
+  addOne: 'Gast hinzufügen',
+  addHint: 'Der Empfang weiß dann Bescheid',
+  hostedBy: 'für {{name}}',
+  onSiteSince: 'Im Haus seit {{time}}',
+  roomReleased: 'Raum freigegeben',
+  undo: 'Rückgängig',
+  undoArrival: 'Ankunft zurücknehmen',
+  undoDeparture: 'Abmeldung zurücknehmen',
+  status: {
+    expected: 'Erwartet',
+    arrived: 'Im Haus',
+    left: 'Gegangen',
+    cancelled: 'Abgesagt',
+  },
+  statusChanged: {
+    expected: '{{name}} wird wieder erwartet',
+    arrived: '{{name}} ist im Haus',
+    left: '{{name}} ist gegangen',
+    cancelled: 'Der Besuch von {{name}} ist abgesagt',
+  },
+  mark: {
+    arrived: 'Anmelden',
+    left: 'Abmelden',
+  },
+  invitation: {
+    pending: 'Einladung wird gesendet',
+    sent: 'Einladung gesendet',
+    failed: 'Einladung nicht zugestellt',
+    notSent: 'keine Einladung gesendet',
+  },
+  mail: {
+    invitation: {
+      pending: 'Die Einladung wartet auf den Versand',
+      sent: 'Einladung gesendet',
+      failed: 'Die Einladung war nicht zustellbar. Prüfe die Adresse.',
+      notSent: 'Es wurde keine Einladung gesendet, weil E-Mail nicht eingerichtet ist. Gib selbst Bescheid.',
+    },
+    cancellation: {
+      pending: 'Die Absage wartet auf den Versand',
+      sent: 'Absage gesendet',
+      failed: 'Die Absage war nicht zustellbar. Gib selbst Bescheid.',
+      notSent: 'Es wurde keine Absage gesendet',
+    },
+  },
+  form: {
+    name: 'Name',
+    company: 'Firma (optional)',
+    email: 'E-Mail für die Einladung (optional)',
+    time: 'Ankunft',
+    nameRequired: 'Gib den Namen deines Gastes ein.',
+    emailInvalid: 'Gib eine E-Mail-Adresse wie name@firma.de ein.',
+    timeInPast: 'Diese Zeit ist schon vorbei.',
+    timeOutsideBooking: 'Wähle eine Zeit vor dem Ende des Meetings, höchstens einen Tag vor Beginn.',
+  },
+  earlier: {
+    title: 'Frühere Gäste',
+    select: 'Wählen',
+    selectLabel: '{{name}} wählen',
+  },
+  draft: {
+    edit: 'Gäste bearbeiten',
+    remove: '{{name}} entfernen',
+    continue_one: 'Weiter mit {{count}} Gast',
+    continue_other: 'Weiter mit {{count}} Gästen',
+    skip: 'Ohne Gäste weiter',
+  },
+  invite: {
+    title: 'Gast einladen',
+    submit: 'Einladen',
+    done: '{{name}} steht auf der Gästeliste',
+    doneWithoutMail:
+      '{{name}} steht auf der Gästeliste. Es wurde keine Einladung gesendet, weil E-Mail nicht eingerichtet ist.',
+  },
+  edit: {
+    title: 'Besuch bearbeiten',
+    done: 'Besuch geändert',
+  },
+  cancel: {
+    action: 'Besuch absagen',
+    title: 'Diesen Besuch absagen?',
+    message: 'Der Empfang erwartet {{name}} dann nicht mehr.',
+    messageWithMail: '{{name}} erhält eine Absage per E-Mail.',
+    confirm: 'Ja, absagen',
+    keep: 'Besuch behalten',
+  },
+  detail: {
+    title: 'Gast',
+    host: 'Kontaktperson',
+    noRoom: 'Kein Raum gebucht',
+    expectedAt: 'erwartet um {{time}}',
+    roomReleased: '{{room}} wurde freigegeben, weil niemand eingecheckt hat. Der Besuch bleibt bestehen.',
+  },
+  walkIn: {
+    title: 'Spontaner Besuch',
+    submit: 'Als angekommen eintragen',
+    searchHost: 'Für wen ist der Besuch?',
+    hostHint: 'Die Kontaktperson wird sofort benachrichtigt. Wählst du niemanden, bist du es.',
+    noHost: 'Niemand hat diesen Namen.',
+    changeHost: 'Ändern',
+  },
+  scope: {
+    building: 'Ganzes Gebäude',
+    own: 'Meine Gäste',
+  },
+  scopeHint: {
+    building: 'Alle, die heute kommen',
+    own: 'Heute und später',
+  },
+  filter: {
+    scopeTitle: 'Anzeigen',
+    statusTitle: 'Status',
+    anyStatus: 'Jeder Status',
+    search: 'Suchen',
+    searchLabel: 'Name, Firma oder Kontakt',
+    noMatch: 'Keine passenden Gäste',
+    clear: 'Alle Gäste anzeigen',
+  },
+  empty: {
+    own: {
+      title: 'Keine Gäste erwartet',
+      message: 'Lade jemanden ein, und du erfährst sofort von der Ankunft.',
+      action: 'Einen Gast einladen',
+    },
+    building: {
+      title: 'Heute keine Gäste',
+      message: 'Eingeladene Gäste erscheinen hier. Du kannst auch spontanen Besuch eintragen.',
+      action: 'Spontanen Besuch eintragen',
+    },
+  },
+};

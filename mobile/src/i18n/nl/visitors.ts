@@ -1,0 +1,138 @@
+import type { Translations } from '../translations';
+
+export const visitors: Translations['visitors'] = {
+  title: 'Bezoekers',
+  colleaguesSegment: 'Collega’s',
+  count_one: '{{count}} bezoeker',
+  count_other: '{{count}} bezoekers',
+  add: 'Bezoekers toevoegen',
+  addOne: 'Bezoeker toevoegen',
+  addHint: 'De receptie weet dan wie er komt',
+  hostedBy: 'voor {{name}}',
+  onSiteSince: 'Aanwezig sinds {{time}}',
+  roomReleased: 'Ruimte vrijgegeven',
+  undo: 'Ongedaan maken',
+  undoArrival: 'Aankomst ongedaan maken',
+  undoDeparture: 'Vertrek ongedaan maken',
+  status: {
+    expected: 'Verwacht',
+    arrived: 'Aanwezig',
+    left: 'Vertrokken',
+    cancelled: 'Geannuleerd',
+  },
+  statusChanged: {
+    expected: '{{name}} wordt weer verwacht',
+    arrived: '{{name}} is aanwezig',
+    left: '{{name}} is vertrokken',
+    cancelled: 'Het bezoek van {{name}} is geannuleerd',
+  },
+  mark: {
+    arrived: 'Aanmelden',
+    left: 'Afmelden',
+  },
+  invitation: {
+    pending: 'uitnodiging wordt verstuurd',
+    sent: 'uitnodiging verstuurd',
+    failed: 'uitnodiging niet bezorgd',
+    notSent: 'geen uitnodiging verstuurd',
+  },
+  mail: {
+    invitation: {
+      pending: 'De uitnodiging wacht op verzending',
+      sent: 'Uitnodiging verstuurd',
+      failed: 'De uitnodiging kon niet worden bezorgd. Controleer het adres.',
+      notSent: 'Er is geen uitnodiging verstuurd, omdat e-mail niet is ingesteld. Laat het zelf even weten.',
+    },
+    cancellation: {
+      pending: 'De annulering wacht op verzending',
+      sent: 'Annulering verstuurd',
+      failed: 'De annulering kon niet worden bezorgd. Laat het zelf even weten.',
+      notSent: 'Er is geen annulering verstuurd',
+    },
+  },
+  form: {
+    name: 'Naam',
+    company: 'Bedrijf (optioneel)',
+    email: 'E-mail voor de uitnodiging (optioneel)',
+    time: 'Aankomst',
+    nameRequired: 'Vul de naam van je bezoeker in.',
+    emailInvalid: 'Vul een e-mailadres in, zoals naam@bedrijf.nl.',
+    timeInPast: 'Dat tijdstip is al voorbij.',
+    timeOutsideBooking: 'Kies een tijd vóór het einde van de vergadering, hooguit een dag voor het begin.',
+  },
+  earlier: {
+    title: 'Eerdere bezoekers',
+    select: 'Kiezen',
+    selectLabel: '{{name}} kiezen',
+  },
+  draft: {
+    edit: 'Bezoekers wijzigen',
+    remove: '{{name}} verwijderen',
+    continue_one: 'Verder met {{count}} bezoeker',
+    continue_other: 'Verder met {{count}} bezoekers',
+    skip: 'Verder zonder bezoekers',
+  },
+  invite: {
+    title: 'Bezoeker uitnodigen',
+    submit: 'Uitnodigen',
+    done: '{{name}} staat op de bezoekerslijst',
+    doneWithoutMail:
+      '{{name}} staat op de bezoekerslijst. Er is geen uitnodiging verstuurd, omdat e-mail niet is ingesteld.',
+  },
+  edit: {
+    title: 'Bezoek wijzigen',
+    done: 'Bezoek gewijzigd',
+  },
+  cancel: {
+    action: 'Bezoek annuleren',
+    title: 'Dit bezoek annuleren?',
+    message: 'De receptie verwacht {{name}} dan niet meer.',
+    messageWithMail: '{{name}} krijgt een annulering per e-mail.',
+    confirm: 'Ja, annuleren',
+    keep: 'Bezoek behouden',
+  },
+  detail: {
+    title: 'Bezoeker',
+    host: 'Contactpersoon',
+    noRoom: 'Geen ruimte geboekt',
+    expectedAt: 'verwacht om {{time}}',
+    roomReleased: '{{room}} is vrijgegeven omdat niemand heeft ingecheckt. Het bezoek gaat gewoon door.',
+  },
+  walkIn: {
+    title: 'Onverwacht bezoek',
+    submit: 'Aanmelden als aanwezig',
+    searchHost: 'Voor wie is het bezoek?',
+    hostHint: 'De contactpersoon krijgt meteen bericht. Kies je niemand, dan ben jij het.',
+    noHost: 'Geen collega met die naam.',
+    changeHost: 'Wijzigen',
+  },
+  scope: {
+    building: 'Hele gebouw',
+    own: 'Mijn bezoekers',
+  },
+  scopeHint: {
+    building: 'Iedereen die vandaag komt',
+    own: 'Vandaag en later',
+  },
+  filter: {
+    scopeTitle: 'Tonen',
+    statusTitle: 'Status',
+    anyStatus: 'Elke status',
+    search: 'Zoeken',
+    searchLabel: 'Naam, bedrijf of contactpersoon',
+    noMatch: 'Geen bezoekers gevonden',
+    clear: 'Alle bezoekers tonen',
+  },
+  empty: {
+    own: {
+      title: 'Geen bezoekers verwacht',
+      message: 'Nodig iemand uit en je krijgt bericht zodra die er is.',
+      action: 'Nodig een bezoeker uit',
+    },
+    building: {
+      title: 'Vandaag geen bezoekers',
+      message: 'Uitgenodigde bezoekers verschijnen hier. Je kunt ook onverwacht bezoek aanmelden.',
+      action: 'Onverwacht bezoek aanmelden',
+    },
+  },
+};

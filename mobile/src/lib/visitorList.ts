@@ -1,0 +1,53 @@
+import type { Schemas } from '@/types/api';
+
+import { getLocalDate, type Instant, type LocalDate } from './buildingTime';
+import { matchesSearchText } from './text';
+
+type Visitor = Schemas['Visitor'];
+type VisitorStatus = Schemas['VisitorStatus'];
+
+/** In the order in which lists show them. */
+export const visitorStatuses = ['expected', 'arrived', 'left', 'cancelled'] as const;
+
+export interface VisitorFilters {
+  status?: VisitorStatus;
+  searchText: string;
+}
+
+export interface VisitorSection {
+  date: LocalDate;
+  data: Visitor[];
+}
+
+export function countVisitors(visitors: Visitor[], status: VisitorStatus): number {
+  return visitors.filter((visitor) => visitor.status === status).length;
+}
+
+export function removeCancelledVisitors(visitors: Visitor[] = []): Visitor[] {
+  return visitors.filter(({ status }) => status !== 'cancelled');
+}
+
+export function filterVisitors(visitors: Visitor[], { status, searchText }: VisitorFilters): Visitor[] {
+  return visitors.filter(
+    (visitor) =>
+      (status === undefined || visitor.status === status) &&
+      matchesSearchText([visitor.name, visitor.company, visitor.hostName].join(' '), searchText),
+  );
+}
+
+/** Keeps the order by time within each status. */
+export function sortVisitorsByStatus(visitors: Visitor[]): Visitor[] {
+  return visitorStatuses.flatMap((status) => visitors.filter((visitor) => visitor.status === status));
+}
+
+/** Someone who is on site, or has left today, belongs to today whenever they were expected. */
+export function groupVisitorsByDay(visitors: Visitor[], now: Instant): VisitorSection[] {
+  const visitorsByDate = new Map<LocalDate, Visitor[]>();
+  for (const visitor of sortVisitorsByStatus(visitors)) {
+    const date = getLocalDate(visitor.arrivedAt ? now : visitor.expectedAt, visitor.timezone);
+    visitorsByDate.set(date, [...(visitorsByDate.get(date) ?? []), visitor]);
+  }
+  return [...visitorsByDate]
+    .map(([date, data]) => ({ date, data }))
+    .sort((first, second) => first.date.localeCompare(second.date));
+}
