@@ -94,6 +94,9 @@ func (seeder *Seeder) Seed(ctx context.Context) error {
 		if err := seeder.seedEmployee(tx, now); err != nil {
 			return err
 		}
+		if err := seeder.seedVisitors(tx, now); err != nil {
+			return err
+		}
 		return seeder.seedColleagues(tx, now)
 	})
 }

@@ -80,7 +80,11 @@ func (service *Service) createOccurrence(tx *gorm.DB, actor model.Actor, occurre
 	}
 	err := database.RunInSavepoint(tx, func(tx *gorm.DB) error {
 		booking, err := service.createBooking(tx, actor, occurrence.input, now)
+		if err != nil {
+			return err
+		}
 		booking.Status = booking.GetEffectiveStatus(now)
+		booking, err = withAttachments(tx, booking, now)
 		result.Booking = &booking
 		return err
 	})
