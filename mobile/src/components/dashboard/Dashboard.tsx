@@ -4,6 +4,7 @@ import { SectionList, View } from 'react-native';
 
 import { useContentBottomInset } from '@/components/navigation/useContentBottomInset';
 import { OfficeTodayCard } from '@/components/officeToday/OfficeTodayCard';
+import { NotificationOffer } from '@/components/reminders/NotificationOffer';
 import { Card } from '@/components/ui/Card';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
@@ -58,6 +59,7 @@ export function Dashboard(): ReactElement {
           <QueryView query={query} skeleton={<DashboardSkeleton />}>
             {() => (bookings.length > 0 ? <QuickActions /> : <NoBookings />)}
           </QueryView>
+          {featuredBooking && <NotificationOffer />}
         </View>
       }
       renderSectionHeader={({ section }) => (
