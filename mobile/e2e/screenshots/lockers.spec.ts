@@ -1,0 +1,28 @@
+import { demoUsers } from '../support/demoOffice';
+import { expect, test } from '../support/fixtures';
+
+test('lockers near a desk', async ({ app, page, capture }) => {
+  await app.openSignedIn('/lockers');
+  await expect(page.getByText('Near Desk 2.05')).toBeVisible();
+  await capture('lockers/list');
+
+  await page.getByRole('button', { name: 'Book Locker 22' }).click();
+  await expect(page.getByText('Book Locker 22?')).toBeVisible();
+  await capture('lockers/confirm');
+
+  await page.getByRole('button', { name: 'Book locker', exact: true }).click();
+  await expect(page.getByText('Locker 22 is yours')).toBeVisible();
+  await capture('lockers/own');
+});
+
+test('lockers loading and failing without a booking', async ({ app, page, capture }) => {
+  await app.holdRequests('GET /lockers');
+  await app.openSignedIn('/lockers', demoUsers.newEmployee);
+  await expect(page.getByRole('button', { name: 'Floor 2' })).toBeVisible();
+  await capture('lockers/loading');
+
+  await app.failRequests('GET /lockers');
+  await page.getByRole('button', { name: 'Floor 2' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('lockers/error');
+});

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { demoStartTime, demoUsers } from '../support/demoOffice';
+import { expect, test } from '../support/fixtures';
+
+declare const fakeServices: FakeServices;
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function scanSticker(page: Page, tagCode: string): Promise<void> {
+  await expect(page.getByLabel('Simulate a sticker')).toBeAttached();
+  await page.evaluate((payload) => fakeServices.camera.scanner?.onScan(payload), tagCode);
+}
+
+test('scan outcomes', async ({ app, page, capture }) => {
+  await app.openSignedIn('/scan');
+  await expect(page.getByLabel('Simulate a sticker')).toBeVisible();
+  await capture('scan/camera');
+
+  for (const [name, tagCode, text, closeLabel] of [
+    ['unknown', 'unknown', 'Sticker not recognised', 'Scan another sticker'],
+    ['early', 'demo-dune', 'You’re early', 'Not now'],
+    ['free-room', 'demo-heath', 'Heath is free', 'Not now'],
+    ['free-desk', 'demo-desk-2-06', 'Desk 2.06 is free', 'Not now'],
+    ['not-bookable', 'demo-desk-2-30', 'can’t be booked', 'Scan another sticker'],
+    ['check-out', 'demo-desk-2-05', 'Check out of Desk 2.05?', 'Stay checked in'],
+  ] as const) {
+    await scanSticker(page, tagCode);
+    await expect(page.getByText(text)).toBeVisible();
+    await capture(`scan/${name}`);
+    await pressButton(page, closeLabel);
+  }
+
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await scanSticker(page, 'demo-fjord');
+  await expect(page.getByText('Fjord is yours until 11:00.')).toBeVisible();
+  await capture('scan/checked-in');
+});
+
+test('scan by link, loading and offline', async ({ app, page, server, capture }) => {
+  await (await server.signIn(demoUsers.newEmployee)).createBooking('Desk 2.06', { start: demoStartTime });
+  await app.openSignedIn('/s/demo-desk-2-06');
+  await expect(page.getByText('Desk 2.06 is taken')).toBeVisible();
+  await capture('scan/taken');
+  await pressButton(page, 'Scan another sticker');
+
+  await app.holdRequests('GET /scan/demo-heath');
+  await scanSticker(page, 'demo-heath');
+  await capture('scan/loading');
+  await page.mouse.click(195, 200);
+
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only').last()).toBeVisible();
+  await scanSticker(page, 'demo-fjord');
+  await expect(page.getByText('Checking in needs a connection')).toBeVisible();
+  await capture('scan/offline');
+});
+
+test('scan without camera access', async ({ app, page, capture }) => {
+  await app.openSignedIn();
+  await expect(page.getByRole('tab', { name: 'Scan' })).toBeVisible();
+  await page.evaluate(() => {
+    fakeServices.camera.permission = 'blocked';
+    fakeServices.nfcReader.failure = 'disabled';
+  });
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await capture('scan/permission-denied');
+
+  await pressButton(page, 'Tap NFC sticker');
+  await expect(page.getByText('NFC is off')).toBeVisible();
+  await capture('scan/nfc-off');
+});
