@@ -17,7 +17,7 @@ export function useLockers(floorId: string, nearBookingId?: string): UseQueryRes
   return useQuery({
     queryKey: ['lockers', floorId, nearBookingId],
     queryFn: () => callApi((api) => api.GET('/lockers', { params: { query: { floorId, nearBookingId } } })),
-    meta: { refetchOn: [{ floorId }] },
+    meta: { refetchOn: [{ type: 'floorChanged', floorId }] },
   });
 }
 
