@@ -2,9 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
+import { pressButton } from './booking/bookingSteps';
 import { users } from './office';
 import { renderApp, renderSignedInApp, services, setAppState } from './renderApp';
-import { getStickerUrl, pressButton, waitForCamera } from './scanSteps';
+import { getStickerUrl, waitForCamera } from './scanSteps';
 import { findDashboard, submitSignInForm } from './signInSteps';
 
 describe('camera', () => {

@@ -1,17 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { createRoomRequest, pressButton } from './booking/bookingSteps';
 import { injectFault, listRequests, setFlightMode } from './network';
 import { today, toOfficeTime, users } from './office';
 import { renderSignedInApp, server } from './renderApp';
-import { pressButton, scanSticker, waitForCamera } from './scanSteps';
+import { scanSticker, waitForCamera } from './scanSteps';
 import { findDashboard } from './signInSteps';
 
 const deskTag = 'test-tag-desk-101';
 const roomTag = 'test-tag-room-aspen';
-
-function getRange(start: string, end: string) {
-  return { start: toOfficeTime(start), end: toOfficeTime(end) };
-}
 
 it('acceptance check 6: checks in by sticker', async () => {
   const { user, apiUser } = await renderSignedInApp();
@@ -38,7 +35,7 @@ it('blocks a scan in flight mode with a toast, and saves nothing', async () => {
 
 it('asks before it checks out', async () => {
   const { user, apiUser } = await renderSignedInApp('/scan');
-  const booking = await apiUser.createBooking('Aspen', { ...getRange('09:00', '10:00'), checkIn: true });
+  const booking = await apiUser.createBooking('Aspen', { ...createRoomRequest('09:00', '10:00'), checkIn: true });
 
   await scanSticker(roomTag);
   await screen.findByText('Check out of Aspen?');
@@ -51,7 +48,7 @@ it('asks before it checks out', async () => {
 
 it('starts a later booking now and checks in', async () => {
   const { user, apiUser } = await renderSignedInApp('/scan');
-  const booking = await apiUser.createBooking('Aspen', getRange('09:30', '10:30'));
+  const booking = await apiUser.createBooking('Aspen', createRoomRequest('09:30', '10:30'));
 
   await scanSticker(roomTag);
   await pressButton(user, 'Start now');
@@ -65,8 +62,8 @@ it('starts a later booking now and checks in', async () => {
 
 it('says when check-in opens while a colleague still has the room', async () => {
   const { apiUser } = await renderSignedInApp('/scan');
-  await (await server.signIn(users.colleague)).createBooking('Aspen', getRange('09:00', '10:00'));
-  await apiUser.createBooking('Aspen', getRange('10:00', '11:00'));
+  await (await server.signIn(users.colleague)).createBooking('Aspen', createRoomRequest('09:00', '10:00'));
+  await apiUser.createBooking('Aspen', createRoomRequest('10:00', '11:00'));
 
   await scanSticker(roomTag);
 
@@ -152,7 +149,7 @@ it('resolves a sticker once although the camera keeps reporting it', async () =>
 
   await scanSticker(deskTag);
 
-  await waitFor(() => expect(screen.getByText('Desk 1.01 is free')).toBeOnTheScreen());
+  await screen.findByText('Desk 1.01 is free');
   expect(listRequests().filter((request) => request.startsWith('GET /scan/'))).toHaveLength(1);
 });
 

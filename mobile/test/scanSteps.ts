@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
-import { services, type RenderedApp } from './renderApp';
+import { services } from './renderApp';
 
 export function getStickerUrl(tagCode: string): string {
   return `https://stickers.example.org/s/${tagCode}`;
@@ -13,8 +13,4 @@ export async function waitForCamera(): Promise<void> {
 export async function scanSticker(tagCode: string): Promise<void> {
   await waitForCamera();
   act(() => services.camera.scanner?.onScan(getStickerUrl(tagCode)));
-}
-
-export async function pressButton(user: RenderedApp['user'], name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
 }

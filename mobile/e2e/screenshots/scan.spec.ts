@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { clickButton } from '../support/bookingSteps';
 import { demoStartTime, demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 
 declare const fakeServices: FakeServices;
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
 
 async function scanSticker(page: Page, tagCode: string): Promise<void> {
   await expect(page.getByLabel('Simulate a sticker')).toBeAttached();
@@ -16,14 +13,15 @@ async function scanSticker(page: Page, tagCode: string): Promise<void> {
 }
 
 test('scan outcomes', async ({ app, page, capture }) => {
-  await app.openSignedIn('/scan');
+  const apiUser = await app.openSignedIn('/scan');
+  await apiUser.createBooking('Heath', { start: '2027-01-12T09:30:00Z', end: '2027-01-12T10:00:00Z' });
   await expect(page.getByLabel('Simulate a sticker')).toBeVisible();
   await capture('scan/camera');
 
   for (const [name, tagCode, text, closeLabel] of [
     ['unknown', 'unknown', 'Sticker not recognised', 'Scan another sticker'],
-    ['early', 'demo-dune', 'You’re early', 'Not now'],
-    ['free-room', 'demo-heath', 'Heath is free', 'Not now'],
+    ['early', 'demo-heath', 'You’re early', 'Not now'],
+    ['free-room', 'demo-dune', 'Dune is free', 'Not now'],
     ['free-desk', 'demo-desk-2-06', 'Desk 2.06 is free', 'Not now'],
     ['not-bookable', 'demo-desk-2-30', 'can’t be booked', 'Scan another sticker'],
     ['check-out', 'demo-desk-2-05', 'Check out of Desk 2.05?', 'Stay checked in'],
@@ -31,7 +29,7 @@ test('scan outcomes', async ({ app, page, capture }) => {
     await scanSticker(page, tagCode);
     await expect(page.getByText(text)).toBeVisible();
     await capture(`scan/${name}`);
-    await pressButton(page, closeLabel);
+    await clickButton(page, closeLabel);
   }
 
   await page.getByRole('tab', { name: 'Scan' }).click();
@@ -45,7 +43,7 @@ test('scan by link, loading and offline', async ({ app, page, server, capture })
   await app.openSignedIn('/s/demo-desk-2-06');
   await expect(page.getByText('Desk 2.06 is taken')).toBeVisible();
   await capture('scan/taken');
-  await pressButton(page, 'Scan another sticker');
+  await clickButton(page, 'Scan another sticker');
 
   await app.holdRequests('GET /scan/demo-heath');
   await scanSticker(page, 'demo-heath');
@@ -70,7 +68,7 @@ test('scan without camera access', async ({ app, page, capture }) => {
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await capture('scan/permission-denied');
 
-  await pressButton(page, 'Tap NFC sticker');
+  await clickButton(page, 'Tap NFC sticker');
   await expect(page.getByText('NFC is off')).toBeVisible();
   await capture('scan/nfc-off');
 });

@@ -34,3 +34,8 @@ export function endScan(): void {
   const { scan } = useScanStore.getState();
   if (scan) useScanStore.setState({ scan: null, previous: { ...scan, endedAt: Date.now() } });
 }
+
+/** Ends a camera or NFC scan. A link's scan outlives the scanner, which its route covers briefly. */
+export function endDeviceScan(): void {
+  if (useScanStore.getState().scan?.source !== 'link') endScan();
+}

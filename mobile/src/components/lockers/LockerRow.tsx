@@ -22,9 +22,10 @@ export function LockerRow({
   onBook,
 }: LockerRowProps): ReactElement {
   const { t } = useTranslation();
+  const tone = status === 'booked' ? 'neutral' : status;
   return (
     <ListRow
-      leading={<IconTile icon={spaceTypeIcons.locker} tone={status === 'booked' ? 'neutral' : status} />}
+      leading={<IconTile icon={spaceTypeIcons.locker} tone={tone} />}
       title={space.name}
       subtitle={joinDetails(isNearestFree && t('lockers.nearest'), space.departmentName)}
       trailing={
@@ -37,7 +38,7 @@ export function LockerRow({
             onPress={onBook}
           />
         ) : (
-          <Badge label={t(`space.status.${status}`)} tone={status} />
+          <Badge label={t(`space.status.${status}`)} tone={tone} />
         )
       }
     />

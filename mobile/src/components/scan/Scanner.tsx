@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
-import { useScanStore } from '@/stores/scanStore';
+import { endDeviceScan, useScanStore } from '@/stores/scanStore';
 
 import { CameraUnavailable } from './CameraUnavailable';
 import { NfcSheet } from './NfcSheet';
@@ -18,6 +18,8 @@ export function Scanner(): ReactElement {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isRefused = permission === 'denied' || permission === 'blocked';
 
+  useEffect(() => endDeviceScan, []);
+
   return (
     <>
       {isRefused || hasCameraFailed ? (
@@ -33,8 +35,8 @@ export function Scanner(): ReactElement {
           isCameraOn={permission === 'granted' && nfc.status === 'idle'}
           onCameraError={() => setHasCameraFailed(true)}
         >
-          <NfcButton nfc={nfc} variant="overlay" size="medium" />
-          <SearchButton variant="overlay" size="medium" />
+          <NfcButton nfc={nfc} variant="overlay" size="small" />
+          <SearchButton variant="overlay" size="small" />
         </Viewfinder>
       )}
       <NfcSheet {...nfc} />
