@@ -35,7 +35,10 @@ it('blocks a scan in flight mode with a toast, and saves nothing', async () => {
 
 it('asks before it checks out', async () => {
   const { user, apiUser } = await renderSignedInApp('/scan');
-  const booking = await apiUser.createBooking('Aspen', { ...createRoomRequest('09:00', '10:00'), checkIn: true });
+  const booking = await apiUser.createBooking('Aspen', {
+    ...createRoomRequest('09:00', '10:00'),
+    checkIn: true,
+  });
 
   await scanSticker(roomTag);
   await screen.findByText('Check out of Aspen?');

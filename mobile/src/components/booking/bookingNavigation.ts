@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { navigateToTab } from '@/components/navigation/navigateToTab';
 import type { BookingDraft } from '@/lib/bookingRequest';
 import { setBookingDraft } from '@/stores/bookingDraftStore';
 
@@ -18,6 +19,5 @@ export function returnToBookingConfirmation(): void {
 }
 
 export function navigateToDashboard(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
+  navigateToTab('/');
 }

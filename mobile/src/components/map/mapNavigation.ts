@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { navigateToTab } from '@/components/navigation/navigateToTab';
 import { emptySpaceFilters } from '@/lib/spaceFilters';
 import { getBookingTimeWindow } from '@/lib/timeWindow';
 import { useClockStore } from '@/stores/clockStore';
@@ -8,11 +7,6 @@ import { updatePreferences } from '@/stores/preferencesStore';
 import type { Schemas } from '@/types/api';
 
 type SpaceLocation = Pick<Schemas['SpaceSummary'], 'id' | 'floorId' | 'buildingId'>;
-
-function navigateToMap(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/map');
-}
 
 function moveMapToSpace(space: SpaceLocation, changes: Partial<MapState>): void {
   updatePreferences({ buildingId: space.buildingId });
@@ -25,7 +19,7 @@ export function showSpaceTypeOnMap(
   timeWindow: MapState['timeWindow'] = null,
 ): void {
   updateMap({ filters: { ...emptySpaceFilters, type }, timeWindow, highlight: null, selectedSpaceId: null });
-  navigateToMap();
+  navigateToTab('/map');
 }
 
 /** Opens the Map on a floor of the current building, with all its spaces, for the next hour. */
@@ -37,7 +31,7 @@ export function showFloorOnMap(floorId: string): void {
     highlight: null,
     selectedSpaceId: null,
   });
-  navigateToMap();
+  navigateToTab('/map');
 }
 
 /** Opens the Map with `space` highlighted and centred, for the next hour unless `changes` has a window. */
@@ -52,7 +46,7 @@ export function showSpaceOnMap(
     highlight: { spaceId: space.id },
     ...changes,
   });
-  navigateToMap();
+  navigateToTab('/map');
 }
 
 export function showBookingOnMap(booking: Schemas['Booking']): void {

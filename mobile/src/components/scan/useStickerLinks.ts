@@ -1,6 +1,7 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
+import { navigateToTab } from '@/components/navigation/navigateToTab';
 import { useScanStore } from '@/stores/scanStore';
 
 /** Opens the scanner for a sticker link, also for one that arrived before sign-in. */
@@ -10,8 +11,6 @@ export function useStickerLinks(): void {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (linkScanId === null || !isFocused) return;
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/scan');
+    if (linkScanId !== null && isFocused) navigateToTab('/scan');
   }, [isFocused, linkScanId]);
 }
