@@ -15,6 +15,7 @@ func (server *devServer) newHandler() http.Handler {
 	router.HandleFunc("POST /dev/api-keys", server.createAPIKey)
 	router.HandleFunc("GET /dev/mail", server.listMail)
 	router.HandleFunc("GET /dev/pushes", server.listPushes)
+	addAuthenticatorRoutes(router)
 	return allowCrossOriginRequests(router)
 }
 

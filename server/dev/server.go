@@ -72,7 +72,11 @@ func runServer(command *cobra.Command, options options) (err error) {
 func loadConfig(dataDirectory string) (config.Config, error) {
 	variables := env.ToMap(append([]string{"ALCOVE_LOG_LEVEL=warn"}, os.Environ()...))
 	variables["ALCOVE_DATA_DIR"] = dataDirectory
-	return config.Load(variables)
+	settings, err := config.Load(variables)
+	if !settings.Apps.HasApps() {
+		settings.Apps = devApps
+	}
+	return settings, err
 }
 
 func (server *devServer) serve(ctx context.Context, listener net.Listener) error {

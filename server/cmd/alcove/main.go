@@ -29,6 +29,8 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newServeCommand(),
 		newImportCommand(),
+		newUserCommand(),
+		newMailCommand(),
 		newAPIKeyCommand(),
 		newStickerCommand(),
 		newCalendarCommand(),

@@ -23,13 +23,7 @@ var getDummyHash = sync.OnceValues(func() ([]byte, error) {
 // SignInWithPassword starts a session. Failures are throttled per email and per clientAddress.
 func (service *Service) SignInWithPassword(ctx context.Context, email, password, clientAddress string) (SignIn, error) {
 	email = model.NormalizeEmail(email)
-	now := service.clock.Now()
-	if err := service.addressThrottle.countAttempt(clientAddress, now); err != nil {
-		return SignIn{}, err
-	}
-	if err := service.accountThrottle.countAttempt(email, now); err != nil {
-		// One locked account that keeps retrying must not lock out its office.
-		service.addressThrottle.discountAttempt(clientAddress)
+	if err := service.countAttempt(service.accountThrottle, service.addressThrottle, email, clientAddress); err != nil {
 		return SignIn{}, err
 	}
 
@@ -37,8 +31,8 @@ func (service *Service) SignInWithPassword(ctx context.Context, email, password,
 	if err != nil {
 		return SignIn{}, err
 	}
-	service.addressThrottle.discountAttempt(clientAddress)
-	service.accountThrottle.resetAttempts(email)
+	service.addressThrottle.DiscountAttempt(clientAddress)
+	service.accountThrottle.ResetAttempts(email)
 	return service.StartSession(ctx, user)
 }
 

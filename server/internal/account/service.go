@@ -1,4 +1,4 @@
-// Package account signs users in and manages their sessions, licences and preferences.
+// Package account signs users in and manages their passwords, sessions, licences and preferences.
 package account
 
 import (
@@ -11,23 +11,27 @@ import (
 
 	"alcove/server/internal/clock"
 	"alcove/server/internal/database"
+	"alcove/server/internal/mail"
 	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
 )
 
 // Service implements the account operations.
 type Service struct {
-	db              *database.DB
-	clock           clock.Clock
-	hub             *realtime.Hub
-	logger          *slog.Logger
-	signingSecret   []byte
-	accountThrottle *throttle
-	addressThrottle *throttle
+	db            *database.DB
+	clock         clock.Clock
+	hub           *realtime.Hub
+	logger        *slog.Logger
+	signingSecret []byte
+	outbox        *mail.Outbox
+	codeRequests  codeRequestQueue
+	throttles
 }
 
 // NewService returns the service. It generates the token signing secret on first start.
-func NewService(ctx context.Context, db *database.DB, clock clock.Clock, hub *realtime.Hub, logger *slog.Logger) (*Service, error) {
+func NewService(
+	ctx context.Context, db *database.DB, clock clock.Clock, hub *realtime.Hub, outbox *mail.Outbox, logger *slog.Logger,
+) (*Service, error) {
 	secret := model.Setting{Key: "signing_secret"}
 	err := db.Write(ctx, func(tx *gorm.DB) error {
 		return tx.Attrs(model.Setting{Value: rand.Text() + rand.Text()}).FirstOrCreate(&secret).Error
@@ -36,12 +40,12 @@ func NewService(ctx context.Context, db *database.DB, clock clock.Clock, hub *re
 		return nil, fmt.Errorf("load signing secret: %w", err)
 	}
 	return &Service{
-		db:              db,
-		clock:           clock,
-		hub:             hub,
-		logger:          logger,
-		signingSecret:   []byte(secret.Value),
-		accountThrottle: newThrottle(maxFailuresPerAccount),
-		addressThrottle: newThrottle(maxFailuresPerAddress),
+		db:            db,
+		clock:         clock,
+		hub:           hub,
+		logger:        logger,
+		signingSecret: []byte(secret.Value),
+		outbox:        outbox,
+		throttles:     newThrottles(),
 	}, nil
 }

@@ -32,7 +32,13 @@ func (service *Service) StartSession(ctx context.Context, user model.User) (Sign
 	if err != nil {
 		return SignIn{}, err
 	}
-	if err := service.db.Write(ctx, func(tx *gorm.DB) error { return tx.Create(&session).Error }); err != nil {
+	err = service.db.Write(ctx, func(tx *gorm.DB) error {
+		if err := requireUnchangedPassword(tx, user); err != nil {
+			return err
+		}
+		return tx.Create(&session).Error
+	})
+	if err != nil {
 		return SignIn{}, err
 	}
 	profile, err := service.GetProfile(ctx, user.ID)

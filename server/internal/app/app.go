@@ -15,12 +15,15 @@ import (
 	"alcove/server/internal/clock"
 	"alcove/server/internal/colleague"
 	"alcove/server/internal/config"
+	"alcove/server/internal/crashreport"
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi"
 	"alcove/server/internal/importer"
 	"alcove/server/internal/mail"
 	"alcove/server/internal/notice"
 	"alcove/server/internal/occupancy"
+	"alcove/server/internal/offboarding"
+	"alcove/server/internal/passkey"
 	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/reminder"
@@ -44,13 +47,14 @@ type Dependencies struct {
 type App struct {
 	httpapi.Services
 	Dependencies
-	Config    config.Config
-	Importer  *importer.Service
-	Outbox    *mail.Outbox
-	Notices   *notice.Service
-	Reminders *reminder.Service
-	Stickers  *sticker.Service
-	Webhooks  *webhook.Service
+	Config      config.Config
+	Importer    *importer.Service
+	Outbox      *mail.Outbox
+	Notices     *notice.Service
+	Reminders   *reminder.Service
+	Stickers    *sticker.Service
+	Webhooks    *webhook.Service
+	Offboarding *offboarding.Service
 	// Handler serves the API. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 	jobs    []*job
@@ -80,14 +84,19 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Visitors = visitor.NewService(app.DB, app.Clock, app.Hub, app.Outbox, int(app.Config.VisitorRetentionDays))
 	app.Outbox.AddStatusListener(app.Visitors.PublishInvitationStatus)
 	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub, app.Visitors)
-	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Logger); err != nil {
+	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Outbox, app.Logger); err != nil {
 		return err
 	}
+	if app.Passkeys, err = passkey.NewService(app.DB, app.Clock, app.Accounts, app.Config.Apps); err != nil {
+		return err
+	}
+	app.CrashReports = crashreport.NewService(app.Clock, app.Logger)
+	app.Offboarding = offboarding.NewService(app.DB, app.Bookings, app.Visitors)
 	app.APIKeys = apikey.NewService(app.DB, app.Clock)
 	app.Colleagues = colleague.NewService(app.DB, app.Clock)
 	app.Occupancy = occupancy.NewService(app.DB, app.Clock, app.Hub)
 	app.Stickers = sticker.NewService(app.DB, app.Config.PublicURL)
-	app.Importer = importer.NewService(app.DB)
+	app.Importer = importer.NewService(app.DB, app.Offboarding)
 	app.Calendars = calendar.NewService(app.DB, app.Clock, app.Bookings, app.Logger)
 	app.Webhooks = webhook.NewService(app.DB, app.Clock, app.Logger)
 

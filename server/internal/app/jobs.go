@@ -27,6 +27,7 @@ type job struct {
 func (app *App) listJobs() []*job {
 	return []*job{
 		{name: "release overdue bookings", schedule: everyMinute, run: app.Bookings.ReleaseOverdueBookings},
+		{name: "mail requested codes", schedule: everySecond, run: app.Accounts.MailRequestedCodes},
 		{name: "delete ended sessions", schedule: everySecond, run: app.Accounts.DeleteEndedSessions},
 		{name: "anonymise old visits", schedule: everyMinute, run: app.Visitors.AnonymiseOldVisits},
 		{name: "send reminders", schedule: everyMinute, run: app.Reminders.SendDueReminders},

@@ -8,6 +8,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"alcove/server/internal/association"
 	"alcove/server/internal/mail"
 	"alcove/server/internal/push"
 )
@@ -22,6 +23,7 @@ type Config struct {
 	SMTP                 mail.SMTPConfig   `envPrefix:"SMTP_"`
 	VisitorRetentionDays DayCount          `env:"VISITOR_RETENTION_DAYS" envDefault:"30"`
 	Gorush               push.GorushConfig `envPrefix:"GORUSH_"`
+	Apps                 association.Config
 }
 
 // Load reads the settings from environment, or from the process environment when it is nil.
@@ -30,5 +32,6 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, fmt.Errorf("read ALCOVE_* environment variables: %w", err)
 	}
-	return config, nil
+	config.Apps.Domain = config.PublicURL.getHostname()
+	return config, config.Apps.Validate()
 }

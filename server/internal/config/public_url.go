@@ -20,3 +20,8 @@ func (publicURL *PublicURL) UnmarshalText(text []byte) error {
 	*publicURL = PublicURL(parsed.String())
 	return nil
 }
+
+func (publicURL PublicURL) getHostname() string {
+	parsed, _ := url.Parse(string(publicURL)) // UnmarshalText has validated it.
+	return strings.ToLower(parsed.Hostname())
+}

@@ -23,7 +23,8 @@ const (
 	sharedOptions = "_pragma=busy_timeout(10000)&_time_integer_format=unix_micro&_inttotime=1&_timezone=UTC"
 	readerOptions = sharedOptions + "&mode=ro"
 	writerOptions = sharedOptions +
-		"&_txlock=immediate&_pragma=journal_mode(WAL)&_pragma=synchronous(FULL)&_pragma=foreign_keys(1)"
+		"&_txlock=immediate&_pragma=journal_mode(WAL)&_pragma=synchronous(FULL)&_pragma=foreign_keys(1)" +
+		"&_pragma=secure_delete(1)" // Deleted personal data must not stay in the file.
 
 	maxPreparedStatementCount = 256
 )

@@ -4,6 +4,8 @@ import (
 	"testing"
 
 	"alcove/server/internal/apptest"
+	"alcove/server/internal/model"
+	"alcove/server/internal/passkey"
 )
 
 type object = map[string]any
@@ -28,7 +30,10 @@ var sampleRequests = map[string]struct {
 func createPathValues(t *testing.T, fixture *apptest.Fixture) map[string]string {
 	t.Helper()
 	room := fixture.CreateRoom()
+	storedPasskey := passkey.Passkey{ID: model.NewID(), UserID: fixture.Employee.UserID, CredentialID: []byte(model.NewID())}
+	fixture.InsertRows(&storedPasskey)
 	return map[string]string{
+		"passkeyId":  storedPasskey.ID,
 		"buildingId": fixture.Building.ID,
 		"floorId":    fixture.Floor.ID,
 		"tagCode":    room.TagCode,

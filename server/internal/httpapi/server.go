@@ -18,9 +18,11 @@ import (
 	"alcove/server/internal/calendar"
 	"alcove/server/internal/colleague"
 	"alcove/server/internal/config"
+	"alcove/server/internal/crashreport"
 	"alcove/server/internal/database"
 	"alcove/server/internal/httpapi/api"
 	"alcove/server/internal/occupancy"
+	"alcove/server/internal/passkey"
 	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/suggestion"
@@ -29,18 +31,20 @@ import (
 
 // Services are what the handlers call.
 type Services struct {
-	DB          *database.DB
-	Hub         *realtime.Hub
-	Accounts    *account.Service
-	Bookings    *booking.Service
-	Buildings   *building.Service
-	Calendars   *calendar.Service
-	Visitors    *visitor.Service
-	Suggestions *suggestion.Service
-	Push        *push.Service
-	APIKeys     *apikey.Service
-	Colleagues  *colleague.Service
-	Occupancy   *occupancy.Service
+	DB           *database.DB
+	Hub          *realtime.Hub
+	Accounts     *account.Service
+	Passkeys     *passkey.Service
+	CrashReports *crashreport.Service
+	Bookings     *booking.Service
+	Buildings    *building.Service
+	Calendars    *calendar.Service
+	Visitors     *visitor.Service
+	Suggestions  *suggestion.Service
+	Push         *push.Service
+	APIKeys      *apikey.Service
+	Colleagues   *colleague.Service
+	Occupancy    *occupancy.Service
 }
 
 // Server implements api.StrictServerInterface.

@@ -36,6 +36,11 @@ func (run *importRun) importUsers(entries []userEntry) error {
 	if err := users.save(); err != nil {
 		return err
 	}
+	for _, user := range users.deactivated {
+		if err := run.offboarding.EndAccess(run.tx, user.ID); err != nil {
+			return err
+		}
+	}
 	return colleague.OptimizeIndex(run.tx)
 }
 

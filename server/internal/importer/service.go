@@ -8,18 +8,20 @@ import (
 	"gorm.io/gorm"
 
 	"alcove/server/internal/database"
+	"alcove/server/internal/offboarding"
 )
 
 var errDryRun = errors.New("roll back the dry run")
 
 // Service writes offices to the database.
 type Service struct {
-	db *database.DB
+	db          *database.DB
+	offboarding *offboarding.Service
 }
 
 // NewService returns a Service on db.
-func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+func NewService(db *database.DB, offboarding *offboarding.Service) *Service {
+	return &Service{db: db, offboarding: offboarding}
 }
 
 // Options control an import.

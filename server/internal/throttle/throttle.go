@@ -1,4 +1,5 @@
-package account
+// Package throttle limits how often something may be attempted.
+package throttle
 
 import (
 	"maps"
@@ -8,39 +9,36 @@ import (
 	"alcove/server/internal/apperror"
 )
 
-const (
-	throttleWindow        = 15 * time.Minute
-	maxFailuresPerAccount = 5
-	// An office shares one address, so this limit is loose.
-	maxFailuresPerAddress = 200
-)
+const windowLength = 15 * time.Minute
 
 type attemptWindow struct {
 	endsAt       time.Time
 	attemptCount int
 }
 
-// throttle limits the attempts per key in a fixed window. An attempt is counted before it is
+// Throttle limits the attempts per key in a fixed window. An attempt is counted before it is
 // evaluated, so that concurrent attempts cannot exceed the limit.
-type throttle struct {
+type Throttle struct {
 	maxAttemptCount int
 	mutex           sync.Mutex
 	windows         map[string]*attemptWindow
 	nextPruneAt     time.Time
 }
 
-func newThrottle(maxAttemptCount int) *throttle {
-	return &throttle{maxAttemptCount: maxAttemptCount, windows: map[string]*attemptWindow{}}
+// New returns a throttle that allows maxAttemptCount attempts per key in 15 minutes.
+func New(maxAttemptCount int) *Throttle {
+	return &Throttle{maxAttemptCount: maxAttemptCount, windows: map[string]*attemptWindow{}}
 }
 
-func (throttle *throttle) countAttempt(key string, now time.Time) error {
+// CountAttempt counts an attempt, or returns a too_many_attempts error when key is at the limit.
+func (throttle *Throttle) CountAttempt(key string, now time.Time) error {
 	throttle.mutex.Lock()
 	defer throttle.mutex.Unlock()
 	throttle.pruneWindows(now)
 
 	window := throttle.windows[key]
 	if window == nil || !now.Before(window.endsAt) {
-		window = &attemptWindow{endsAt: now.Add(throttleWindow)}
+		window = &attemptWindow{endsAt: now.Add(windowLength)}
 		throttle.windows[key] = window
 	}
 	if window.attemptCount >= throttle.maxAttemptCount {
@@ -51,7 +49,8 @@ func (throttle *throttle) countAttempt(key string, now time.Time) error {
 	return nil
 }
 
-func (throttle *throttle) discountAttempt(key string) {
+// DiscountAttempt takes back one counted attempt.
+func (throttle *Throttle) DiscountAttempt(key string) {
 	throttle.mutex.Lock()
 	defer throttle.mutex.Unlock()
 	if window := throttle.windows[key]; window != nil && window.attemptCount > 0 {
@@ -59,16 +58,17 @@ func (throttle *throttle) discountAttempt(key string) {
 	}
 }
 
-func (throttle *throttle) resetAttempts(key string) {
+// ResetAttempts takes back all counted attempts.
+func (throttle *Throttle) ResetAttempts(key string) {
 	throttle.mutex.Lock()
 	defer throttle.mutex.Unlock()
 	delete(throttle.windows, key)
 }
 
-func (throttle *throttle) pruneWindows(now time.Time) {
+func (throttle *Throttle) pruneWindows(now time.Time) {
 	if now.Before(throttle.nextPruneAt) {
 		return
 	}
 	maps.DeleteFunc(throttle.windows, func(_ string, window *attemptWindow) bool { return !now.Before(window.endsAt) })
-	throttle.nextPruneAt = now.Add(throttleWindow)
+	throttle.nextPruneAt = now.Add(windowLength)
 }
