@@ -42,6 +42,7 @@ export function OwnLocker({ booking }: { booking: Schemas['Booking'] }): ReactEl
                 action={action}
                 booking={booking}
                 variant="neutral"
+                className="max-w-full"
                 size="small"
               />
             ))}
