@@ -25,6 +25,7 @@ module.exports = {
       control: ['14px', '18px'],
       caption: ['13px', '18px'],
       badge: ['12px', '16px'],
+      tab: ['11px', '14px'],
     },
     extend: { borderRadius: Object.fromEntries(pixelRadii) },
   },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openFloorPlan } from './mapSteps';
+import { waitForLayout } from './waitForLayout';
 
 export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
@@ -13,9 +14,10 @@ export async function openSpaceSheet(page: Page, spaceName: string): Promise<voi
   await clickButton(page, new RegExp(`^${spaceName}, `));
 }
 
-/** Clicking waits until the sheet is at rest. `fill` alone would scroll the page to the moving field. */
+/** Waits for the sheet to open, because `fill` would scroll the whole page to a field that is off screen. */
 export async function fillSheetField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByLabel(label).click();
+  await page.getByLabel(label).waitFor();
+  await waitForLayout(page);
   await page.getByLabel(label).fill(text);
 }
 

@@ -2,11 +2,9 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { phoneViewport, smallPhoneViewport } from './viewports';
+import { waitForLayout } from './waitForLayout';
 
 const outputDirectory = path.resolve(__dirname, '../../screenshots');
-
-/** Sheets and the floor plan take this long to follow a change of size. */
-const layoutDelayMs = 400;
 
 const variants = {
   light: { colorScheme: 'light', locale: 'en-GB', viewport: phoneViewport },
@@ -22,7 +20,7 @@ async function applyVariant(page: Page, name: keyof typeof variants): Promise<vo
     Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
     window.dispatchEvent(new Event('languagechange'));
   }, locale);
-  await page.waitForTimeout(layoutDelayMs);
+  await waitForLayout(page);
 }
 
 /** Writes `screenshots/NAME.VARIANT.png` for each variant, and leaves the page light and in English. */

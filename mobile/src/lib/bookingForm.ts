@@ -146,10 +146,19 @@ function getRoomTimeError(
   return isBefore(now, end) ? undefined : t('errors.booking_in_past');
 }
 
-export function createBookingFormSchema(space: Space, now: Instant, t: TFunction): yup.AnyObjectSchema {
+/** Unchanged times are not validated: a booking whose start had passed may have been saved under the minimum length. */
+export function createBookingFormSchema(
+  space: Space,
+  initialValues: BookingFormValues,
+  now: Instant,
+  t: TFunction,
+): yup.AnyObjectSchema {
   return yup.object({
-    endTime: yup.string().test((_endTime, { parent, createError }) => {
-      const message = space.type === 'room' && getRoomTimeError(space, parent, now, t);
+    endTime: yup.string().test((_endTime, { parent: values, createError }) => {
+      const isChanged = (['date', 'startTime', 'endTime'] as const).some(
+        (name) => values[name] !== initialValues[name],
+      );
+      const message = space.type === 'room' && isChanged && getRoomTimeError(space, values, now, t);
       return message ? createError({ message }) : true;
     }),
   });

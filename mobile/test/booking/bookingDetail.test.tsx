@@ -60,6 +60,17 @@ it('changes only the end of a running meeting', async () => {
   expect(await screen.findByText('10:00–11:30')).toBeOnTheScreen();
 });
 
+it('changes the title of a meeting that was saved with under 15 minutes left', async () => {
+  const booking = await arrangeBooking('Aspen', createRoomRequest('08:55', '09:10'));
+  const { user } = await renderSignedInApp(`/bookings/${booking.id}`);
+
+  await pressButton(user, 'Edit booking');
+  await user.paste(screen.getByLabelText('Title'), 'Stand-up');
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByRole('heading', { name: 'Stand-up' })).toBeOnTheScreen();
+});
+
 it('moves a whole-day desk to another day', async () => {
   const booking = await arrangeBooking('Desk 1.01', { date: '2027-01-13' });
   const { user } = await renderSignedInApp(`/bookings/${booking.id}`);

@@ -18,5 +18,10 @@ interface BookingFormProviderProps extends Pick<
 export function BookingFormProvider({ space, ...formikProps }: BookingFormProviderProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  return <Formik {...formikProps} validationSchema={createBookingFormSchema(space, now, t)} />;
+  return (
+    <Formik
+      {...formikProps}
+      validationSchema={createBookingFormSchema(space, formikProps.initialValues, now, t)}
+    />
+  );
 }

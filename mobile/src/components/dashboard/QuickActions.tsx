@@ -43,7 +43,11 @@ export function QuickActions(): ReactElement {
       ))}
       {canBookDesks && <QuickAction label={t('map.myDesk')} icon={LocateFixed} onPress={findMyDesk} />}
       {canBookDesks && (
-        <QuickAction label={t('lockers.title')} icon={spaceTypeIcons.locker} onPress={() => openLockers()} />
+        <QuickAction
+          label={t('dashboard.lockers')}
+          icon={spaceTypeIcons.locker}
+          onPress={() => openLockers()}
+        />
       )}
     </View>
   );

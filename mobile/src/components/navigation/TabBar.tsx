@@ -55,7 +55,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
         <>
           <Icon icon={tab.icon} tone={tone} size={22} />
           <Text
-            variant={isSelected ? 'badge' : 'footnote'}
+            variant={isSelected ? 'selectedTab' : 'tab'}
             tone={tone}
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -17,6 +17,8 @@ const variantClasses = {
   caption: 'font-regular text-caption',
   badge: 'font-semibold text-badge',
   footnote: 'font-medium text-badge',
+  tab: 'font-medium text-tab',
+  selectedTab: 'font-bold text-tab',
 };
 
 export type TextVariant = keyof typeof variantClasses;

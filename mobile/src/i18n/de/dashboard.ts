@@ -8,6 +8,7 @@ export const dashboard: Translations['dashboard'] = {
   },
   bookRoom: 'Raum buchen',
   bookDesk: 'Platz buchen',
+  lockers: 'Fächer',
   emptyTitle: 'Noch keine Buchungen',
   emptyMessage: 'Hier erscheinen deine Räume, Schreibtische und Schließfächer.',
   nothingToday: 'Heute nichts gebucht',

@@ -6,6 +6,7 @@ export const dashboard = {
   },
   bookRoom: 'Book room',
   bookDesk: 'Book desk',
+  lockers: 'Lockers',
   emptyTitle: 'No bookings yet',
   emptyMessage: 'Your rooms, desks and lockers will show up here.',
   nothingToday: 'Nothing booked today',

@@ -8,6 +8,7 @@ export const dashboard: Translations['dashboard'] = {
   },
   bookRoom: 'Ruimte boeken',
   bookDesk: 'Bureau boeken',
+  lockers: 'Kluisjes',
   emptyTitle: 'Nog geen boekingen',
   emptyMessage: 'Hier zie je straks je ruimtes, bureaus en kluisjes.',
   nothingToday: 'Vandaag niets geboekt',
