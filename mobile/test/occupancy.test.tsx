@@ -87,6 +87,15 @@ describe('Office today', () => {
     expect(await screen.findByLabelText('Plan of Floor 2')).toBeOnTheScreen();
   });
 
+  it('leads to the visitors of the building', async () => {
+    const { user } = await renderSignedInApp('/', users.manager);
+    await user.press(await screen.findByText('Office today'));
+
+    await user.press(await screen.findByText('0 expected · 0 on site'));
+
+    expect(await screen.findByRole('tab', { name: 'Visitors', selected: true })).toBeOnTheScreen();
+  });
+
   it('sends an employee to Home, which has no such card', async () => {
     await renderSignedInApp('/office-today');
 

@@ -20,8 +20,9 @@ interface LocatedColleagueRowProps {
 
 function LocatedColleagueRow({ name, location }: LocatedColleagueRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useTimeFormatter(location.timezone);
+  const { formatTime, formatZone } = useTimeFormatter(location.timezone);
   const { spaceId, floorId, buildingId, arrivesAt, endedAt } = location;
+  const shownTime = arrivesAt ?? endedAt;
   const isInOtherBuilding = useCurrentBuilding()?.id !== buildingId;
 
   function showLocationOnMap(): void {
@@ -39,6 +40,7 @@ function LocatedColleagueRow({ name, location }: LocatedColleagueRowProps): Reac
         isInOtherBuilding && location.buildingName,
         arrivesAt && t('space.from', { time: formatTime(arrivesAt) }),
         endedAt && t('people.leftAt', { time: formatTime(endedAt) }),
+        shownTime && formatZone(shownTime),
       )}
       trailing={
         <Button

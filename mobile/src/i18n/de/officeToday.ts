@@ -2,6 +2,7 @@ import type { Translations } from '../translations';
 
 export const officeToday: Translations['officeToday'] = {
   title: 'Büro heute',
+  visitors: '{{expectedCount}} erwartet · {{arrivedCount}} im Haus',
   occupancy: 'Aktuelle Auslastung',
   percentage: '{{value}}\u00a0%',
   taken: {

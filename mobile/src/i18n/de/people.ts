@@ -13,7 +13,7 @@ export const people: Translations['people'] = {
   invitation: {
     title: 'Lass dich finden',
     message:
-      'Andere sehen nur den Platz oder Raum, den du für heute gebucht hast. Du kannst das in den Einstellungen ausschalten.',
+      'Andere sehen, welchen Platz oder Raum du heute hast und wann. Du kannst das in den Optionen ausschalten.',
     action: 'Standort teilen',
     done: 'Andere können dich jetzt finden',
   },

@@ -1,5 +1,6 @@
 export const officeToday = {
   title: 'Office today',
+  visitors: '{{expectedCount}} expected · {{arrivedCount}} on site',
   occupancy: 'Occupancy right now',
   percentage: '{{value}}%',
   taken: {

@@ -10,8 +10,7 @@ export const people = {
   showOnMap: 'Show on map: {{name}}',
   invitation: {
     title: 'Let colleagues find you',
-    message:
-      'They’ll see the desk or room you booked for today, and nothing else. You can turn this off in Settings.',
+    message: 'They’ll see which desk or room you have today, and when. You can turn this off in Settings.',
     action: 'Share my location',
     done: 'Colleagues can now find you',
   },

@@ -2,6 +2,7 @@ import type { Translations } from '../translations';
 
 export const officeToday: Translations['officeToday'] = {
   title: 'Kantoor vandaag',
+  visitors: '{{expectedCount}} verwacht · {{arrivedCount}} aanwezig',
   occupancy: 'Bezetting op dit moment',
   percentage: '{{value}}%',
   taken: {

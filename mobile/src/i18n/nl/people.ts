@@ -14,7 +14,7 @@ export const people: Translations['people'] = {
   invitation: {
     title: 'Laat collega’s je vinden',
     message:
-      'Ze zien alleen het bureau of de ruimte die je voor vandaag hebt geboekt. Je kunt dit uitzetten in Instellingen.',
+      'Ze zien welk bureau of welke ruimte je vandaag hebt, en wanneer. Je kunt dit uitzetten in Instellingen.',
     action: 'Mijn locatie delen',
     done: 'Collega’s kunnen je nu vinden',
   },
