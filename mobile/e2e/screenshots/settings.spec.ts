@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import type { NotificationPermission } from '@/services/device/pushService';
+
+import { clickButton } from '../support/bookingSteps';
+import { expect, test } from '../support/fixtures';
+
+/** Sets what `FakePushService` reports when the page loads. */
+async function setNotificationPermission(page: Page, permission: NotificationPermission): Promise<void> {
+  await page.addInitScript((value) => localStorage.setItem('fake/notificationPermission', value), permission);
+}
+
+test('settings', async ({ app, page, capture }) => {
+  await app.openSignedIn('/settings');
+  await expect(page.getByText('On', { exact: true })).toBeVisible();
+  await capture('settings/overview');
+
+  await clickButton(page, /Meeting reminder/);
+  await capture('settings/lead-time');
+  await page.getByRole('radio', { name: '5 min before the end', exact: true }).click();
+
+  await clickButton(page, /Theme/);
+  await capture('settings/theme');
+  await page.getByRole('radio', { name: 'Same as phone' }).click();
+
+  await page.getByText(/^Server: /).scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 1000);
+  await capture('settings/end');
+
+  await clickButton(page, 'Sign out');
+  await capture('settings/sign-out');
+});
+
+test('notifications refused', async ({ app, page, capture }) => {
+  await setNotificationPermission(page, 'denied');
+  await app.openSignedIn('/settings');
+  await expect(page.getByText(/phone’s settings/)).toBeVisible();
+  await app.setClock('2027-01-12T09:10:00Z');
+  await expect(page.getByRole('alert')).toContainText('Check in before');
+  await capture('settings/in-app-reminder');
+});
+
+test('notifications not yet requested', async ({ app, page, capture }) => {
+  await setNotificationPermission(page, 'requestable');
+  await app.openSignedIn();
+  await expect(page.getByText('Never lose a booking')).toBeVisible();
+  await capture('settings/notification-offer');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only').last()).toBeVisible();
+  await capture('settings/offline');
+});
