@@ -18,6 +18,10 @@ const permissionTexts = {
   },
 };
 
+const serverUrl = process.env.ALCOVE_APP_SERVER_URL;
+/** The server's host, which names this build in its association files. Passkeys and sticker links need that. */
+const associatedHosts = serverUrl ? [new URL(serverUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Alcove',
   slug: 'alcove',
@@ -29,11 +33,15 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.alcove.mobile',
+    associatedDomains: associatedHosts.flatMap((host) => [`webcredentials:${host}`, `applinks:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'app.alcove.mobile',
     allowBackup: false,
+    intentFilters: associatedHosts.map((host) => ({
+      action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: { scheme: 'https', host, pathPrefix: '/s/' },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -77,7 +85,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { serverUrl: process.env.ALCOVE_APP_SERVER_URL },
+  extra: { serverUrl },
 };
 
 // The offline cache holds plans of up to 5 MB each, and Android's default limit is 6 MB in total.

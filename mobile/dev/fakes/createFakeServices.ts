@@ -3,6 +3,7 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import { FakeCamera } from './FakeCamera';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeNfcReader } from './FakeNfcReader';
+import { FakePasskeys } from './FakePasskeys';
 import { FakePushService } from './FakePushService';
 import { FakeSecureStorage } from './FakeSecureStorage';
 
@@ -11,6 +12,7 @@ export interface FakeServices extends DeviceServices {
   secureStorage: FakeSecureStorage;
   camera: FakeCamera;
   nfcReader: FakeNfcReader;
+  passkeys: FakePasskeys;
   push: FakePushService;
 }
 
@@ -20,6 +22,7 @@ export function createFakeServices(): FakeServices {
     secureStorage: new FakeSecureStorage(),
     camera: new FakeCamera(),
     nfcReader: new FakeNfcReader(),
+    passkeys: new FakePasskeys(),
     push: new FakePushService(),
     DateTimePicker: FakeDateTimePicker,
   };

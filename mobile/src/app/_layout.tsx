@@ -5,6 +5,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { CrashBoundary } from '@/components/crash/CrashBoundary';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
@@ -40,9 +41,9 @@ export default function RootLayout(): ReactElement | null {
       <ThemeProvider>
         <I18nProvider>
           <QueryClientProvider client={queryClient}>
-            <BottomSheetModalProvider>
+            <CrashBoundary><BottomSheetModalProvider>
               <RootStack />
-            </BottomSheetModalProvider>
+            </BottomSheetModalProvider></CrashBoundary>
             <ToastHost />
           </QueryClientProvider>
         </I18nProvider>

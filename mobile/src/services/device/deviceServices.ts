@@ -1,6 +1,7 @@
 import type { Camera } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
 import type { NfcReader } from './nfcReader';
+import type { Passkeys } from './passkeys';
 import type { PushService } from './pushService';
 import type { SecureStorage } from './secureStorage';
 
@@ -9,6 +10,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   camera: Camera;
   nfcReader: NfcReader;
+  passkeys: Passkeys;
   push: PushService;
   DateTimePicker: DateTimePicker;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/navigation/Screen';
 import { TopBar } from '@/components/navigation/TopBar';
+import { SecuritySection } from '@/components/security/SecuritySection';
 import { AppDetails } from '@/components/settings/AppDetails';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
@@ -24,6 +25,7 @@ export default function SettingsScreen(): ReactElement {
       <ReminderSection />
       <PrivacySection />
       <AppearanceSection />
+      <SecuritySection />
       <SignOutButton />
       <AppDetails />
     </Screen>

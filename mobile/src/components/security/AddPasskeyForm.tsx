@@ -1,0 +1,48 @@
+import Constants from 'expo-constants';
+import { FormikProvider, useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { PasswordField } from '@/components/auth/CredentialFields';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useAddPasskey } from '@/hooks/usePasskeys';
+import { createPasswordSchema } from '@/lib/credentialSchemas';
+import type { Authenticator } from '@/services/device/passkeys';
+
+import { getPasswordErrorMessage } from './getPasswordErrorMessage';
+
+interface AddPasskeyFormProps {
+  authenticator: Authenticator;
+  onAdded: () => void;
+}
+
+export function AddPasskeyForm({ authenticator, onAdded }: AddPasskeyFormProps): ReactElement {
+  const { t } = useTranslation();
+  const addPasskey = useAddPasskey(authenticator, onAdded);
+
+  const form = useFormik({
+    initialValues: { name: Constants.deviceName ?? '', password: '' },
+    validationSchema: object({
+      name: string().trim().required(t('passkeys.nameRequired')),
+      password: createPasswordSchema(t),
+    }),
+    onSubmit: (values, { setFieldError }) =>
+      addPasskey.mutate(values, {
+        onError: (error) => setFieldError('password', getPasswordErrorMessage(error)),
+      }),
+  });
+
+  return (
+    <FormikProvider value={form}>
+      <FormTextField name="name" label={t('passkeys.name')} maxLength={200} />
+      <PasswordField hint={t('passkeys.passwordHint')} onSubmitEditing={() => void form.submitForm()} />
+      <Button
+        label={t('passkeys.create')}
+        isLoading={addPasskey.isPending}
+        onPress={() => void form.submitForm()}
+      />
+    </FormikProvider>
+  );
+}
