@@ -26,10 +26,14 @@ function waitForUrl(child: ChildProcess): Promise<string> {
 
 /** A running server/dev: the real server on a throwaway database and a free port. */
 export class DevServer {
+  private log = '';
+
   private constructor(
     readonly url: string,
     private readonly child: ChildProcess,
-  ) {}
+  ) {
+    child.stderr?.on('data', (chunk: Buffer) => (this.log += chunk.toString()));
+  }
 
   /** Starts with the demo office unless `flags` name other offices. */
   static async start(flags: string[] = []): Promise<DevServer> {
@@ -61,6 +65,11 @@ export class DevServer {
       body: JSON.stringify({ now }),
     };
     await sendTestRequest(new Request(`${this.url}/dev/clock`, init));
+  }
+
+  /** The warnings and errors that the server has logged since it started to listen. */
+  getLog(): string {
+    return this.log;
   }
 
   listMail(): Promise<{ recipient: string; rawMessage: string }[]> {
