@@ -349,7 +349,7 @@ paths:
       operationId: listBuildings
       summary: List the buildings with their floors and departments
       x-access: licensed
-      x-api-key-scopes: [display, portal]
+      x-api-key-scopes: [display, portal, facility]
       responses:
         '200':
           description: Buildings by name, floors by level.
@@ -440,6 +440,31 @@ paths:
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/SpaceSummary' } }
         default: { $ref: '#/components/responses/Problem' }
+  /spaces/{spaceId}/closed:
+    put:
+      operationId: setSpaceClosed
+      summary: Close a space, which cancels its bookings and tells their holders, or reopen it
+      description: A space that an import has retired gives `space_not_bookable`.
+      x-access: manager
+      parameters:
+        - $ref: '#/components/parameters/SpaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [closed]
+              properties:
+                closed: { type: boolean }
+      responses:
+        '200':
+          description: The space.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Space' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /spaces/{spaceId}/timeline:
     get:
       operationId: getSpaceTimeline
@@ -638,6 +663,123 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Visitors
+  /buildings/{buildingId}/service-items:
+    get:
+      operationId: listServiceItems
+      summary: List the catering and AV items that a building offers
+      x-access: licensed
+      x-api-key-scopes: [facility]
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+      responses:
+        '200':
+          description: The catalogue.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ServiceItem' } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /buildings/{buildingId}/extras:
+    get:
+      operationId: listBuildingExtras
+      summary: List the orders that are due in a building on one day
+      x-access: manager
+      x-api-key-scopes: [facility]
+      parameters:
+        - $ref: '#/components/parameters/BuildingId'
+        - name: date
+          in: query
+          description: Today when omitted.
+          schema: { type: string, format: date }
+      responses:
+        '200':
+          description: Orders by `deliverAt`, cancelled ones included.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Extra' } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /bookings/{bookingId}/extras:
+    post:
+      operationId: addBookingExtras
+      summary: Order extras for an own room booking, all or none
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/BookingId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [items]
+              properties:
+                items:
+                  type: array
+                  minItems: 1
+                  maxItems: 100
+                  items: { $ref: '#/components/schemas/ExtraRequest' }
+      responses:
+        '201': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /extras/{extraId}:
+    patch:
+      operationId: updateExtra
+      summary: Change an own order until `changeableUntil`; it returns to `requested`
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/ExtraId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ExtraChanges' }
+      responses:
+        '200': { $ref: '#/components/responses/Extra' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /extras/{extraId}/cancel:
+    post:
+      operationId: cancelExtra
+      summary: Cancel an own order until `changeableUntil`, or at any time if its booking was released
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/ExtraId'
+      responses:
+        '200': { $ref: '#/components/responses/Extra' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /extras/{extraId}/confirm:
+    post:
+      operationId: confirmExtra
+      summary: Confirm an order, unless it has changed since `version`
+      x-access: manager
+      x-api-key-scopes: [facility]
+      parameters:
+        - $ref: '#/components/parameters/ExtraId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [version]
+              properties:
+                version: { type: integer }
+      responses:
+        '200': { $ref: '#/components/responses/Extra' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /bookings/{bookingId}/visitors:
     post:
       operationId: addBookingVisitor
@@ -1109,6 +1251,7 @@ components:
   parameters:
     BookingId: { name: bookingId, in: path, required: true, schema: { type: string } }
     BuildingId: { name: buildingId, in: path, required: true, schema: { type: string } }
+    ExtraId: { name: extraId, in: path, required: true, schema: { type: string } }
     FloorId: { name: floorId, in: path, required: true, schema: { type: string } }
     SpaceId: { name: spaceId, in: path, required: true, schema: { type: string } }
     VisitorId: { name: visitorId, in: path, required: true, schema: { type: string } }
@@ -1159,6 +1302,11 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/User' }
+    Extra:
+      description: The order.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Extra' }
     Visitor:
       description: The visitor.
       content:
@@ -1180,6 +1328,7 @@ components:
         status: { type: integer }
         code: { $ref: '#/components/schemas/ErrorCode' }
         detail: { type: string, description: For developers. Clients translate `code`. }
+        contactEmail: { type: string, description: 'With `extras_locked`, the address of facilities.' }
     ErrorCode:
       type: string
       enum:
@@ -1206,6 +1355,9 @@ components:
         - check_in_not_open # 409
         - not_checked_in # 409
         - start_locked # 409: the booking is checked in
+        - extras_locked # 409: delivery is less than 2 hours away
+        - extras_limit # 409: 100 per booking
+        - extra_conflict # 409: the order has changed or was cancelled
         - visitor_limit # 409: 100 per booking
         - visitor_status_conflict # 409: the status of the visitor does not allow the change
         - mail_unavailable # 409: the server has no SMTP settings
@@ -1216,6 +1368,7 @@ components:
         - booking_too_long # 422
         - booking_in_past # 422
         - booking_too_far_ahead # 422
+        - delivery_time_invalid # 422
         - visit_time_invalid # 422
         - idempotency_key_reused # 422
         - password_too_short # 422
@@ -1363,6 +1516,7 @@ components:
           items: { $ref: '#/components/schemas/Point' }
           x-go-type-skip-optional-pointer: true
         bookable: { type: boolean }
+        closed: { type: boolean, description: Present while a manager has made the space not bookable. }
     SpaceSummary:
       type: object
       description: A space with the names of its location.
@@ -1440,6 +1594,10 @@ components:
         source: { $ref: '#/components/schemas/BookingSource' }
         calendarEventId: { type: string }
         seriesId: { type: string, description: Shared by the weekly repeats of a booking. }
+        extras:
+          type: array
+          description: Omitted for all but the owner. Includes cancelled orders.
+          items: { $ref: '#/components/schemas/Extra' }
         visitors:
           type: array
           description: Omitted for all but the owner. Includes cancelled visitors.
@@ -1459,6 +1617,11 @@ components:
         arrivalAt: { type: string, format: date-time }
         title: { type: string, maxLength: 200 }
         checkIn: { type: boolean, description: Also check in. The check-in window must be open. }
+        extras:
+          type: array
+          description: Rooms only.
+          maxItems: 100
+          items: { $ref: '#/components/schemas/ExtraRequest' }
         visitors:
           type: array
           description: Rooms only.
@@ -1534,6 +1697,64 @@ components:
 
     # Visitors
     VisitorStatus: { type: string, enum: [expected, arrived, left, cancelled] }
+    ServiceKind: { type: string, enum: [catering, av] }
+    ServiceItem:
+      type: object
+      required: [id, key, kind, name, unit]
+      properties:
+        id: { type: string }
+        key: { type: string, description: The key in `office.yaml`. }
+        kind: { $ref: '#/components/schemas/ServiceKind' }
+        name: { type: string }
+        unit: { type: string, example: cup }
+    ExtraStatus: { type: string, enum: [requested, confirmed, cancelled] }
+    Extra:
+      type: object
+      required:
+        - id
+        - bookingId
+        - bookingStatus
+        - space
+        - serviceItemId
+        - serviceItem
+        - quantity
+        - deliverAt
+        - changeableUntil
+        - status
+        - cancelledLate
+        - version
+      properties:
+        id: { type: string }
+        bookingId: { type: string }
+        bookingStatus: { $ref: '#/components/schemas/BookingStatus' }
+        space: { $ref: '#/components/schemas/SpaceSummary' }
+        hostName: { type: string, description: For managers. }
+        serviceItemId: { type: string }
+        serviceItem: { $ref: '#/components/schemas/ServiceItem' }
+        quantity: { type: integer }
+        deliverAt: { type: string, format: date-time }
+        changeableUntil: { type: string, format: date-time, description: 2 hours before `deliverAt`. }
+        status: { $ref: '#/components/schemas/ExtraStatus' }
+        cancelledLate: { type: boolean, description: It was cancelled after `changeableUntil`. }
+        version: { type: integer }
+    ExtraRequest:
+      type: object
+      required: [serviceItemId, quantity]
+      properties:
+        serviceItemId: { type: string, maxLength: 200 }
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        deliverAt:
+          type: string
+          format: date-time
+          description: |
+            From 2 hours before the start to the end, and not in the past. By default the start,
+            or now if that is later.
+    ExtraChanges:
+      type: object
+      properties:
+        quantity: { type: integer, minimum: 1, maximum: 999 }
+        deliverAt: { type: string, format: date-time }
+
     InvitationStatus:
       type: string
       description: The state of the latest mail to a visitor. Omitted when there is no `email`.
@@ -1728,6 +1949,8 @@ components:
       enum:
         - ready # The token was accepted.
         - floorChanged # The availability on `floorId` changed; at most one a second per floor.
+        - spacesChanged # A space on `floorId` was closed or reopened.
+        - extrasChanged # For managers: an order changed.
         - visitorsChanged # An own visitor changed or, for a manager, any visitor.
         - occupancyChanged # A space on `floorId` became occupied or vacant; coalesced likewise.
         - bookingChanged # The own booking `bookingId` changed.

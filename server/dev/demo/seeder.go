@@ -97,7 +97,10 @@ func (seeder *Seeder) Seed(ctx context.Context) error {
 		if err := seeder.seedVisitors(tx, now); err != nil {
 			return err
 		}
-		return seeder.seedColleagues(tx, now)
+		if err := seeder.seedColleagues(tx, now); err != nil {
+			return err
+		}
+		return seeder.seedExtras(tx, now)
 	})
 }
 

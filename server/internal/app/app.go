@@ -17,6 +17,7 @@ import (
 	"alcove/server/internal/config"
 	"alcove/server/internal/crashreport"
 	"alcove/server/internal/database"
+	"alcove/server/internal/extra"
 	"alcove/server/internal/httpapi"
 	"alcove/server/internal/importer"
 	"alcove/server/internal/mail"
@@ -83,7 +84,8 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Buildings = building.NewService(app.DB)
 	app.Visitors = visitor.NewService(app.DB, app.Clock, app.Hub, app.Outbox, int(app.Config.VisitorRetentionDays))
 	app.Outbox.AddStatusListener(app.Visitors.PublishInvitationStatus)
-	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub, app.Visitors)
+	app.Extras = extra.NewService(app.DB, app.Clock, app.Hub, app.Outbox)
+	app.Bookings = booking.NewService(app.DB, app.Clock, app.Hub, app.Visitors, app.Extras)
 	if app.Accounts, err = account.NewService(ctx, app.DB, app.Clock, app.Hub, app.Outbox, app.Logger); err != nil {
 		return err
 	}
@@ -96,7 +98,7 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Colleagues = colleague.NewService(app.DB, app.Clock)
 	app.Occupancy = occupancy.NewService(app.DB, app.Clock, app.Hub)
 	app.Stickers = sticker.NewService(app.DB, app.Config.PublicURL)
-	app.Importer = importer.NewService(app.DB, app.Offboarding)
+	app.Importer = importer.NewService(app.DB, app.Bookings, app.Offboarding)
 	app.Calendars = calendar.NewService(app.DB, app.Clock, app.Bookings, app.Logger)
 	app.Webhooks = webhook.NewService(app.DB, app.Clock, app.Logger)
 

@@ -43,6 +43,8 @@ func (code Code) Errorf(format string, arguments ...any) error {
 type Error struct {
 	Code   Code
 	Detail string
+	// ContactEmail is the address of someone who can do what was refused, or empty.
+	ContactEmail string
 }
 
 func (err *Error) Error() string { return err.Detail }

@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/extra"
 	"alcove/server/internal/model"
 	"alcove/server/internal/visitor"
 )
@@ -23,22 +24,59 @@ func (service *Service) AddVisitor(ctx context.Context, actor model.Actor, booki
 	})
 }
 
+// AddExtras orders extras for an active room booking of actor. A repeated call with the same inputs
+// and a non-empty idempotencyKey changes nothing.
+func (service *Service) AddExtras(ctx context.Context, actor model.Actor, bookingID string, inputs []extra.Input, idempotencyKey string) (model.Booking, error) {
+	return service.changeOwnBooking(ctx, actor, bookingID, func(tx *gorm.DB, booking *model.Booking, now time.Time) error {
+		if err := requireActive(*booking); err != nil {
+			return err
+		}
+		return service.extras.AddBookingOrders(tx, *booking, inputs, idempotencyKey, now)
+	})
+}
+
 func (service *Service) createAttachments(tx *gorm.DB, booking model.Booking, input CreateInput, now time.Time) error {
+	if err := service.extras.AddBookingOrders(tx, booking, input.Extras, "", now); err != nil {
+		return err
+	}
 	return service.visitors.AddBookingVisitors(tx, booking, input.Visitors, now)
 }
 
 // moveAttachments follows a change of times, or the replacement of a released booking.
 func (service *Service) moveAttachments(tx *gorm.DB, previous, current model.Booking, now time.Time) error {
+	if err := service.extras.MoveBookingOrders(tx, previous, current, now); err != nil {
+		return err
+	}
 	return service.visitors.MoveBookingVisitors(tx, previous, current, now)
 }
 
 func (service *Service) cancelAttachments(tx *gorm.DB, booking model.Booking) error {
+	if err := service.extras.CancelBookingOrders(tx, booking.ID, time.Time{}); err != nil {
+		return err
+	}
 	return service.visitors.CancelBookingVisitors(tx, booking.ID)
 }
 
 // loadAttachments sets the attachments of each of bookings, with a fixed number of queries.
 func loadAttachments(db *gorm.DB, bookings []model.Booking, now time.Time) error {
-	return visitor.LoadBookingVisitors(db, bookings, now)
+	var roomBookingIDs []string
+	for _, booking := range bookings {
+		if booking.Space.Type == model.SpaceRoom {
+			roomBookingIDs = append(roomBookingIDs, booking.ID)
+		}
+	}
+	if len(roomBookingIDs) == 0 {
+		return nil
+	}
+	orders, err := extra.ListBookingOrders(db, roomBookingIDs, now)
+	if err != nil {
+		return err
+	}
+	visitors, err := visitor.ListBookingVisitors(db, roomBookingIDs, now)
+	for index, booking := range bookings {
+		bookings[index].Extras, bookings[index].Visitors = orders[booking.ID], visitors[booking.ID]
+	}
+	return err
 }
 
 func withAttachments(db *gorm.DB, booking model.Booking, now time.Time) (model.Booking, error) {

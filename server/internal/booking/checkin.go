@@ -26,7 +26,8 @@ func (service *Service) CheckIn(ctx context.Context, actor model.Actor, bookingI
 	})
 }
 
-// CheckOut ends a checked-in booking of actor at now, rounded up to the minute.
+// CheckOut ends a checked-in booking of actor at now, rounded up to the minute, and cancels the
+// extras that are not due yet.
 func (service *Service) CheckOut(ctx context.Context, actor model.Actor, bookingID string) (model.Booking, error) {
 	return service.changeOwnBooking(ctx, actor, bookingID, func(tx *gorm.DB, booking *model.Booking, now time.Time) error {
 		if booking.Status != model.BookingCheckedIn {
@@ -35,6 +36,9 @@ func (service *Service) CheckOut(ctx context.Context, actor model.Actor, booking
 		nextMinute := truncateToMinute(now.Add(time.Minute - time.Nanosecond))
 		booking.EndsAt = localtime.GetLater(nextMinute, booking.StartsAt)
 		booking.Status = model.BookingCheckedOut
+		if err := service.extras.CancelBookingOrders(tx, booking.ID, now); err != nil {
+			return err
+		}
 		return service.saveBooking(tx, booking)
 	})
 }

@@ -2,9 +2,6 @@ package booking
 
 import (
 	"context"
-	"crypto/sha256"
-	"encoding/hex"
-	"encoding/json"
 	"strings"
 	"time"
 
@@ -12,6 +9,8 @@ import (
 
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/building"
+	"alcove/server/internal/extra"
+	"alcove/server/internal/idempotency"
 	"alcove/server/internal/model"
 	"alcove/server/internal/visitor"
 )
@@ -21,7 +20,8 @@ type CreateInput struct {
 	SpaceID string
 	Times
 	Title string
-	// Visitors are for rooms only.
+	// Extras and Visitors are for rooms only.
+	Extras   []extra.Input
 	Visitors []visitor.Input
 	// CheckIn also checks the booking in, which requires its check-in window to be open.
 	CheckIn bool
@@ -43,7 +43,7 @@ func (service *Service) CreateBooking(ctx context.Context, actor model.Actor, in
 }
 
 func (service *Service) createBooking(tx *gorm.DB, actor model.Actor, input CreateInput, now time.Time) (model.Booking, error) {
-	checksum, err := getRequestChecksum(input)
+	checksum, err := idempotency.GetChecksum(actor.UserID, input.IdempotencyKey, input)
 	if err != nil {
 		return model.Booking{}, err
 	}
@@ -141,16 +141,6 @@ func (service *Service) replaceReleasedBooking(tx *gorm.DB, actor model.Actor, r
 	}
 	released.Replaced = true
 	return service.saveBooking(tx, &released)
-}
-
-// getRequestChecksum returns an empty string for input without an idempotency key.
-func getRequestChecksum(input CreateInput) (string, error) {
-	if input.IdempotencyKey == "" {
-		return "", nil
-	}
-	encoded, err := json.Marshal(input)
-	checksum := sha256.Sum256(encoded)
-	return hex.EncodeToString(checksum[:]), err
 }
 
 func findPreviousResult(db *gorm.DB, actor model.Actor, idempotencyKey, checksum string) (model.Booking, bool, error) {

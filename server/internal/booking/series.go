@@ -175,6 +175,10 @@ func postponeInput(input CreateInput, dayCount int, location *time.Location) Cre
 		Date:      postpone(input.Date, time.UTC),
 		ArrivalAt: postpone(input.ArrivalAt, location),
 	}
+	input.Extras = slices.Clone(input.Extras)
+	for index, order := range input.Extras {
+		input.Extras[index].DeliverAt = postpone(order.DeliverAt, location)
+	}
 	input.Visitors = slices.Clone(input.Visitors)
 	for index, visitor := range input.Visitors {
 		input.Visitors[index].ExpectedAt = postpone(visitor.ExpectedAt, location)

@@ -12,6 +12,7 @@ import (
 
 	"alcove/server/internal/clock"
 	"alcove/server/internal/database"
+	"alcove/server/internal/extra"
 	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/visitor"
@@ -25,11 +26,12 @@ type Service struct {
 	clock    clock.Clock
 	hub      *realtime.Hub
 	visitors *visitor.Service
+	extras   *extra.Service
 }
 
 // NewService returns the service.
-func NewService(db *database.DB, clock clock.Clock, hub *realtime.Hub, visitors *visitor.Service) *Service {
-	return &Service{db: db, clock: clock, hub: hub, visitors: visitors}
+func NewService(db *database.DB, clock clock.Clock, hub *realtime.Hub, visitors *visitor.Service, extras *extra.Service) *Service {
+	return &Service{db: db, clock: clock, hub: hub, visitors: visitors, extras: extras}
 }
 
 // writeBooking runs write in a transaction and returns its booking.

@@ -23,6 +23,10 @@ var sampleRequests = map[string]struct {
 	"registerWalkIn":       {body: object{"name": "Kim"}},
 	"updateVisitor":        {body: object{"name": "Kim"}},
 	"setVisitorStatus":     {body: object{"status": "arrived"}},
+	"addBookingExtras":     {body: object{"items": []object{{"serviceItemId": "coffee", "quantity": 1}}}},
+	"updateExtra":          {body: object{"quantity": 2}},
+	"confirmExtra":         {body: object{"version": 1}},
+	"setSpaceClosed":       {body: object{"closed": false}},
 	"extendBooking":        {body: object{"currentEnd": "2027-02-09T10:00:00Z"}},
 }
 
@@ -38,6 +42,7 @@ func createPathValues(t *testing.T, fixture *apptest.Fixture) map[string]string 
 		"floorId":    fixture.Floor.ID,
 		"tagCode":    room.TagCode,
 		"visitorId":  fixture.InviteVisitor(fixture.Employee, "14:00").ID,
+		"extraId":    fixture.BookRoomWithExtra("14:00", "15:00", "14:00").ID,
 		"spaceId":    room.ID,
 		"bookingId":  fixture.BookRoom(fixture.Employee, room, "14:00", "15:00").ID,
 	}

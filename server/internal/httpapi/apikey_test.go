@@ -19,6 +19,7 @@ var expectedOperationIDs = map[model.APIKeyScope][]string{
 		"listBuildings", "getFloorPlan", "listFloorSpaces", "searchSpaces", "getFloorAvailability",
 		"getSpaceTimeline", "listOccupancy",
 	},
+	model.ScopeFacility: {"listBuildings", "listServiceItems", "listBuildingExtras", "confirmExtra"},
 	model.ScopePortal: {
 		"listBuildings", "getFloorPlan", "listFloorSpaces", "searchSpaces", "getFloorAvailability",
 		"listBookings", "createBooking", "getBooking", "updateBooking", "cancelBooking",

@@ -69,6 +69,7 @@ func fromBookingRequest(body api.BookingRequest) booking.CreateInput {
 		SpaceID:           body.SpaceID,
 		Times:             booking.Times{Start: body.Start, End: body.End, Date: fromOptionalDate(body.Date), ArrivalAt: body.ArrivalAt},
 		Title:             getOrZero(body.Title),
+		Extras:            convertItems(getOrZero(body.Extras), fromExtraRequest),
 		Visitors:          convertItems(getOrZero(body.Visitors), fromVisitorRequest),
 		CheckIn:           getOrZero(body.CheckIn),
 		ReplacesBookingID: getOrZero(body.ReplacesBookingID),
@@ -106,6 +107,7 @@ func toBooking(actor model.Actor, source model.Booking) api.Booking {
 		converted.UserID = &source.UserID
 		converted.SeriesID = omitZero(source.SeriesID)
 		converted.Title = omitZero(source.Title)
+		converted.Extras = new(toExtras(actor, source.Extras))
 		converted.Visitors = new(convertItems(source.Visitors, toVisitor))
 		converted.CalendarEventID = omitZero(source.CalendarEventID)
 	}

@@ -29,10 +29,11 @@ func (server *Server) writeProblem(c *echo.Context, err error) {
 	}
 	// A failed write means that the client has disconnected.
 	_ = c.JSON(refusal.Code.Status, api.Problem{
-		Title:  http.StatusText(refusal.Code.Status),
-		Status: refusal.Code.Status,
-		Code:   api.ErrorCode(refusal.Code.Name),
-		Detail: refusal.Detail,
+		Title:        http.StatusText(refusal.Code.Status),
+		Status:       refusal.Code.Status,
+		Code:         api.ErrorCode(refusal.Code.Name),
+		Detail:       refusal.Detail,
+		ContactEmail: omitZero(refusal.ContactEmail),
 	})
 }
 

@@ -20,6 +20,7 @@ import (
 	"alcove/server/internal/config"
 	"alcove/server/internal/crashreport"
 	"alcove/server/internal/database"
+	"alcove/server/internal/extra"
 	"alcove/server/internal/httpapi/api"
 	"alcove/server/internal/occupancy"
 	"alcove/server/internal/passkey"
@@ -39,6 +40,7 @@ type Services struct {
 	Bookings     *booking.Service
 	Buildings    *building.Service
 	Calendars    *calendar.Service
+	Extras       *extra.Service
 	Visitors     *visitor.Service
 	Suggestions  *suggestion.Service
 	Push         *push.Service

@@ -48,6 +48,7 @@ func toSpace(space model.Space) api.Space {
 		Y:            space.Y,
 		Polygon:      convertItems(space.Polygon, toPoint),
 		Bookable:     space.Bookable,
+		Closed:       omitZero(space.Closed),
 	}
 }
 

@@ -28,8 +28,16 @@ func (run *importRun) importSpaces(entries []spaceEntry) error {
 		}
 		spaces.put(entry.Key, newRow, func(space *model.Space) { run.updateSpace(space, entry) })
 	}
-	maps.DeleteFunc(spaces.unmatched, func(_ string, space model.Space) bool { return !space.Bookable })
-	return spaces.save()
+	maps.DeleteFunc(spaces.unmatched, func(_ string, space model.Space) bool { return space.IsRetired() })
+	if err := spaces.save(); err != nil {
+		return err
+	}
+	for _, space := range spaces.deactivated {
+		if err := run.bookings.CancelSpaceBookings(run.tx, space.ID); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func (run *importRun) updateSpace(space *model.Space, entry spaceEntry) {
@@ -44,7 +52,15 @@ func (run *importRun) updateSpace(space *model.Space, entry spaceEntry) {
 	space.Equipment = entry.Equipment
 	space.X, space.Y = entry.X, entry.Y
 	space.Polygon = entry.Polygon
-	space.Bookable = entry.Bookable
+	// Only a manager reopens a closed space. Retiring it ends the closure.
+	space.Closed = space.Closed && entry.Bookable
+	space.Bookable = entry.Bookable && !space.Closed
+	if space.Closed {
+		run.report.Warnings = append(run.report.Warnings, Problem{
+			Location: entry.location.withColumn("bookable"),
+			Message:  "space stays closed until a manager reopens it in the app",
+		})
+	}
 	space.CalendarURL = entry.CalendarURL
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/booking"
 	"alcove/server/internal/database"
 	"alcove/server/internal/offboarding"
 )
@@ -16,12 +17,13 @@ var errDryRun = errors.New("roll back the dry run")
 // Service writes offices to the database.
 type Service struct {
 	db          *database.DB
+	bookings    *booking.Service
 	offboarding *offboarding.Service
 }
 
 // NewService returns a Service on db.
-func NewService(db *database.DB, offboarding *offboarding.Service) *Service {
-	return &Service{db: db, offboarding: offboarding}
+func NewService(db *database.DB, bookings *booking.Service, offboarding *offboarding.Service) *Service {
+	return &Service{db: db, bookings: bookings, offboarding: offboarding}
 }
 
 // Options control an import.

@@ -73,7 +73,8 @@ type Booking struct {
 	// SeriesID is shared by the weekly repeats of a booking, and otherwise empty.
 	SeriesID string
 	Version  int
-	Visitors []Visitor `gorm:"-"`
+	Visitors []Visitor    `gorm:"-"`
+	Extras   []ExtraOrder `gorm:"-"`
 }
 
 // GetEffectiveStatus returns the status at now, whether or not the release job has run.

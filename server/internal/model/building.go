@@ -111,10 +111,15 @@ type Space struct {
 	Y          float64
 	Polygon    []Point `gorm:"serializer:json"`
 	Bookable   bool
-	TagCode    string
+	// Closed is true while a manager has made the space not bookable.
+	Closed  bool
+	TagCode string
 	// CalendarURL is the published calendar of a room, or empty. It is a secret.
 	CalendarURL string
 }
+
+// IsRetired reports whether an import has made the space not bookable.
+func (space Space) IsRetired() bool { return !space.Bookable && !space.Closed }
 
 // NewTagCode returns a random code for the sticker of a space.
 func NewTagCode() string { return rand.Text() }

@@ -10,6 +10,8 @@ const (
 	EventOccupancyChanged EventType = "occupancyChanged"
 	EventBookingChanged   EventType = "bookingChanged"
 	EventVisitorsChanged  EventType = "visitorsChanged"
+	EventExtrasChanged    EventType = "extrasChanged"
+	EventSpacesChanged    EventType = "spacesChanged"
 	EventNotice           EventType = "notice"
 )
 

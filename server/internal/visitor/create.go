@@ -3,15 +3,13 @@ package visitor
 import (
 	"cmp"
 	"context"
-	"crypto/sha256"
-	"encoding/hex"
-	"encoding/json"
 	"time"
 
 	"gorm.io/gorm"
 
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/database"
+	"alcove/server/internal/idempotency"
 	"alcove/server/internal/model"
 )
 
@@ -65,7 +63,7 @@ func (service *Service) createVisitor(
 	ctx context.Context, actor model.Actor, idempotencyKey string, request any,
 	build func(tx *gorm.DB, now time.Time) (model.Visitor, error),
 ) (model.Visitor, error) {
-	checksum, err := getRequestChecksum(actor, idempotencyKey, request)
+	checksum, err := idempotency.GetChecksum(actor.UserID, idempotencyKey, request)
 	if err != nil {
 		return model.Visitor{}, err
 	}
@@ -83,15 +81,6 @@ func (service *Service) createVisitor(
 		visitor.RequestChecksum = checksum
 		return visitor.ID, service.saveChanges(tx, change{after: visitor})
 	})
-}
-
-func getRequestChecksum(actor model.Actor, idempotencyKey string, request any) (string, error) {
-	if idempotencyKey == "" {
-		return "", nil
-	}
-	encoded, err := json.Marshal([]any{actor.UserID, idempotencyKey, request})
-	checksum := sha256.Sum256(encoded)
-	return hex.EncodeToString(checksum[:]), err
 }
 
 // buildTemplate returns an expected visitor who has only a building and a host.

@@ -48,26 +48,14 @@ func (service *Service) ListBuildingVisitors(ctx context.Context, actor model.Ac
 		)`, map[string]any{"buildingId": buildingID, "start": today.Start(), "end": today.End()})
 }
 
-// LoadBookingVisitors sets Visitors on each of bookings, with a fixed number of queries.
-func LoadBookingVisitors(db *gorm.DB, bookings []model.Booking, now time.Time) error {
-	var roomBookingIDs []string
-	for _, booking := range bookings {
-		if booking.Space.Type == model.SpaceRoom {
-			roomBookingIDs = append(roomBookingIDs, booking.ID)
-		}
-	}
-	if len(roomBookingIDs) == 0 {
-		return nil
-	}
-	visitors, err := findVisitors(db, now, "booking_id IN ?", roomBookingIDs)
+// ListBookingVisitors returns the visitors of the bookings with bookingIDs, by booking, with a fixed number of queries.
+func ListBookingVisitors(db *gorm.DB, bookingIDs []string, now time.Time) (map[string][]model.Visitor, error) {
+	visitors, err := findVisitors(db, now, "booking_id IN ?", bookingIDs)
 	visitorsByBookingID := map[string][]model.Visitor{}
 	for _, visitor := range visitors {
 		visitorsByBookingID[*visitor.BookingID] = append(visitorsByBookingID[*visitor.BookingID], visitor)
 	}
-	for index := range bookings {
-		bookings[index].Visitors = visitorsByBookingID[bookings[index].ID]
-	}
-	return err
+	return visitorsByBookingID, err
 }
 
 func getVisitor(db *gorm.DB, actor model.Actor, visitorID string, now time.Time) (model.Visitor, error) {

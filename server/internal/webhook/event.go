@@ -39,6 +39,22 @@ type visitorData struct {
 	BookingID  *string             `json:"bookingId,omitempty"`
 }
 
+type orderData struct {
+	ID              string            `json:"id"`
+	Version         int               `json:"version"`
+	Status          model.ExtraStatus `json:"status"`
+	CancelledLate   bool              `json:"cancelledLate"`
+	ServiceItemID   string            `json:"serviceItemId"`
+	ServiceItemKey  string            `json:"serviceItemKey"`
+	ServiceItemName string            `json:"serviceItemName"`
+	Quantity        int               `json:"quantity"`
+	DeliverAt       time.Time         `json:"deliverAt"`
+	BookingID       string            `json:"bookingId"`
+	SpaceID         string            `json:"spaceId"`
+	SpaceName       string            `json:"spaceName"`
+	BuildingID      string            `json:"buildingId"`
+}
+
 // EnqueueBooking stores the event for a new or changed booking.
 func EnqueueBooking(tx *gorm.DB, booking model.Booking, now time.Time) error {
 	eventType := getEventType("booking", booking.Version == 1, booking.Status == model.BookingCancelled)
@@ -54,6 +70,17 @@ func EnqueueVisitor(tx *gorm.DB, visitor model.Visitor, isNew bool, now time.Tim
 	eventType := getEventType("visitor", isNew, visitor.Status == model.VisitorCancelled)
 	return enqueueEvent(tx, visitor.OrganisationID, payload{Type: eventType, Timestamp: now, Data: visitorData{
 		ID: visitor.ID, Status: visitor.Status, ExpectedAt: visitor.ExpectedAt, BuildingID: visitor.BuildingID, BookingID: visitor.BookingID,
+	}})
+}
+
+// EnqueueOrder stores the event for a new or changed order.
+func EnqueueOrder(tx *gorm.DB, order model.ExtraOrder, now time.Time) error {
+	eventType := getEventType("order", order.Version == 1, order.Status == model.ExtraCancelled)
+	return enqueueEvent(tx, order.OrganisationID, payload{Type: eventType, Timestamp: now, Data: orderData{
+		ID: order.ID, Version: order.Version, Status: order.Status, CancelledLate: order.CancelledLate,
+		ServiceItemID: order.ServiceItemID, ServiceItemKey: order.ServiceItem.Key, ServiceItemName: order.ServiceItem.Name,
+		Quantity: order.Quantity, DeliverAt: order.DeliverAt, BookingID: order.BookingID,
+		SpaceID: order.Booking.SpaceID, SpaceName: order.Booking.Space.Name, BuildingID: order.BuildingID,
 	}})
 }
 

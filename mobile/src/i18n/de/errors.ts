@@ -33,6 +33,10 @@ export const errors: Translations['errors'] = {
   check_in_not_open: 'Zum Einchecken ist es noch zu früh.',
   not_checked_in: 'Du hast noch nicht eingecheckt.',
   start_locked: 'Du hast eingecheckt, daher steht der Beginn fest.',
+  extras_locked: 'Wende dich an das Facility-Team. Extras stehen ab 2 Stunden vor der Lieferung fest.',
+  extras_limit: 'Eine Buchung kann höchstens 100 Extras haben.',
+  extra_conflict: 'Diese Bestellung wurde gerade geändert. Prüfe sie und versuche es erneut.',
+  delivery_time_invalid: 'Wähle eine künftige Lieferzeit zwischen 2 Stunden vor dem Meeting und seinem Ende.',
   visitor_limit: 'Eine Buchung kann höchstens 100 Gäste haben.',
   visitor_status_conflict: 'Dieser Besuch wurde gerade geändert. Prüfe ihn und versuche es erneut.',
   visit_time_invalid:
