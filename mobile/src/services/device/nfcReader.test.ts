@@ -1,4 +1,7 @@
 import { NativeModules, Platform } from 'react-native';
+import type * as NfcLibrary from 'react-native-nfc-manager';
+
+import type * as NfcReaderModule from './nfcReader';
 
 type Callback = (error: string | null, result?: unknown) => void;
 
@@ -19,8 +22,8 @@ const nativeNfc = {
   cancelTechnologyRequest: jest.fn(reply(null)),
 };
 NativeModules.NfcManager = nativeNfc;
-const { Ndef } = jest.requireActual<typeof import('react-native-nfc-manager')>('react-native-nfc-manager');
-const { nfcReader } = jest.requireActual<typeof import('./nfcReader')>('./nfcReader');
+const { Ndef } = jest.requireActual<typeof NfcLibrary>('react-native-nfc-manager');
+const { nfcReader } = jest.requireActual<typeof NfcReaderModule>('./nfcReader');
 
 const isIos = Platform.OS === 'ios';
 
