@@ -13,7 +13,7 @@ export function useFloorSpaces(floorId: string): UseQueryResult<Schemas['Space']
     queryKey: getFloorSpacesQueryKey(floorId),
     queryFn: async () =>
       (await callApi((api) => api.GET('/floors/{floorId}/spaces', { params: { path: { floorId } } }))).items,
-    meta: { persist: true },
+    meta: { persist: true, refetchOn: [{ type: 'spacesChanged', floorId }] },
   });
 }
 

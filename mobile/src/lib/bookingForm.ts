@@ -27,6 +27,7 @@ import {
   type LocalTime,
   type TimeRange,
 } from './buildingTime';
+import { moveExtraRequests } from './extras';
 
 type Space = Schemas['SpaceSummary'];
 type FormRequest = RequestTimes & { title?: string };
@@ -113,10 +114,14 @@ function toFormRequest(space: Space, values: BookingFormValues): FormRequest {
   return space.type === 'room' ? { ...times, title: values.title.trim() } : times;
 }
 
-/** Replaces the times and the title of `draft` and keeps the rest of its request. */
+/** Replaces the times and the title of `draft`, moves its deliveries and keeps the rest of its request. */
 export function applyFormValues({ space, request }: BookingDraft, values: BookingFormValues): BookingDraft {
   const noTimes = { start: undefined, end: undefined, date: undefined, arrivalAt: undefined };
-  return { space, request: { ...request, ...noTimes, ...toFormRequest(space, values) } };
+  const changes = toFormRequest(space, values);
+  return {
+    space,
+    request: { ...request, ...noTimes, ...changes, extras: moveExtraRequests(request, changes) },
+  };
 }
 
 /** Only the fields that differ, so that an edit neither moves a past start nor undoes an extension. */

@@ -5,7 +5,8 @@ import { getErrorMessage } from '@/lib/errorMessage';
 import { showToast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
 
-import { hasErrorCode, type ApiErrorCode } from './apiError';
+import { ApiError, hasErrorCode, type ApiErrorCode } from './apiError';
+import { openMailApp } from './mailLink';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -31,10 +32,14 @@ function showErrorToast(error: Error, retry: () => Promise<unknown>): void {
     // A failed retry reaches the cache's `onError` again.
     onPress: () => void retry().catch(() => undefined),
   };
+  const contactEmail = error instanceof ApiError ? error.problem?.contactEmail : undefined;
+  const contactAction = contactEmail
+    ? { label: i18n.t('extras.locked.sendMail'), onPress: () => openMailApp(contactEmail) }
+    : undefined;
   showToast({
     message: getErrorMessage(error),
     tone: 'error',
-    action: hasErrorCode(error, 'timeout') ? retryAction : undefined,
+    action: hasErrorCode(error, 'timeout') ? retryAction : contactAction,
   });
 }
 

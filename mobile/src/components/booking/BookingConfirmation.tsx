@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftExtras } from '@/components/extras/DraftExtras';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Notice } from '@/components/ui/Notice';
@@ -47,6 +48,7 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
         {getBookingTitle({ space, title: request.title })}
       </Text>
       <BookingSummary period={period} onPressTime={() => setIsEditing(true)} />
+      {space.type === 'room' && <DraftExtras draft={draft} />}
       <DraftVisitors draft={draft} />
       <SecondDeskNotice period={period} />
       {space.type !== 'locker' && <Notice message={t('booking.confirm.checkInRule')} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BookingExtras } from '@/components/extras/BookingExtras';
 import { LockerPrompt } from '@/components/lockers/LockerPrompt';
 import { showBookingOnMap } from '@/components/map/mapNavigation';
 import { Text } from '@/components/ui/Text';
@@ -33,6 +34,7 @@ export function BookingDetail({ booking }: { booking: Schemas['Booking'] }): Rea
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       <BookingSummary period={booking} onPressSpace={() => showBookingOnMap(booking)} />
+      {booking.space.type === 'room' && <BookingExtras booking={booking} />}
       <BookingVisitors booking={booking} />
       <LockerPrompt booking={booking} />
     </>

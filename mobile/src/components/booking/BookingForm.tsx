@@ -1,9 +1,11 @@
 import { useFormikContext } from 'formik';
+import Coffee from 'lucide-react-native/icons/coffee';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { openDraftExtras } from '@/components/extras/extraNavigation';
 import { Button } from '@/components/ui/Button';
 import { openDraftVisitors } from '@/components/visitors/visitorNavigation';
 import { useMe } from '@/hooks/useMe';
@@ -84,6 +86,7 @@ export function BookingForm({ space, initialRange, onRangeChange }: BookingFormP
           <BookingFields space={space} />
           {space.type === 'room' && (
             <View className="flex-row flex-wrap gap-2">
+              <DraftStepButton label={t('extras.add')} icon={Coffee} draft={draft} onOpen={openDraftExtras} />
               <DraftStepButton
                 label={t('visitors.add')}
                 icon={UserPlus}

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
+import { useLicences } from '@/hooks/useMe';
 import type { Schemas } from '@/types/api';
 
 import { BuildingOccupancy } from './BuildingOccupancy';
+import { OrdersTodayRow } from './OrdersTodayRow';
 import { VisitorsTodayRow } from './VisitorsTodayRow';
 
 export function OfficeToday({ building }: { building: Schemas['Building'] }): ReactElement {
+  const { canBookRooms } = useLicences();
   return (
     <>
       <Text variant="title" role="heading">
@@ -15,6 +18,7 @@ export function OfficeToday({ building }: { building: Schemas['Building'] }): Re
       </Text>
       <ListGroup>
         <VisitorsTodayRow buildingId={building.id} />
+        {canBookRooms && <OrdersTodayRow building={building} />}
       </ListGroup>
       <BuildingOccupancy building={building} />
     </>

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { BookingForm } from '@/components/booking/BookingForm';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsManager } from '@/hooks/useMe';
 import type { TimeRange } from '@/lib/buildingTime';
 import type { SpaceState } from '@/lib/spaceStatus';
 import { toSpaceSummary } from '@/lib/spaceSummary';
 import type { Schemas } from '@/types/api';
 
 import { EquipmentList } from './EquipmentList';
+import { SpaceClosureButton } from './SpaceClosureButton';
 import { SpaceHeader } from './SpaceHeader';
 import { SpaceTimeline } from './SpaceTimeline';
 
@@ -25,6 +27,7 @@ interface SpaceSheetProps {
 export function SpaceSheet({ state, floor, building, timeWindow, onClose }: SpaceSheetProps): ReactElement {
   const { t } = useTranslation();
   const space = toSpaceSummary(state.space, floor, building);
+  const isManager = useIsManager();
   const [formRange, setFormRange] = useState(timeWindow);
 
   return (
@@ -37,6 +40,7 @@ export function SpaceSheet({ state, floor, building, timeWindow, onClose }: Spac
       ) : (
         <Notice tone="neutral" message={t('space.unbookable')} />
       )}
+      {isManager && <SpaceClosureButton space={state.space} />}
     </Sheet>
   );
 }

@@ -1,0 +1,23 @@
+import type { Translations } from '../translations';
+
+export const spaceManagement: Translations['spaceManagement'] = {
+  retired: 'Der Platz wurde in der Büroeinrichtung stillgelegt. Nur ein neuer Import gibt ihn wieder frei.',
+  close: {
+    action: 'Diesen Platz sperren',
+    title: '{{name}} sperren?',
+    message:
+      'Alle laufenden und künftigen Buchungen werden storniert und die Betroffenen benachrichtigt. Bis du die Sperre aufhebst, kann niemand buchen.',
+    confirm: 'Ja, sperren',
+    keep: 'Nicht sperren',
+    done: '{{name}} ist gesperrt',
+  },
+  reopen: {
+    action: 'Sperre aufheben',
+    done: '{{name}} ist wieder buchbar',
+  },
+  cancelBooking: {
+    action: 'Buchung {{time}} stornieren',
+    message:
+      'Wer {{time}} gebucht hat, wird benachrichtigt. Extras und erwartete Gäste werden ebenfalls storniert.',
+  },
+};
