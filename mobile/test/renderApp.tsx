@@ -132,6 +132,6 @@ export async function storeSession(account: { email: string } = users.employee):
 export async function renderSignedInApp(location = '/', account?: { email: string }): Promise<SignedInApp> {
   const apiUser = await storeSession(account);
   const app = await renderApp(location);
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'alcove' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'alcove' })).not.toBeOnTheScreen());
   return { ...app, apiUser };
 }

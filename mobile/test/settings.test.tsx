@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useLocales, type Locale } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
@@ -11,6 +11,12 @@ import type { ApiUser } from './server/ApiUser';
 
 function waitForSavedUser(apiUser: ApiUser, expected: object) {
   return waitFor(async () => expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject(expected));
+}
+
+/** `toBeChecked` does not know Android's native switch. */
+function expectSharingSwitch(expected: boolean) {
+  const propName = Platform.OS === 'android' ? 'on' : 'value';
+  expect(screen.getByLabelText('Share my location')).toHaveProp(propName, expected);
 }
 
 async function openSettings(account = users.employee) {
@@ -47,7 +53,7 @@ it('saves location sharing', async () => {
   fireEvent(screen.getByLabelText('Share my location'), 'valueChange', true);
 
   await waitForSavedUser(apiUser, { shareLocation: true });
-  expect(screen.getByLabelText('Share my location')).toBeChecked();
+  expectSharingSwitch(true);
 });
 
 it('keeps location sharing off when the change is blocked offline', async () => {
@@ -57,7 +63,7 @@ it('keeps location sharing off when the change is blocked offline', async () => 
   fireEvent(screen.getByLabelText('Share my location'), 'valueChange', true);
 
   expect(await screen.findByText('You’re offline. Nothing was saved.')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByLabelText('Share my location')).not.toBeChecked());
+  await waitFor(() => expectSharingSwitch(false));
 });
 
 it('stores the chosen theme', async () => {

@@ -71,7 +71,7 @@ describe('the offer of notifications', () => {
 
     await pressButton(user, 'Not now');
 
-    await waitFor(() => expect(screen.queryByText(offerTitle)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(offerTitle)).not.toBeOnTheScreen());
     expect(await services.push.getPermission()).toBe('requestable');
   });
 });
