@@ -59,19 +59,19 @@ func (outbox *Outbox) AddStatusListener(listener StatusListener) {
 // IsConfigured reports whether this server can send mail.
 func (outbox *Outbox) IsConfigured() bool { return outbox.sender != nil }
 
-// Enqueue stores message in tx. It does nothing when mail is not configured.
+// Enqueue stores message in tx. It stores nothing when mail is not configured.
 func (outbox *Outbox) Enqueue(tx *gorm.DB, message Message) error {
+	if message.Key != "" {
+		if err := DeleteByKeys(tx, message.Key); err != nil {
+			return err
+		}
+	}
 	if !outbox.IsConfigured() {
 		return nil
 	}
 	message.ID, message.Date = model.NewID(), outbox.clock.Now()
 	if message.ExpiresAt.IsZero() {
 		message.ExpiresAt = message.Date.Add(defaultLifetime)
-	}
-	if message.Key != "" {
-		if err := DeleteByKeys(tx, message.Key); err != nil {
-			return err
-		}
 	}
 	return tx.Create(&outboxMail{
 		ID: message.ID, Key: message.Key, Message: &message, Status: StatusPending, NextAttemptAt: message.Date,

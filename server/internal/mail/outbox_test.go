@@ -150,3 +150,14 @@ func TestEnqueue_StoresNothingWhenMailIsNotConfigured(t *testing.T) {
 
 	assert.Zero(t, fixture.CountRows("outbox_mails"))
 }
+
+func TestEnqueue_ClearsEarlierStatusWhenMailIsNotConfigured(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	enqueueMail(t, fixture, newMessage("visit"))
+	fixture.DeliverMail()
+	fixture.Outbox = mail.NewOutbox(fixture.DB, fixture.Clock, nil, fixture.Logger)
+
+	enqueueMail(t, fixture, newMessage("visit"))
+
+	assert.Empty(t, getStatus(t, fixture, "visit"))
+}

@@ -16,7 +16,7 @@ const (
 // InvitationStatus is the state of the latest mail to a visitor: a mail.Status, or InvitationNotSent.
 type InvitationStatus string
 
-// InvitationNotSent means that the server had no SMTP settings.
+// InvitationNotSent means that the server had no SMTP settings, or that the visit was over.
 const InvitationNotSent InvitationStatus = "notSent"
 
 // Contact identifies a visitor. Company and Email may be empty.

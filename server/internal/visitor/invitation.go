@@ -34,8 +34,12 @@ func (service *Service) updateInvitation(tx *gorm.DB, before model.Visitor, afte
 		}
 	}
 	wording, isNeeded := chooseWording(before, *after)
-	if !isNeeded || !getVisitEnd(*after).After(service.clock.Now()) {
+	if !isNeeded {
 		return nil
+	}
+	if !getVisitEnd(*after).After(service.clock.Now()) {
+		// No mail follows a visit that is over, and the earlier status must not pass for its status.
+		return mail.DeleteByKeys(tx, getInvitationKey(after.ID))
 	}
 	if before.ID != "" {
 		after.InvitationSequence++

@@ -180,3 +180,16 @@ func TestInvitationStatus_IsNotSentWithoutSMTP(t *testing.T) {
 
 	assert.Equal(t, model.InvitationNotSent, invited.InvitationStatus)
 }
+
+func TestCancelVisitor_ClaimsNoMailForVisitThatIsOver(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	invited := fixture.InviteVisitor(fixture.Employee, "10:00")
+	fixture.DeliverMail()
+	fixture.SetTime("11:00")
+
+	cancelled, err := fixture.Visitors.CancelVisitor(t.Context(), fixture.Employee, invited.ID)
+
+	require.NoError(t, err)
+	assert.Equal(t, model.InvitationNotSent, cancelled.InvitationStatus)
+	assert.Len(t, fixture.DeliverMail(), 1)
+}

@@ -22,7 +22,7 @@ export function ReceptionRow({ visitor }: { visitor: Schemas['Visitor'] }): Reac
 
   return (
     <View className="flex-row flex-wrap items-center justify-end">
-      <View className="grow basis-52">
+      <View className="grow basis-48">
         <VisitorRow visitor={visitor} details={details} hasBadge={!nextStatus} />
       </View>
       {nextStatus && (

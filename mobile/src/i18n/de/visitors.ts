@@ -27,8 +27,8 @@ export const visitors: Translations['visitors'] = {
     cancelled: 'Der Besuch von {{name}} ist abgesagt',
   },
   mark: {
-    arrived: 'Anmelden',
-    left: 'Abmelden',
+    arrived: 'Ist da',
+    left: 'Ist weg',
   },
   invitation: {
     pending: 'Einladung wird gesendet',
@@ -41,7 +41,7 @@ export const visitors: Translations['visitors'] = {
       pending: 'Die Einladung wartet auf den Versand',
       sent: 'Einladung gesendet',
       failed: 'Die Einladung war nicht zustellbar. Prüfe die Adresse.',
-      notSent: 'Es wurde keine Einladung gesendet, weil E-Mail nicht eingerichtet ist. Gib selbst Bescheid.',
+      notSent: 'Es wurde keine Einladung gesendet. Gib selbst Bescheid.',
     },
     cancellation: {
       pending: 'Die Absage wartet auf den Versand',

@@ -39,7 +39,7 @@ export const visitors = {
       pending: 'The invitation is waiting to be sent',
       sent: 'Invitation sent',
       failed: 'The invitation couldn’t be delivered. Check the address.',
-      notSent: 'No invitation was sent, because e-mail isn’t set up. Let them know yourself.',
+      notSent: 'No invitation was sent. Let them know yourself.',
     },
     cancellation: {
       pending: 'The cancellation is waiting to be sent',

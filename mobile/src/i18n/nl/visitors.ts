@@ -41,7 +41,7 @@ export const visitors: Translations['visitors'] = {
       pending: 'De uitnodiging wacht op verzending',
       sent: 'Uitnodiging verstuurd',
       failed: 'De uitnodiging kon niet worden bezorgd. Controleer het adres.',
-      notSent: 'Er is geen uitnodiging verstuurd, omdat e-mail niet is ingesteld. Laat het zelf even weten.',
+      notSent: 'Er is geen uitnodiging verstuurd. Laat het zelf even weten.',
     },
     cancellation: {
       pending: 'De annulering wacht op verzending',
