@@ -1224,6 +1224,107 @@ paths:
               schema: { type: string }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Photos
+  /spaces/{spaceId}/photos:
+    parameters:
+      - $ref: '#/components/parameters/SpaceId'
+    get:
+      operationId: listSpacePhotos
+      summary: List the photos of a space that are not hidden
+      x-access: licensed
+      responses:
+        '200': { $ref: '#/components/responses/Photos' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: uploadSpacePhoto
+      summary: Add a photo of a space
+      tags: [echoRoute]
+      x-access: licensed
+      requestBody: { $ref: '#/components/requestBodies/PhotoUpload' }
+      responses:
+        '201': { $ref: '#/components/responses/Photo' }
+        default: { $ref: '#/components/responses/Problem' }
+  /departments/{departmentId}/photos:
+    parameters:
+      - { name: departmentId, in: path, required: true, schema: { type: string } }
+    get:
+      operationId: listDepartmentPhotos
+      summary: List the photos of a department that are not hidden
+      x-access: licensed
+      responses:
+        '200': { $ref: '#/components/responses/Photos' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: uploadDepartmentPhoto
+      summary: Add a photo of a department
+      tags: [echoRoute]
+      x-access: licensed
+      requestBody: { $ref: '#/components/requestBodies/PhotoUpload' }
+      responses:
+        '201': { $ref: '#/components/responses/Photo' }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos:
+    get:
+      operationId: listRecentPhotos
+      summary: List the newest photos of the organisation, hidden ones included
+      x-access: manager
+      parameters:
+        - name: beforeId
+          in: query
+          description: Continues the list after this photo.
+          schema: { type: string }
+      responses:
+        '200':
+          description: At most 100 photos, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/RecentPhoto' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos/{photoId}:
+    parameters:
+      - $ref: '#/components/parameters/PhotoId'
+    patch:
+      operationId: updatePhoto
+      summary: Hide a photo from employees, or show it again
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [hidden]
+              properties:
+                hidden: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/Photo' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deletePhoto
+      summary: Delete an own photo
+      x-access: licensed
+      responses:
+        '204': { description: The photo and its file are gone. }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos/{photoId}/image:
+    get:
+      operationId: getPhotoImage
+      summary: Get the file of a photo; a hidden one only as a manager
+      x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/PhotoId'
+      responses:
+        '200':
+          description: Upright, without metadata, at most 1600 pixels a side and 1,000,000 bytes.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Live updates
   /events:
     get:
@@ -1253,6 +1354,7 @@ components:
     BuildingId: { name: buildingId, in: path, required: true, schema: { type: string } }
     ExtraId: { name: extraId, in: path, required: true, schema: { type: string } }
     FloorId: { name: floorId, in: path, required: true, schema: { type: string } }
+    PhotoId: { name: photoId, in: path, required: true, schema: { type: string } }
     SpaceId: { name: spaceId, in: path, required: true, schema: { type: string } }
     VisitorId: { name: visitorId, in: path, required: true, schema: { type: string } }
     SearchText: { name: q, in: query, required: true, schema: { type: string, maxLength: 200 } }
@@ -1261,6 +1363,20 @@ components:
       in: header
       description: A retry with the same key and body returns the first result.
       schema: { type: string, minLength: 1, maxLength: 200 }
+
+  requestBodies:
+    PhotoUpload:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [photo]
+            properties:
+              photo:
+                type: string
+                format: binary
+                description: A JPEG file of at most 15 MB and 17 megapixels.
 
   responses:
     Problem:
@@ -1317,6 +1433,20 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Booking' }
+    Photo:
+      description: The photo.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Photo' }
+    Photos:
+      description: The photos, newest first.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [items]
+            properties:
+              items: { type: array, items: { $ref: '#/components/schemas/Photo' } }
 
   schemas:
     # Errors
@@ -1363,7 +1493,10 @@ components:
         - mail_unavailable # 409: the server has no SMTP settings
         - passkeys_unavailable # 409: the server is associated with no app
         - passkey_limit # 409: 20 per user
+        - photo_limit # 409: 30 photos per space or department
         - payload_too_large # 413
+        - photo_too_large # 413
+        - photo_invalid # 422: not a JPEG file, or truncated
         - booking_too_short # 422
         - booking_too_long # 422
         - booking_in_past # 422
@@ -1933,6 +2066,31 @@ components:
         date: { type: string, format: date }
         booking: { $ref: '#/components/schemas/Booking' }
         code: { $ref: '#/components/schemas/ErrorCode' }
+
+    # Photos
+    Photo:
+      type: object
+      description: Has either `spaceId` or `departmentId`.
+      required: [id, url, width, height, createdAt, hidden, isOwnPhoto]
+      properties:
+        id: { type: string }
+        spaceId: { type: string }
+        departmentId: { type: string }
+        url: { type: string, description: Relative to the server. Needs the bearer token. }
+        width: { type: integer }
+        height: { type: integer }
+        createdAt: { type: string, format: date-time }
+        hidden: { type: boolean }
+        isOwnPhoto: { type: boolean }
+    RecentPhoto:
+      type: object
+      required: [photo, subjectName, floorName, buildingName]
+      properties:
+        photo: { $ref: '#/components/schemas/Photo' }
+        subjectName: { type: string, description: The name of the space or department. }
+        floorName: { type: string }
+        buildingName: { type: string }
+        uploaderName: { type: string, description: Omitted once the uploader has been erased. }
 
     # Live updates
     Event:

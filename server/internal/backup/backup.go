@@ -14,9 +14,8 @@ import (
 	"path/filepath"
 
 	"alcove/server/internal/database"
+	"alcove/server/internal/photo"
 )
-
-const photoDirectory = "photos"
 
 // Create writes a consistent backup of dataDirectory to archivePath, which must not exist. The server may be running.
 func Create(ctx context.Context, dataDirectory, archivePath string) (err error) {
@@ -63,7 +62,7 @@ func writeArchive(ctx context.Context, path string, snapshotFiles, dataFiles fs.
 	if err := addFile(archive, snapshotFiles, database.FileName, zip.Deflate); err != nil {
 		return err
 	}
-	return fs.WalkDir(dataFiles, photoDirectory, func(name string, entry fs.DirEntry, err error) error {
+	return fs.WalkDir(dataFiles, photo.DirectoryName, func(name string, entry fs.DirEntry, err error) error {
 		if err == nil && !entry.IsDir() {
 			err = addFile(archive, dataFiles, name, zip.Store)
 		}

@@ -10,6 +10,7 @@ import (
 	"path/filepath"
 
 	"alcove/server/internal/database"
+	"alcove/server/internal/photo"
 )
 
 // Restore fills dataDirectory, which must be empty or absent, from the backup at archivePath.
@@ -40,7 +41,7 @@ func Restore(ctx context.Context, dataDirectory, archivePath string) (err error)
 		return fmt.Errorf("verify backup file %q: %w", archivePath, err)
 	}
 
-	for _, name := range []string{photoDirectory, database.FileName} {
+	for _, name := range []string{photo.DirectoryName, database.FileName} {
 		err := os.Rename(filepath.Join(stagingDirectory, name), filepath.Join(dataDirectory, name))
 		if err != nil && !errors.Is(err, fs.ErrNotExist) {
 			return err

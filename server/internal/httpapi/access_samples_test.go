@@ -17,6 +17,7 @@ var sampleRequests = map[string]struct {
 }{
 	"getFloorAvailability": {query: "?start=2027-02-09T00:00:00Z&end=2027-02-10T00:00:00Z"},
 	"listSuggestions":      {query: "?type=room&start=2027-02-09T10:00:00Z&end=2027-02-09T11:00:00Z"},
+	"updatePhoto":          {body: object{"hidden": true}},
 	"updateBooking":        {body: object{"version": 1}},
 	"addBookingVisitor":    {body: object{"name": "Kim"}},
 	"inviteVisitor":        {body: object{"name": "Kim", "expectedAt": "2027-02-09T10:00:00Z"}},
@@ -37,13 +38,15 @@ func createPathValues(t *testing.T, fixture *apptest.Fixture) map[string]string 
 	storedPasskey := passkey.Passkey{ID: model.NewID(), UserID: fixture.Employee.UserID, CredentialID: []byte(model.NewID())}
 	fixture.InsertRows(&storedPasskey)
 	return map[string]string{
-		"passkeyId":  storedPasskey.ID,
-		"buildingId": fixture.Building.ID,
-		"floorId":    fixture.Floor.ID,
-		"tagCode":    room.TagCode,
-		"visitorId":  fixture.InviteVisitor(fixture.Employee, "14:00").ID,
-		"extraId":    fixture.BookRoomWithExtra("14:00", "15:00", "14:00").ID,
-		"spaceId":    room.ID,
-		"bookingId":  fixture.BookRoom(fixture.Employee, room, "14:00", "15:00").ID,
+		"passkeyId":    storedPasskey.ID,
+		"buildingId":   fixture.Building.ID,
+		"departmentId": fixture.CreateDepartment().ID,
+		"photoId":      fixture.AddPhoto(fixture.Employee, room).ID,
+		"floorId":      fixture.Floor.ID,
+		"tagCode":      room.TagCode,
+		"visitorId":    fixture.InviteVisitor(fixture.Employee, "14:00").ID,
+		"extraId":      fixture.BookRoomWithExtra("14:00", "15:00", "14:00").ID,
+		"spaceId":      room.ID,
+		"bookingId":    fixture.BookRoom(fixture.Employee, room, "14:00", "15:00").ID,
 	}
 }

@@ -76,6 +76,10 @@ func (server *Server) guardOperation(next echo.HandlerFunc) echo.HandlerFunc {
 }
 
 func validateRequest(c *echo.Context, operation operation) error {
+	// The validator would hold a whole upload in memory, so its handler limits and reads it.
+	if body := operation.route.Operation.RequestBody; body != nil && body.Value.Content[echo.MIMEMultipartForm] != nil {
+		return nil
+	}
 	request := c.Request()
 	request.Body = http.MaxBytesReader(c.Response(), request.Body, maxJSONBodyBytes)
 

@@ -24,6 +24,7 @@ import (
 	"alcove/server/internal/httpapi/api"
 	"alcove/server/internal/occupancy"
 	"alcove/server/internal/passkey"
+	"alcove/server/internal/photo"
 	"alcove/server/internal/push"
 	"alcove/server/internal/realtime"
 	"alcove/server/internal/suggestion"
@@ -39,6 +40,7 @@ type Services struct {
 	CrashReports *crashreport.Service
 	Bookings     *booking.Service
 	Buildings    *building.Service
+	Photos       *photo.Service
 	Calendars    *calendar.Service
 	Extras       *extra.Service
 	Visitors     *visitor.Service
@@ -72,6 +74,8 @@ func NewHandler(config config.Config, services Services, logger *slog.Logger) (h
 	router.IPExtractor = newAddressExtractor(config.TrustedProxies)
 	router.Use(server.logRequest, middleware.Recover(), setResponseHeaders, server.guardOperation)
 	api.RegisterHandlers(router, api.NewStrictHandler(server, nil))
+	router.POST("/spaces/:spaceId/photos", server.uploadSpacePhoto)
+	router.POST("/departments/:departmentId/photos", server.uploadDepartmentPhoto)
 	router.GET("/events", server.streamEvents)
 	return router, nil
 }
