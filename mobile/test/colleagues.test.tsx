@@ -105,7 +105,7 @@ describe('invitation to share', () => {
     await user.press(await screen.findByRole('button', { name: 'Share my location' }));
 
     expect(await screen.findByText('Colleagues can now find you')).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText('Let colleagues find you')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Let colleagues find you')).not.toBeOnTheScreen());
     expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject({ shareLocation: true });
   });
 });

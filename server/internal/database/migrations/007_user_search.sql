@@ -6,12 +6,11 @@ CREATE TABLE user_search_documents (
 );
 
 -- organisation holds the organisation's id as one token. The prefix indexes let a short prefix
--- stop at the query's LIMIT, and secure-delete leaves no trace of an erased name.
+-- stop at the query's LIMIT.
 CREATE VIRTUAL TABLE user_search USING fts5 (
     organisation, name,
     content = '', columnsize = 0, detail = column, tokenize = ascii, prefix = '1 2 3 4'
 );
-INSERT INTO user_search (user_search, rank) VALUES ('secure-delete', 1);
 
 CREATE VIEW user_search_sources AS
 SELECT user_search_documents.id AS document_id, users.id AS user_id,
@@ -39,5 +38,7 @@ END;
 CREATE TRIGGER unindex_user_before_delete BEFORE DELETE ON users BEGIN
     INSERT INTO user_search (user_search, rowid, organisation, name)
     SELECT 'delete', document_id, organisation, name FROM user_search_sources WHERE user_id = old.id;
+    -- A deleted name stays in the index until its segment is merged.
+    INSERT INTO user_search (user_search) VALUES ('optimize');
     DELETE FROM user_search_documents WHERE user_id = old.id;
 END;
