@@ -31,7 +31,7 @@ func (service *Service) EraseUser(ctx context.Context, email string) error {
 		if err := runSteps(tx, user.ID, requireNoVisitorOnSite, service.EndAccess, deleteRows); err != nil {
 			return err
 		}
-		return mail.DeleteByRecipient(tx, user.Email)
+		return mail.DeleteByAddress(tx, user.Email)
 	})
 	if err != nil {
 		return err

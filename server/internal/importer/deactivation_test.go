@@ -1,0 +1,21 @@
+package importer_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"alcove/server/internal/model"
+)
+
+func TestImport_CancelsBookingsOfDeactivatedUser(t *testing.T) {
+	fixture := newFixture(t)
+	fixture.importFiles(files{"users.csv": "email,display_name\nkim@example.org,Kim"})
+	kim := fixture.getUserByEmail("kim@example.org")
+	actor := model.Actor{OrganisationID: kim.OrganisationID, UserID: kim.ID, Licences: model.Licences{Desk: true}}
+	booking := fixture.BookDay(actor, getRow[model.Space](fixture, "type", "desk"), "2027-02-10")
+
+	fixture.importFiles(files{"users.csv": "email,display_name,active\nkim@example.org,Kim,no"})
+
+	assert.Equal(t, model.BookingCancelled, fixture.GetBooking(actor, booking.ID).Status)
+}
