@@ -40,7 +40,10 @@ const config: ExpoConfig = {
     package: 'app.alcove.mobile',
     allowBackup: false,
     intentFilters: associatedHosts.map((host) => ({
-      action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: { scheme: 'https', host, pathPrefix: '/s/' },
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/s/' },
     })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -41,9 +41,11 @@ export default function RootLayout(): ReactElement | null {
       <ThemeProvider>
         <I18nProvider>
           <QueryClientProvider client={queryClient}>
-            <CrashBoundary><BottomSheetModalProvider>
-              <RootStack />
-            </BottomSheetModalProvider></CrashBoundary>
+            <CrashBoundary>
+              <BottomSheetModalProvider>
+                <RootStack />
+              </BottomSheetModalProvider>
+            </CrashBoundary>
             <ToastHost />
           </QueryClientProvider>
         </I18nProvider>

@@ -23,7 +23,10 @@ export const codeErrorCodes: ApiErrorCode[] = ['invalid_code', 'too_many_attempt
 export const newPasswordErrorCodes: ApiErrorCode[] = ['password_too_short', 'password_too_long'];
 
 /** Its variable is the e-mail address. */
-export function useRequestCode(serverUrl: string, onSent: (email: string) => void): UseMutationResult<void, Error, string> {
+export function useRequestCode(
+  serverUrl: string,
+  onSent: (email: string) => void,
+): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: async (email: string) => {
       const body = { email, language: i18n.language as Schemas['Language'] };

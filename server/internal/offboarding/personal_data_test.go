@@ -10,6 +10,7 @@ import (
 	"alcove/server/dev/fake"
 	"alcove/server/internal/account"
 	"alcove/server/internal/apptest"
+	"alcove/server/internal/extra"
 	"alcove/server/internal/model"
 	"alcove/server/internal/notice"
 	"alcove/server/internal/visitor"
@@ -40,6 +41,7 @@ func newFixtureWithPersonalData(t *testing.T) *apptest.Fixture {
 
 	input := fixture.NewRoomInput(room, "14:00", "15:00")
 	input.Title, input.Visitors = meetingTitle, []visitor.Input{{Contact: apptest.VisitorContact}}
+	input.Extras = []extra.Input{fixture.NewExtraInput()}
 	fixture.CreateBooking(fixture.Employee, input)
 	fixture.InviteVisitor(fixture.Employee, "16:00")
 

@@ -25,7 +25,11 @@ export default function PasskeysScreen(): ReactElement {
       <QueryView query={passkeysQuery}>
         {(passkeys) =>
           passkeys.length === 0 ? (
-            <EmptyState icon={KeyRound} title={t('passkeys.emptyTitle')} message={t('passkeys.explanation')} />
+            <EmptyState
+              icon={KeyRound}
+              title={t('passkeys.emptyTitle')}
+              message={t('passkeys.explanation')}
+            />
           ) : (
             <>
               <ListGroup className="mt-2">

@@ -13,7 +13,9 @@ export default function ResetPasswordRoute(): ReactElement {
 
   return (
     <PasswordScreen icon={LockKeyhole} title={t('password.resetTitle')}>
-      {(serverUrl) => <ResetPasswordForm serverUrl={serverUrl} email={email} isCodeMailed={source === 'mail'} />}
+      {(serverUrl) => (
+        <ResetPasswordForm serverUrl={serverUrl} email={email} isCodeMailed={source === 'mail'} />
+      )}
     </PasswordScreen>
   );
 }

@@ -49,7 +49,9 @@ export function ResetPasswordForm({ serverUrl, email, isCodeMailed }: ResetPassw
 
   return (
     <FormikProvider value={form}>
-      <Text tone="secondary">{t(isCodeMailed ? 'password.codeMailed' : 'password.codeIssued', { email })}</Text>
+      <Text tone="secondary">
+        {t(isCodeMailed ? 'password.codeMailed' : 'password.codeIssued', { email })}
+      </Text>
       <Card className="gap-3 p-5">
         <FormTextField
           name="code"

@@ -37,11 +37,21 @@ export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
 
   return (
     <FormikProvider value={form}>
-      <EmailField returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => passwordRef.current?.focus()} />
+      <EmailField
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
       <PasswordField ref={passwordRef} onSubmitEditing={() => void form.submitForm()} />
       <Button label={t('auth.signIn')} isLoading={signIn.isPending} onPress={() => void form.submitForm()} />
       {authenticator && <PasskeySignInButton serverUrl={serverUrl} authenticator={authenticator} />}
-      <Button variant="text" size="medium" className="-mx-3 -mb-2" label={t('password.forgot')} onPress={() => router.navigate({ pathname: '/request-code', params: { email: form.values.email } })} />
+      <Button
+        variant="text"
+        size="medium"
+        className="-mx-3 -mb-2"
+        label={t('password.forgot')}
+        onPress={() => router.navigate({ pathname: '/request-code', params: { email: form.values.email } })}
+      />
     </FormikProvider>
   );
 }

@@ -22,7 +22,11 @@ export function SecuritySection(): ReactElement {
   return (
     <>
       <SettingsSection title={t('security.title')}>
-        <ListRow icon={LockKeyhole} title={t('security.changePassword')} onPress={() => setOpenSheet('password')} />
+        <ListRow
+          icon={LockKeyhole}
+          title={t('security.changePassword')}
+          onPress={() => setOpenSheet('password')}
+        />
         <ListRow icon={KeyRound} title={t('passkeys.title')} onPress={() => router.push('/passkeys')} />
         <ListRow
           icon={MonitorSmartphone}

@@ -1,6 +1,6 @@
 export const crash = {
-  "title": "Something went wrong",
-  "message": "Alcove couldn’t show this screen. Your bookings are safe.",
-  "restart": "Restart Alcove",
-  "signOut": "Sign out and restart"
+  title: 'Something went wrong',
+  message: 'Alcove couldn’t show this screen. Your bookings are safe.',
+  restart: 'Restart Alcove',
+  signOut: 'Sign out and restart',
 };

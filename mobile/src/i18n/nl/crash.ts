@@ -1,8 +1,8 @@
 import type { Translations } from '../translations';
 
 export const crash: Translations['crash'] = {
-  "title": "Er ging iets mis",
-  "message": "Alcove kon dit scherm niet tonen. Je boekingen zijn veilig.",
-  "restart": "Alcove opnieuw starten",
-  "signOut": "Uitloggen en opnieuw starten"
+  title: 'Er ging iets mis',
+  message: 'Alcove kon dit scherm niet tonen. Je boekingen zijn veilig.',
+  restart: 'Alcove opnieuw starten',
+  signOut: 'Uitloggen en opnieuw starten',
 };
