@@ -4,15 +4,20 @@ import { withGradleProperties } from 'expo/config-plugins';
 const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Alcove uses the camera to scan stickers and to take photos of spaces.',
+    NSPhotoLibraryUsageDescription: 'Alcove uses the photo that you choose to show colleagues a space.',
     NFCReaderUsageDescription: 'Alcove uses NFC to read the sticker on a desk, room or locker.',
   },
   nl: {
     NSCameraUsageDescription:
       'Alcove gebruikt de camera om stickers te scannen en foto’s van plekken te maken.',
+    NSPhotoLibraryUsageDescription:
+      'Alcove gebruikt de foto die je kiest om collega’s een plek te laten zien.',
     NFCReaderUsageDescription: 'Alcove gebruikt NFC om de sticker op een bureau, ruimte of kluisje te lezen.',
   },
   de: {
     NSCameraUsageDescription: 'Alcove nutzt die Kamera, um Sticker zu scannen und Plätze zu fotografieren.',
+    NSPhotoLibraryUsageDescription:
+      'Alcove nutzt das Foto, das du auswählst, um anderen einen Platz zu zeigen.',
     NFCReaderUsageDescription:
       'Alcove nutzt NFC, um den Sticker an einem Platz, Raum oder Schließfach zu lesen.',
   },
@@ -70,6 +75,14 @@ const config: ExpoConfig = {
         cameraPermission: permissionTexts.en.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
       },
     ],
     [

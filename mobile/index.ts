@@ -10,6 +10,7 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import { createExpoPushService } from '@/services/device/expoPushService';
 import { nfcReader } from '@/services/device/nfcReader';
 import { createPasskeys } from '@/services/device/passkeys';
+import { photoPicker } from '@/services/device/photoPicker';
 import { secureStorage } from '@/services/device/secureStorage';
 
 const allowedProtocols = ['https:'] as const;
@@ -21,6 +22,7 @@ const services: DeviceServices = {
   camera,
   nfcReader,
   passkeys: createPasskeys(defaultUrl),
+  photoPicker,
   push: createExpoPushService(),
   DateTimePicker: NativeDateTimePicker,
 };

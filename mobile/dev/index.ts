@@ -9,6 +9,7 @@ import { createApp } from '@/createApp';
 import { camera } from '@/services/device/camera';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { createExpoPushService } from '@/services/device/expoPushService';
+import { photoPicker } from '@/services/device/photoPicker';
 import { secureStorage } from '@/services/device/secureStorage';
 
 import { createFakeServices } from './fakes/createFakeServices';
@@ -18,6 +19,7 @@ import { FakeNfcReader } from './fakes/FakeNfcReader';
 const expoGoServices: Partial<DeviceServices> = {
   secureStorage,
   camera,
+  photoPicker,
   // server/dev only records pushes, so the phone registers no token and schedules its own reminders.
   push: { ...createExpoPushService(), register: async () => null },
   DateTimePicker: NativeDateTimePicker,

@@ -4,6 +4,7 @@ import { FakeCamera } from './FakeCamera';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeNfcReader } from './FakeNfcReader';
 import { FakePasskeys } from './FakePasskeys';
+import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePushService } from './FakePushService';
 import { FakeSecureStorage } from './FakeSecureStorage';
 
@@ -23,6 +24,7 @@ export function createFakeServices(): FakeServices {
     camera: new FakeCamera(),
     nfcReader: new FakeNfcReader(),
     passkeys: new FakePasskeys(),
+    photoPicker: new FakePhotoPicker(),
     push: new FakePushService(),
     DateTimePicker: FakeDateTimePicker,
   };

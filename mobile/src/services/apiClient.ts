@@ -28,10 +28,10 @@ function requireSession(): Session {
   return session;
 }
 
-async function sendSessionRequest(session: Session, request: Request): Promise<Response> {
+async function sendSessionRequest(session: Session, request: Request, timeoutMs?: number): Promise<Response> {
   if (request.method !== 'GET' && !isOnline()) throw new ApiError('offline');
   try {
-    const response = await sendRequest(request);
+    const response = await sendRequest(request, timeoutMs);
     setServerReachable(true);
     return response;
   } catch (error) {
@@ -51,19 +51,21 @@ async function readData<Data>(result: Promise<{ data?: Data }>): Promise<Data> {
 }
 
 /** Calls the session's server as the signed-in user. Resolves to the body or rejects with an `ApiError`. */
-export async function callApi<Data>(call: ApiCall<Data>): Promise<Data> {
+export async function callApi<Data>(call: ApiCall<Data>, timeoutMs?: number): Promise<Data> {
   const session = requireSession();
   const api = createClient<paths>({
     baseUrl: session.serverUrl,
     headers: getAuthorizationHeaders(session),
-    fetch: (request) => sendSessionRequest(session, request),
+    fetch: (request) => sendSessionRequest(session, request, timeoutMs),
   });
   return readData(call(api));
 }
 
 /** Calls `serverUrl` without the session's token and without effect on the session. */
 export function callPublicApi<Data>(serverUrl: string, call: ApiCall<Data>): Promise<Data> {
-  return readData(call(createClient<paths>({ baseUrl: serverUrl, fetch: sendRequest })));
+  return readData(
+    call(createClient<paths>({ baseUrl: serverUrl, fetch: (request) => sendRequest(request) })),
+  );
 }
 
 /** Locates a file that the API names by a server-relative `path`, such as a photo or a plan. */

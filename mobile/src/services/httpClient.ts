@@ -18,9 +18,9 @@ async function readError(response: Response): Promise<ApiError> {
 }
 
 /** Resolves to a successful response, and rejects with an `ApiError` unless the caller aborted. */
-export async function sendRequest(request: Request): Promise<Response> {
+export async function sendRequest(request: Request, timeoutMs = requestTimeoutMs): Promise<Response> {
   // ky's retry needs `signal.throwIfAborted`, which React Native lacks. TanStack Query retries reads.
-  const response = await ky(request, { timeout: requestTimeoutMs, retry: 0, throwHttpErrors: false }).catch(
+  const response = await ky(request, { timeout: timeoutMs, retry: 0, throwHttpErrors: false }).catch(
     (error: unknown) => {
       if (error instanceof TimeoutError) throw new ApiError('timeout');
       throw request.signal.aborted ? error : new ApiError('unreachable');

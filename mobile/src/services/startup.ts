@@ -5,6 +5,7 @@ import { refreshClock, startClock } from '@/stores/clockStore';
 
 import { startConnectivityMonitor } from './connectivity';
 import type { DeviceServices } from './device/deviceServices';
+import { clearImageCacheOnSessionChange } from './imageCache';
 import { persistQueryCache, restoreQueryCache } from './queryPersistence';
 import { clearNotificationsOnSessionEnd } from './reminderSchedule';
 import { persistSession, restoreSession } from './sessionPersistence';
@@ -25,6 +26,7 @@ export async function startServices({ secureStorage, push }: DeviceServices): Pr
   const stopFunctions = [
     persistSession(secureStorage),
     persistQueryCache(),
+    clearImageCacheOnSessionChange(),
     clearNotificationsOnSessionEnd(push),
     startConnectivityMonitor(),
     startForegroundMonitor(),

@@ -18,6 +18,8 @@ export interface MapState {
   highlight: { spaceId: string } | null;
   /** The space whose sheet is open. */
   selectedSpaceId: string | null;
+  /** The department whose sheet is open. */
+  selectedDepartmentId: string | null;
 }
 
 const initialState: MapState = {
@@ -27,6 +29,7 @@ const initialState: MapState = {
   isListView: false,
   highlight: null,
   selectedSpaceId: null,
+  selectedDepartmentId: null,
 };
 
 export const useMapStore = create<MapState>()(

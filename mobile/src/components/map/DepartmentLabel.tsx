@@ -8,11 +8,16 @@ interface DepartmentLabelProps {
   /** In screen points. */
   bounds: Bounds;
   color: string;
+  /** Called by screen readers. Touches go to the plan's tap gesture. */
+  onActivate: () => void;
 }
 
-export function DepartmentLabel({ name, bounds, color }: DepartmentLabelProps): ReactElement {
+export function DepartmentLabel({ name, bounds, color, onActivate }: DepartmentLabelProps): ReactElement {
   return (
     <Text
+      role="button"
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={onActivate}
       variant="badge"
       allowFontScaling={false}
       numberOfLines={1}

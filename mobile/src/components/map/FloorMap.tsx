@@ -14,6 +14,7 @@ import { resolveTimeWindow } from '@/lib/timeWindow';
 import { updateMap, updateMapFilters, useMapStore } from '@/stores/mapStore';
 import type { Schemas } from '@/types/api';
 
+import { DepartmentSheet } from './DepartmentSheet';
 import { FeatureFilter } from './FeatureFilter';
 import { FloorHeader } from './FloorHeader';
 import { FloorPlanView } from './FloorPlanView';
@@ -83,6 +84,7 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
         />
       </View>
       {renderSpaces()}
+      <DepartmentSheet floor={floor} states={states} />
       {selectedState && (
         <SpaceSheet
           key={selectedState.space.id}

@@ -12,6 +12,7 @@ import {
   getArea,
   getMarkerSpacing,
   getMaxZoom,
+  isPointInPolygon,
   isTappableSpacing,
 } from '@/lib/planGeometry';
 import type { SpaceState } from '@/lib/spaceStatus';
@@ -70,6 +71,8 @@ export function InteractivePlan({
     if (!space) {
       // Centring on a tap moves the plan for people who cannot drag.
       animateTo({ centerX: planPoint.x, centerY: planPoint.y, zoom });
+      const department = floor.departments.find(({ area }) => isPointInPolygon(planPoint, area));
+      if (department) updateMap({ selectedDepartmentId: department.id });
     } else if (getArea(space) || zoom >= frame.maxZoom || isTappableSpacing(spacing[space.type] * scale)) {
       playSelectionHaptic();
       updateMap({ selectedSpaceId: space.id });

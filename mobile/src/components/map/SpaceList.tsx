@@ -17,6 +17,8 @@ import { joinDetails } from '@/lib/text';
 import { updateMap } from '@/stores/mapStore';
 import type { Schemas } from '@/types/api';
 
+import { DepartmentList } from './DepartmentList';
+
 interface SpaceListProps {
   floor: Schemas['Floor'];
   states: SpaceState[];
@@ -60,6 +62,7 @@ export function SpaceList({ floor, states, timeZone, onRefresh }: SpaceListProps
       renderItem={renderRow}
       refreshControl={refreshControl}
       ListEmptyComponent={<EmptyState title={t('map.noSpacesTitle')} message={t('map.noSpacesMessage')} />}
+      ListFooterComponent={<DepartmentList departments={floor.departments} />}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: bottomInset }}
     />
   );

@@ -36,7 +36,17 @@ export function SpaceOverlay(props: SpaceOverlayProps): ReactElement {
     <View className="absolute inset-0">
       {departments.map(({ id, name, area }) => {
         const bounds = getDepartmentLabelBounds(area.map(projectPoint), layout.markerBatches);
-        return bounds && <DepartmentLabel key={id} name={name} bounds={bounds} color={colors.secondary} />;
+        return (
+          bounds && (
+            <DepartmentLabel
+              key={id}
+              name={name}
+              bounds={bounds}
+              color={colors.secondary}
+              onActivate={() => updateMap({ selectedDepartmentId: id })}
+            />
+          )
+        );
       })}
       <View aria-hidden className="absolute inset-0">
         <SpaceShapes

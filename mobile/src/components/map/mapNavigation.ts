@@ -8,9 +8,11 @@ import type { Schemas } from '@/types/api';
 
 type SpaceLocation = Pick<Schemas['SpaceSummary'], 'id' | 'floorId' | 'buildingId'>;
 
+const emptySelection = { highlight: null, selectedSpaceId: null, selectedDepartmentId: null };
+
 function moveMapToSpace(space: SpaceLocation, changes: Partial<MapState>): void {
   updatePreferences({ buildingId: space.buildingId });
-  updateMap({ floorId: space.floorId, highlight: null, selectedSpaceId: null, ...changes });
+  updateMap({ floorId: space.floorId, ...emptySelection, ...changes });
 }
 
 /** Opens the Map with only the spaces of `type`, for `timeWindow` or else the next hour. */
@@ -18,7 +20,7 @@ export function showSpaceTypeOnMap(
   type: Schemas['SpaceType'],
   timeWindow: MapState['timeWindow'] = null,
 ): void {
-  updateMap({ filters: { ...emptySpaceFilters, type }, timeWindow, highlight: null, selectedSpaceId: null });
+  updateMap({ filters: { ...emptySpaceFilters, type }, timeWindow, ...emptySelection });
   navigateToTab('/map');
 }
 
@@ -28,8 +30,7 @@ export function showFloorOnMap(floorId: string): void {
     floorId,
     filters: emptySpaceFilters,
     timeWindow: null,
-    highlight: null,
-    selectedSpaceId: null,
+    ...emptySelection,
   });
   navigateToTab('/map');
 }

@@ -7,6 +7,7 @@ import type { Schemas } from '@/types/api';
 
 import { BuildingOccupancy } from './BuildingOccupancy';
 import { OrdersTodayRow } from './OrdersTodayRow';
+import { PhotoReviewRow } from './PhotoReviewRow';
 import { VisitorsTodayRow } from './VisitorsTodayRow';
 
 export function OfficeToday({ building }: { building: Schemas['Building'] }): ReactElement {
@@ -19,6 +20,7 @@ export function OfficeToday({ building }: { building: Schemas['Building'] }): Re
       <ListGroup>
         <VisitorsTodayRow buildingId={building.id} />
         {canBookRooms && <OrdersTodayRow building={building} />}
+        <PhotoReviewRow />
       </ListGroup>
       <BuildingOccupancy building={building} />
     </>

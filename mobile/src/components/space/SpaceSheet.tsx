@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingForm } from '@/components/booking/BookingForm';
+import { PhotoSection } from '@/components/photos/PhotoSection';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsManager } from '@/hooks/useMe';
@@ -33,6 +34,7 @@ export function SpaceSheet({ state, floor, building, timeWindow, onClose }: Spac
   return (
     <Sheet isOpen onClose={onClose}>
       <SpaceHeader space={space} state={state} />
+      <PhotoSection subject={{ spaceId: space.id }} subjectName={space.name} />
       <EquipmentList equipment={state.space.equipment} />
       <SpaceTimeline space={space} selectedRange={formRange} />
       {space.bookable ? (

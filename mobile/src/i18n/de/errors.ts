@@ -41,6 +41,9 @@ export const errors: Translations['errors'] = {
   visitor_status_conflict: 'Dieser Besuch wurde gerade geändert. Prüfe ihn und versuche es erneut.',
   visit_time_invalid:
     'Wähle eine Ankunftszeit innerhalb des nächsten Jahres und nicht nach dem Ende des Meetings.',
+  photo_limit: 'Ein Platz oder eine Abteilung kann bis zu 30 Fotos haben.',
+  photo_too_large: 'Das Foto ist zu groß. Wähle ein anderes.',
+  photo_invalid: 'Die Datei ist beschädigt oder kein Foto. Wähle ein anderes.',
   payload_too_large: 'Das ist zu groß zum Senden.',
   booking_too_short: 'Eine Raumbuchung dauert mindestens 15 Minuten.',
   booking_too_long: 'Eine Raumbuchung dauert höchstens 8 Stunden.',

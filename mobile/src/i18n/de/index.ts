@@ -1,6 +1,7 @@
 export { appStatus } from './appStatus';
 export { auth } from './auth';
 export { booking } from './booking';
+export { calendar } from './calendar';
 export { common } from './common';
 export { crash } from './crash';
 export { dashboard } from './dashboard';
@@ -14,6 +15,7 @@ export { officeToday } from './officeToday';
 export { passkeys } from './passkeys';
 export { password } from './password';
 export { people } from './people';
+export { photos } from './photos';
 export { reminders } from './reminders';
 export { scan } from './scan';
 export { security } from './security';

@@ -2,6 +2,7 @@ import type { Camera } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
 import type { NfcReader } from './nfcReader';
 import type { Passkeys } from './passkeys';
+import type { PhotoPicker } from './photoPicker';
 import type { PushService } from './pushService';
 import type { SecureStorage } from './secureStorage';
 
@@ -11,6 +12,7 @@ export interface DeviceServices {
   camera: Camera;
   nfcReader: NfcReader;
   passkeys: Passkeys;
+  photoPicker: PhotoPicker;
   push: PushService;
   DateTimePicker: DateTimePicker;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarSection } from '@/components/calendar/CalendarSection';
 import { Screen } from '@/components/navigation/Screen';
 import { TopBar } from '@/components/navigation/TopBar';
 import { SecuritySection } from '@/components/security/SecuritySection';
@@ -23,6 +24,7 @@ export default function SettingsScreen(): ReactElement {
       </Text>
       {user && <ProfileCard user={user} />}
       <ReminderSection />
+      <CalendarSection />
       <PrivacySection />
       <AppearanceSection />
       <SecuritySection />
