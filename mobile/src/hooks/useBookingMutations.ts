@@ -2,13 +2,15 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { callApi, type ApiCall } from '@/services/apiClient';
-import type { ApiErrorCode } from '@/services/apiError';
+import { hasErrorCode, type ApiErrorCode } from '@/services/apiError';
+import { invalidateByEvents } from '@/services/eventInvalidation';
 import { playSuccessHaptic } from '@/services/haptics';
 import { queryClient, meQueryKey } from '@/services/queryClient';
+import { setBlockedExtension } from '@/stores/blockedExtensionStore';
 import { showToast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
 
-import { cacheBooking, invalidateBooking } from './useBookings';
+import { cacheBooking, invalidateBookings } from './useBookings';
 import { useIdempotencyKey } from './useIdempotencyKey';
 
 type Booking = Schemas['Booking'];
@@ -52,7 +54,7 @@ function useBookingMutation<Variables = void>(
     mutationFn: (variables) => callApi(createCall(variables, { path: { bookingId: booking.id } })),
     onSuccess: (savedBooking) => showSavedBooking(savedBooking, successMessage),
     // A refusal often means that the cached booking is out of date.
-    onError: () => invalidateBooking(booking),
+    onError: () => invalidateBookings(booking),
   });
 }
 
@@ -93,13 +95,17 @@ export function useCheckOut(booking: Booking): BookingMutation {
   );
 }
 
-/** The variable is the end that the user saw, so that a retry cannot extend twice. */
-export function useExtendBooking(booking: Booking): BookingMutation<string> {
+/** `currentEnd` is the end that the user saw, so that a retry cannot extend twice. */
+export function useExtendBooking(): BookingMutation<{ bookingId: string; currentEnd: string }> {
   const { t } = useTranslation();
-  return useBookingMutation<string>(
-    booking,
-    (currentEnd, params) => (api) =>
-      api.POST('/bookings/{bookingId}/extend', { params, body: { currentEnd } }),
-    t('booking.extend.done'),
-  );
+  return useMutation({
+    mutationFn: ({ bookingId, ...body }) =>
+      callApi((api) => api.POST('/bookings/{bookingId}/extend', { params: { path: { bookingId } }, body })),
+    onSuccess: (booking) => showSavedBooking(booking, t('booking.extend.done')),
+    onError: (error, { bookingId }) => {
+      if (hasErrorCode(error, 'extension_blocked')) setBlockedExtension(bookingId);
+      void invalidateByEvents({ type: 'bookingChanged', bookingId });
+    },
+    meta: { inlineErrorCodes: ['extension_blocked'] },
+  });
 }

@@ -29,12 +29,13 @@ export function useBooking(bookingId: string): UseQueryResult<Booking> {
   });
 }
 
-/** Refetches everything that shows `booking` or its floor. */
-export function invalidateBooking({ id, space }: Booking): void {
-  void invalidateByEvents(
+/** Refetches everything that shows one of `bookings` or its floor. */
+export function invalidateBookings(...bookings: Booking[]): void {
+  const events = bookings.flatMap(({ id, space }): Schemas['Event'][] => [
     { type: 'bookingChanged', bookingId: id },
     { type: 'floorChanged', floorId: space.floorId },
-  );
+  ]);
+  void invalidateByEvents(...events);
 }
 
 /** Shows a booking that the server returned, without waiting for the refetch. */
@@ -46,5 +47,5 @@ export function cacheBooking(booking: Booking): void {
       .concat(booking.status === 'cancelled' ? [] : [booking])
       .sort((first, second) => Date.parse(first.start) - Date.parse(second.start)),
   );
-  invalidateBooking(booking);
+  invalidateBookings(booking);
 }

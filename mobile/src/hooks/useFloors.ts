@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { getDayRange, type LocalDate } from '@/lib/buildingTime';
 import { callApi, fetchText } from '@/services/apiClient';
@@ -8,13 +8,23 @@ export function getFloorSpacesQueryKey(floorId: string): string[] {
   return ['floors', floorId, 'spaces'];
 }
 
-export function useFloorSpaces(floorId: string): UseQueryResult<Schemas['Space'][]> {
-  return useQuery({
+function createFloorSpacesQuery(floorId: string): UseQueryOptions<Schemas['Space'][]> {
+  return {
     queryKey: getFloorSpacesQueryKey(floorId),
     queryFn: async () =>
       (await callApi((api) => api.GET('/floors/{floorId}/spaces', { params: { path: { floorId } } }))).items,
     meta: { persist: true, refetchOn: [{ type: 'spacesChanged', floorId }] },
-  });
+  };
+}
+
+export function useFloorSpaces(floorId: string): UseQueryResult<Schemas['Space'][]> {
+  return useQuery(createFloorSpacesQuery(floorId));
+}
+
+/** The spaces of the floors of `building` that have loaded. */
+export function useBuildingSpaces(building: Schemas['Building']): Schemas['Space'][] {
+  const queries = building.floors.map(({ id }) => createFloorSpacesQuery(id));
+  return useQueries({ queries }).flatMap(({ data }) => data ?? []);
 }
 
 export function useFloorPlan({ planSvgUrl }: Schemas['Floor']): UseQueryResult<string> {

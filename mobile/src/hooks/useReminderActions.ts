@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { callApi } from '@/services/apiClient';
 import type { ReminderData } from '@/services/device/pushService';
 
-import { showSavedBooking } from './useBookingMutations';
+import { showSavedBooking, useExtendBooking } from './useBookingMutations';
 
 interface ReminderActions {
   extend: (reminder: ReminderData) => void;
@@ -14,20 +14,14 @@ interface ReminderActions {
 /** The writes that a reminder offers. They need no cached booking, so they work right after a cold start. */
 export function useReminderActions(): ReminderActions {
   const { t } = useTranslation();
-  const extension = useMutation({
-    mutationFn: ({ bookingId, deadline }: ReminderData) =>
-      callApi((api) =>
-        api.POST('/bookings/{bookingId}/extend', {
-          params: { path: { bookingId } },
-          body: { currentEnd: deadline },
-        }),
-      ),
-    onSuccess: (booking) => showSavedBooking(booking, t('booking.extend.done')),
-  });
+  const extension = useExtendBooking();
   const checkIn = useMutation({
     mutationFn: (bookingId: string) =>
       callApi((api) => api.POST('/bookings/{bookingId}/checkin', { params: { path: { bookingId } } })),
     onSuccess: (booking) => showSavedBooking(booking, t('booking.checkIn.done')),
   });
-  return { extend: extension.mutate, checkIn: checkIn.mutate };
+  return {
+    extend: ({ bookingId, deadline }) => extension.mutate({ bookingId, currentEnd: deadline }),
+    checkIn: checkIn.mutate,
+  };
 }

@@ -6,6 +6,7 @@ import {
   getLaterInstant,
   getLocalDate,
   getMinutesBetween,
+  isBefore,
   toInstant,
   type Instant,
 } from './buildingTime';
@@ -34,6 +35,11 @@ export function getRequestPeriod(space: Schemas['SpaceSummary'], times: RequestT
   const start = times.start ?? toInstant(times.date ?? '', '00:00', space.timezone);
   const end = times.end ?? toInstant(getLocalDate(start, space.timezone), '23:59', space.timezone);
   return { space, start, end, arrivalAt: times.arrivalAt };
+}
+
+/** Whether a new booking for `period` starts now, so that it can be saved as checked in. */
+export function canCheckInAtOnce(period: BookingPeriod, now: Instant): boolean {
+  return period.space.type !== 'locker' && !isBefore(now, getExpectedArrival(period));
 }
 
 /** The request fields that the type of the space takes. */

@@ -7,6 +7,8 @@ export interface SpaceFilters {
   equipment: string[];
 }
 
+export const capacityOptions = [1, 2, 4, 6, 8, 12, 20];
+
 export const emptySpaceFilters: SpaceFilters = { type: null, minCapacity: 1, equipment: [] };
 
 export function matchesFilters(space: Schemas['Space'], filters: SpaceFilters): boolean {

@@ -5,6 +5,7 @@ import { LicenceGate } from '@/components/auth/LicenceGate';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
 import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useStickerLinks } from '@/components/scan/useStickerLinks';
+import { BlockedExtensionHost } from '@/components/suggestions/BlockedExtensionHost';
 import { useEventSocket } from '@/hooks/useEventSocket';
 import { useLanguageSync } from '@/hooks/useUpdateMe';
 
@@ -19,6 +20,7 @@ function LicensedStack(): ReactElement {
     <>
       <Stack screenOptions={useStackOptions()} />
       <NotificationHost />
+      <BlockedExtensionHost />
     </>
   );
 }

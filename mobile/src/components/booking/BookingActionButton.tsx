@@ -53,14 +53,14 @@ function RunningLateButton({ booking, ...buttonProps }: ActionProps): ReactEleme
 
 function ExtendButton({ booking, ...buttonProps }: ActionProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending } = useExtendBooking(booking);
+  const { mutate, isPending } = useExtendBooking();
   return (
     <Button
       {...buttonProps}
       label={t('booking.extend.action')}
       icon={Timer}
       isLoading={isPending}
-      onPress={() => mutate(booking.end)}
+      onPress={() => mutate({ bookingId: booking.id, currentEnd: booking.end })}
     />
   );
 }

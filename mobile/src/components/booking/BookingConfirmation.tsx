@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DraftExtras } from '@/components/extras/DraftExtras';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useRoomRepeat } from '@/components/series/useRoomRepeat';
+import { ConflictSheet } from '@/components/suggestions/ConflictSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { DraftVisitors } from '@/components/visitors/DraftVisitors';
@@ -19,13 +21,13 @@ import { BookingFormSheet } from './BookingFormSheet';
 import { BookingSummary } from './BookingSummary';
 import { completeBooking } from './completeBooking';
 import { ConfirmButtons } from './ConfirmButtons';
-import { ConflictSheet } from './ConflictSheet';
 import { SecondDeskNotice } from './SecondDeskNotice';
 
 export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactElement {
   const { t } = useTranslation();
   const createBooking = useCreateBooking(['booking_conflict']);
   const [isEditing, setIsEditing] = useState(false);
+  const repeat = useRoomRepeat(draft);
   const { space, request } = draft;
   const period = getRequestPeriod(space, request);
 
@@ -33,21 +35,26 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
     createBooking.mutate(body, { onSuccess: completeBooking });
   }
 
+  if (repeat.resultScreen) return repeat.resultScreen;
+
   return (
     <Screen
       header={<ScreenHeader title={t('booking.confirm.title')} />}
       footer={
-        <ConfirmButtons
-          period={period}
-          isSaving={createBooking.isPending}
-          onConfirm={(options) => saveBooking({ ...request, ...options })}
-        />
+        repeat.submitButton ?? (
+          <ConfirmButtons
+            period={period}
+            isSaving={createBooking.isPending}
+            onConfirm={(options) => saveBooking({ ...request, ...options })}
+          />
+        )
       }
     >
       <Text variant="title" role="heading">
         {getBookingTitle({ space, title: request.title })}
       </Text>
       <BookingSummary period={period} onPressTime={() => setIsEditing(true)} />
+      {repeat.section}
       {space.type === 'room' && <DraftExtras draft={draft} />}
       <DraftVisitors draft={draft} />
       <SecondDeskNotice period={period} />
@@ -69,9 +76,13 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
         isOpen={hasErrorCode(createBooking.error, 'booking_conflict')}
         onClose={createBooking.reset}
         draft={draft}
-        onSubmit={(changedDraft) => {
+        onSubmit={(changedDraft, options) => {
           setBookingDraft(changedDraft);
-          saveBooking(changedDraft.request);
+          saveBooking({ ...changedDraft.request, ...options });
+        }}
+        onEditTime={() => {
+          createBooking.reset();
+          setIsEditing(true);
         }}
       />
     </Screen>

@@ -1,9 +1,11 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BookingExtras } from '@/components/extras/BookingExtras';
 import { LockerPrompt } from '@/components/lockers/LockerPrompt';
 import { showBookingOnMap } from '@/components/map/mapNavigation';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { BookingVisitors } from '@/components/visitors/BookingVisitors';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
@@ -34,6 +36,7 @@ export function BookingDetail({ booking }: { booking: Schemas['Booking'] }): Rea
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       <BookingSummary period={booking} onPressSpace={() => showBookingOnMap(booking)} />
+      {booking.seriesId ? <Notice icon={Repeat} message={textContext.t('series.partOfSeries')} /> : null}
       {booking.space.type === 'room' && <BookingExtras booking={booking} />}
       <BookingVisitors booking={booking} />
       <LockerPrompt booking={booking} />

@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/components/navigation/ScreenHeader';
+import { CancelScopeChoice, type CancelScope } from '@/components/series/CancelScopeChoice';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useCancelBooking } from '@/hooks/useBookingMutations';
+import { useCancelFollowingBookings } from '@/hooks/useBookingSeries';
 import { useNow } from '@/hooks/useNow';
 import { isActiveBooking } from '@/lib/bookingStatus';
 import type { Schemas } from '@/types/api';
@@ -14,7 +16,9 @@ import type { Schemas } from '@/types/api';
 export function CancelBookingButton({ booking }: { booking: Schemas['Booking'] }): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const { mutate, isPending } = useCancelBooking(booking);
+  const cancellations = { single: useCancelBooking(booking), following: useCancelFollowingBookings(booking) };
+  const [scope, setScope] = useState<CancelScope>('single');
+  const { mutate, isPending } = cancellations[scope];
   const [isConfirming, setIsConfirming] = useState(false);
   if (!isActiveBooking(booking, now)) return null;
 
@@ -37,7 +41,9 @@ export function CancelBookingButton({ booking }: { booking: Schemas['Booking'] }
         cancelLabel={t('booking.cancel.keep')}
         isLoading={isPending}
         onConfirm={() => mutate(undefined, { onSuccess: navigateBack })}
-      />
+      >
+        {booking.seriesId ? <CancelScopeChoice value={scope} onSelect={setScope} /> : null}
+      </ConfirmSheet>
     </>
   );
 }

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useNow } from '@/hooks/useNow';
-import type { BookingPeriod } from '@/lib/bookingRequest';
-import { getExpectedArrival } from '@/lib/bookingStatus';
-import { isBefore } from '@/lib/buildingTime';
+import { canCheckInAtOnce, type BookingPeriod } from '@/lib/bookingRequest';
 
 interface ConfirmButtonsProps {
   period: BookingPeriod;
@@ -17,8 +15,7 @@ interface ConfirmButtonsProps {
 /** Offers to check in at once if `period` starts now, so that a space in use is not released. */
 export function ConfirmButtons({ period, isSaving, onConfirm }: ConfirmButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
-  const canCheckIn = period.space.type !== 'locker' && !isBefore(now, getExpectedArrival(period));
+  const canCheckIn = canCheckInAtOnce(period, useNow());
 
   return (
     <>

@@ -25,6 +25,7 @@ import { FeaturedBookingCard } from './FeaturedBookingCard';
 import { Greeting } from './Greeting';
 import { NoBookings } from './NoBookings';
 import { QuickActions } from './QuickActions';
+import { useWeekPlanShortcut } from './useBookingShortcuts';
 
 export function Dashboard(): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function Dashboard(): ReactElement {
   const query = useBookings();
   const refreshControl = useRefreshControl(query.refetch);
   const bottomInset = useContentBottomInset();
+  const weekPlanShortcut = useWeekPlanShortcut();
 
   const today = getLocalDate(now, timeZone);
   const bookings = removePastDays(query.data ?? [], now);
@@ -64,7 +66,10 @@ export function Dashboard(): ReactElement {
       }
       renderSectionHeader={({ section }) => (
         <View className="pt-1">
-          <SectionHeader title={formatDay(section.date, now, longDateOptions)} />
+          <SectionHeader
+            title={formatDay(section.date, now, longDateOptions)}
+            action={section.date === today ? weekPlanShortcut : undefined}
+          />
           {section.data.length === 0 && (
             <Card className="p-4">
               <Text tone="secondary">

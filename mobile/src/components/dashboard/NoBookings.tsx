@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-import { useBookingShortcuts } from './useBookingShortcuts';
+import { useBookingShortcuts, useWeekPlanShortcut } from './useBookingShortcuts';
 
 export function NoBookings(): ReactElement {
   const { t } = useTranslation();
   const shortcuts = useBookingShortcuts();
+  const weekPlanShortcut = useWeekPlanShortcut();
   return (
     <EmptyState title={t('dashboard.emptyTitle')} message={t('dashboard.emptyMessage')}>
       <View className="flex-row flex-wrap gap-2.5">
@@ -22,6 +23,7 @@ export function NoBookings(): ReactElement {
           />
         ))}
       </View>
+      {weekPlanShortcut && <Button {...weekPlanShortcut} variant="text" size="medium" />}
     </EmptyState>
   );
 }

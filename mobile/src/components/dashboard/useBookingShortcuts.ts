@@ -1,14 +1,24 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
-import { showSpaceTypeOnMap } from '@/components/map/mapNavigation';
+import { openQuickBooking, openWeekPlanner } from '@/components/suggestions/suggestionNavigation';
 import { useLicences } from '@/hooks/useMe';
 
 export interface Shortcut {
   label: string;
   icon: LucideIcon;
   onPress: () => void;
+}
+
+/** Undefined without a desk licence. */
+export function useWeekPlanShortcut(): Shortcut | undefined {
+  const { t } = useTranslation();
+  const { canBookDesks } = useLicences();
+  return canBookDesks
+    ? { label: t('weekPlan.title'), icon: CalendarDays, onPress: openWeekPlanner }
+    : undefined;
 }
 
 /** "Book room" and "Book desk", as far as the organisation's licences allow. */
@@ -18,6 +28,6 @@ export function useBookingShortcuts(): Shortcut[] {
   return (['room', 'desk'] as const).filter(canBook).map((type) => ({
     label: t(type === 'room' ? 'dashboard.bookRoom' : 'dashboard.bookDesk'),
     icon: spaceTypeIcons[type],
-    onPress: () => showSpaceTypeOnMap(type),
+    onPress: () => openQuickBooking(type),
   }));
 }

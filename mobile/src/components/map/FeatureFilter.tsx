@@ -3,17 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatEquipment, getEquipmentIcon } from '@/components/space/equipment';
+import { EquipmentChips } from '@/components/space/EquipmentChips';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { emptySpaceFilters, listEquipment, matchesFilters } from '@/lib/spaceFilters';
+import { capacityOptions, emptySpaceFilters, listEquipment, matchesFilters } from '@/lib/spaceFilters';
 import { updateMapFilters, useMapStore } from '@/stores/mapStore';
 import type { Schemas } from '@/types/api';
-
-const capacityOptions = [1, 2, 4, 6, 8, 12, 20];
 
 /** Filters by seats and equipment. It offers what the floor's `spaces` of the selected type have. */
 export function FeatureFilter({ spaces }: { spaces: Schemas['Space'][] }): ReactElement | null {
@@ -29,11 +27,6 @@ export function FeatureFilter({ spaces }: { spaces: Schemas['Space'][] }): React
   const activeCount = equipment.length + (minCapacity > 1 ? 1 : 0);
   const matchCount = spaces.filter((space) => matchesFilters(space, filters)).length;
   if (maxCapacity === 1 && equipmentOptions.length === 0) return null;
-
-  function toggleEquipment(item: string): void {
-    const otherItems = equipment.filter((other) => other !== item);
-    updateMapFilters({ equipment: equipment.includes(item) ? otherItems : [...equipment, item] });
-  }
 
   return (
     <>
@@ -67,15 +60,11 @@ export function FeatureFilter({ spaces }: { spaces: Schemas['Space'][] }): React
           <View>
             <SectionHeader title={t('map.filters.equipment')} />
             <ChipRow isWrapping>
-              {equipmentOptions.map((item) => (
-                <Chip
-                  key={item}
-                  icon={getEquipmentIcon(item)}
-                  label={formatEquipment(item, t)}
-                  isSelected={equipment.includes(item)}
-                  onPress={() => toggleEquipment(item)}
-                />
-              ))}
+              <EquipmentChips
+                options={equipmentOptions}
+                value={equipment}
+                onChange={(items) => updateMapFilters({ equipment: items })}
+              />
             </ChipRow>
           </View>
         )}

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { showSpaceOnMap } from '@/components/map/mapNavigation';
+import { openNearbyDeskBooking } from '@/components/suggestions/suggestionNavigation';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
+import { useLicences } from '@/hooks/useMe';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
@@ -22,12 +24,18 @@ function LocatedColleagueRow({ name, location }: LocatedColleagueRowProps): Reac
   const { t } = useTranslation();
   const { formatTime, formatZone } = useTimeFormatter(location.timezone);
   const { spaceId, floorId, buildingId, arrivesAt, endedAt } = location;
+  const { canBookDesks } = useLicences();
   const shownTime = arrivesAt ?? endedAt;
   const isInOtherBuilding = useCurrentBuilding()?.id !== buildingId;
 
   function showLocationOnMap(): void {
     Keyboard.dismiss();
     showSpaceOnMap({ id: spaceId, floorId, buildingId });
+  }
+
+  function bookDeskNearby(): void {
+    Keyboard.dismiss();
+    openNearbyDeskBooking(name, location);
   }
 
   return (
@@ -42,14 +50,25 @@ function LocatedColleagueRow({ name, location }: LocatedColleagueRowProps): Reac
         endedAt && t('people.leftAt', { time: formatTime(endedAt) }),
         shownTime && formatZone(shownTime),
       )}
-      trailing={
-        <Button
-          variant="tinted"
-          size="small"
-          label={t('common.showOnMap')}
-          accessibilityLabel={t('people.showOnMap', { name })}
-          onPress={showLocationOnMap}
-        />
+      footer={
+        <>
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('common.showOnMap')}
+            accessibilityLabel={t('people.showOnMap', { name })}
+            onPress={showLocationOnMap}
+          />
+          {canBookDesks && !endedAt && (
+            <Button
+              variant="neutral"
+              size="small"
+              label={t('suggestions.desk.bookNearby')}
+              accessibilityLabel={`${t('suggestions.desk.bookNearby')}: ${name}`}
+              onPress={bookDeskNearby}
+            />
+          )}
+        </>
       }
     />
   );

@@ -6,7 +6,7 @@ import { addDays, getLocalDate, type LocalDate } from '@/lib/buildingTime';
 
 import { PickerField, type PickerFieldOptions } from './PickerField';
 
-const bookingHorizonDays = 365;
+export const bookingHorizonDays = 365;
 
 interface DateFieldProps extends PickerFieldOptions {
   /** The building's time zone, which determines today's date. */

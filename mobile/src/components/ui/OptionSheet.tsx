@@ -15,14 +15,41 @@ export interface Option<Value> {
   icon?: LucideIcon;
 }
 
-interface OptionSheetProps<Value> {
+interface OptionListProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onSelect: (value: Value) => void;
+}
+
+interface OptionSheetProps<Value> extends OptionListProps<Value> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
   subtitle?: string;
-  options: readonly Option<Value>[];
-  value: Value | undefined;
-  onSelect: (value: Value) => void;
+}
+
+export function OptionList<Value>({ options, value, onSelect }: OptionListProps<Value>): ReactElement {
+  function selectOption(option: Option<Value>): void {
+    playSelectionHaptic();
+    onSelect(option.value);
+  }
+
+  return (
+    <ListGroup>
+      {options.map((option) => (
+        <ListRow
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          title={option.label}
+          subtitle={option.description}
+          icon={option.icon}
+          trailing={<SelectionMark isSelected={option.value === value} />}
+          onPress={() => selectOption(option)}
+        />
+      ))}
+    </ListGroup>
+  );
 }
 
 /** A single choice. Selecting an option closes the sheet. */
@@ -32,28 +59,14 @@ export function OptionSheet<Value>({
   onSelect,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
-  function selectOption(option: Option<Value>): void {
-    playSelectionHaptic();
+  function selectValue(selectedValue: Value): void {
     sheetProps.onClose();
-    onSelect(option.value);
+    onSelect(selectedValue);
   }
 
   return (
     <Sheet {...sheetProps}>
-      <ListGroup>
-        {options.map((option) => (
-          <ListRow
-            key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
-            title={option.label}
-            subtitle={option.description}
-            icon={option.icon}
-            trailing={<SelectionMark isSelected={option.value === value} />}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </ListGroup>
+      <OptionList options={options} value={value} onSelect={selectValue} />
     </Sheet>
   );
 }

@@ -32,10 +32,6 @@ export const booking: Translations['booking'] = {
     saved: '{{name}} ist gebucht',
     savedAndCheckedIn: '{{name}} ist gebucht und du bist eingecheckt',
   },
-  conflict: {
-    message: 'Deine übrigen Angaben bleiben erhalten.',
-    submit: '{{name}} buchen',
-  },
   edit: {
     title: 'Buchung ändern',
     saved: 'Buchung geändert',

@@ -29,10 +29,6 @@ export const booking = {
     saved: '{{name}} is booked',
     savedAndCheckedIn: '{{name}} is booked and you’re checked in',
   },
-  conflict: {
-    message: 'Everything else you’ve entered is kept.',
-    submit: 'Book {{name}}',
-  },
   edit: {
     title: 'Edit booking',
     saved: 'Booking updated',

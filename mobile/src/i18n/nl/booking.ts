@@ -31,10 +31,6 @@ export const booking: Translations['booking'] = {
     saved: '{{name}} is geboekt',
     savedAndCheckedIn: '{{name}} is geboekt en je bent ingecheckt',
   },
-  conflict: {
-    message: 'Wat je verder hebt ingevuld, blijft bewaard.',
-    submit: '{{name}} boeken',
-  },
   edit: {
     title: 'Boeking wijzigen',
     saved: 'Boeking gewijzigd',

@@ -1,0 +1,25 @@
+import type { Translations } from '../translations';
+
+export const weekPlan: Translations['weekPlan'] = {
+  title: 'Woche planen',
+  previousWeek: 'Vorherige Woche',
+  nextWeek: 'Nächste Woche',
+  bestDesk: 'Bester Platz',
+  bestDeskDescription: 'Dein Favorit, dein üblicher Platz oder der nächste dazu',
+  notInOffice: 'Nicht im Büro',
+  freeCount_one: '{{count}} Platz frei',
+  freeCount_other: '{{count}} Plätze frei',
+  alreadyBooked: 'Schon gebucht',
+  willBeCancelled: 'Wird storniert',
+  noDesk: 'Kein Platz frei',
+  willBeSkipped: 'Dieser Tag ist nicht buchbar',
+  insteadOf: '{{name}} ist belegt',
+  followingWeeks: 'Folgende Wochen',
+  tickDays: 'Wähle deine Bürotage',
+  book_one: '{{count}} Tag buchen',
+  book_other: '{{count}} Tage buchen',
+  bookAndCancel_one: '{{count}} Tag buchen, {{cancelCount}} stornieren',
+  bookAndCancel_other: '{{count}} Tage buchen, {{cancelCount}} stornieren',
+  cancel_one: '{{count}} Tag stornieren',
+  cancel_other: '{{count}} Tage stornieren',
+};

@@ -1,0 +1,33 @@
+export const series = {
+  repeat: 'Repeat',
+  once: 'Doesn’t repeat',
+  weekly: 'Weekly for {{weekCount}} weeks',
+  partOfSeries: 'Part of a weekly series',
+  taken: 'Already taken',
+  replacement: 'Other desk',
+  skipped: 'Left out',
+  freeOnAllDates_one: '{{name}} is free on that date.',
+  freeOnAllDates_other: '{{name}} is free on all {{count}} dates.',
+  freeOnOtherDates_one: '{{name}} is free on the other date.',
+  freeOnOtherDates_other: '{{name}} is free on the other {{count}} dates.',
+  submit_one: 'Book {{count}} date',
+  submit_other: 'Book {{count}} dates',
+  outcome: {
+    booked: 'Booked',
+    cancelled: 'Cancelled',
+    notBooked: 'Not booked',
+    notCancelled: 'Not cancelled',
+  },
+  summary: {
+    booked: '{{count}} booked',
+    cancelled: '{{count}} cancelled',
+    notBooked: '{{count}} not booked',
+    notCancelled: '{{count}} not cancelled',
+  },
+  cancel: {
+    single: 'Only this one',
+    following: 'This and the following',
+    done_one: '{{count}} booking cancelled',
+    done_other: '{{count}} bookings cancelled',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translations } from '../translations';
+
+export const weekPlan: Translations['weekPlan'] = {
+  title: 'Mijn week plannen',
+  previousWeek: 'Vorige week',
+  nextWeek: 'Volgende week',
+  bestDesk: 'Beste bureau',
+  bestDeskDescription: 'Je favoriet, je vaste bureau of het bureau ernaast',
+  notInOffice: 'Niet op kantoor',
+  freeCount_one: '{{count}} bureau vrij',
+  freeCount_other: '{{count}} bureaus vrij',
+  alreadyBooked: 'Al geboekt',
+  willBeCancelled: 'Wordt geannuleerd',
+  noDesk: 'Geen bureau vrij',
+  willBeSkipped: 'Deze dag kun je niet boeken',
+  insteadOf: '{{name}} is bezet',
+  followingWeeks: 'Volgende weken',
+  tickDays: 'Vink je kantoordagen aan',
+  book_one: '{{count}} dag boeken',
+  book_other: '{{count}} dagen boeken',
+  bookAndCancel_one: '{{count}} dag boeken, {{cancelCount}} annuleren',
+  bookAndCancel_other: '{{count}} dagen boeken, {{cancelCount}} annuleren',
+  cancel_one: '{{count}} dag annuleren',
+  cancel_other: '{{count}} dagen annuleren',
+};
