@@ -101,6 +101,14 @@ func TestEraseUser_KeepsDataOfColleagues(t *testing.T) {
 	assert.Len(t, fixture.DeliverMail(), 1)
 }
 
+func TestEraseUser_KeepsPhotosOfSpaces(t *testing.T) {
+	fixture := newFixtureWithPersonalData(t)
+
+	require.NoError(t, eraseEmployee(t, fixture))
+
+	assert.Equal(t, 1, fixture.CountRows("photos"))
+}
+
 func TestEraseUser_RefusesHostOfVisitorOnSite(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	fixture.SetVisitorStatus(fixture.InviteVisitor(fixture.Employee, "08:30").ID, model.VisitorArrived)

@@ -29,6 +29,7 @@ func newFixtureWithPersonalData(t *testing.T) *apptest.Fixture {
 	fixture := apptest.NewFixture(t, apptest.AppEnvironment)
 	user, room := fixture.GetUser(fixture.Employee), fixture.CreateRoom()
 
+	fixture.AddPhoto(fixture.Employee, room)
 	client := fixture.SignInWithPushToken(fixture.Employee, pushToken)
 	client.AddPasskey(passkeyName, &fake.Authenticator{})
 	require.Equal(t, http.StatusNoContent, client.Send(http.MethodPut, "/spaces/"+room.ID+"/favourite", nil).Code)
