@@ -1,9 +1,11 @@
 import { NativeModules, Platform } from 'react-native';
 
+import type * as passkeysModule from './passkeys';
+
 const nativePasskey = { create: jest.fn(), get: jest.fn() };
 NativeModules.Passkey = nativePasskey;
 // The library reads its native module when it loads.
-const { createPasskeys } = jest.requireActual<typeof import('./passkeys')>('./passkeys');
+const { createPasskeys } = jest.requireActual<typeof passkeysModule>('./passkeys');
 
 const serverUrl = 'https://alcove.example.org';
 const options = { challenge: 'Y2hhbGxlbmdl', rpId: 'alcove.example.org' };
