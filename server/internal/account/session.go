@@ -60,26 +60,30 @@ func (service *Service) Authenticate(ctx context.Context, token string) (model.A
 		return model.Actor{}, err
 	}
 	now := service.clock.Now()
-	var row sessionRow
-	err = service.db.Read(ctx).Raw(`
+	db := service.db.Read(ctx)
+	query := db.Raw(`
 		SELECT sessions.last_used_at, sessions.user_id, users.role, organisations.id,
 		       organisations.licence_room, organisations.licence_desk, organisations.licence_expires
 		FROM sessions
 		JOIN users ON users.id = sessions.user_id
 		JOIN organisations ON organisations.id = users.organisation_id
 		WHERE sessions.id = ? AND NOT sessions.revoked AND sessions.last_used_at > ? AND users.active`,
-		sessionID, now.Add(-sessionIdleTimeout)).Find(&row).Error
+		sessionID, now.Add(-sessionIdleTimeout))
+	rows, err := database.ScanRows(query, func(row *sessionRow) []any {
+		return []any{&row.LastUsedAt, &row.UserID, &row.Role, &row.ID, &row.LicenceRoom, &row.LicenceDesk, &row.LicenceExpires}
+	})
 	if err != nil {
 		return model.Actor{}, err
 	}
-	if row.UserID == "" {
+	if len(rows) == 0 {
 		return model.Actor{}, apperror.Unauthenticated.Errorf("session has ended")
 	}
+	row := rows[0]
 	if now.Sub(row.LastUsedAt) > lastUsePrecision {
 		service.recordSessionUse(ctx, sessionID, now)
 	}
 
-	licences, err := GetActiveLicences(service.db.Read(ctx), row.Organisation, now)
+	licences, err := GetActiveLicences(db, row.Organisation, now)
 	return model.Actor{
 		OrganisationID: row.ID, UserID: row.UserID, SessionID: sessionID, Role: row.Role, Licences: licences,
 	}, err

@@ -6,12 +6,17 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/database"
 	"alcove/server/internal/extra"
 	"alcove/server/internal/model"
 	"alcove/server/internal/visitor"
 )
 
 // The attachments of a booking are the rows that follow it when it is created, moved, replaced or cancelled.
+
+// hasAttachmentsCondition spares most bookings the queries of loadAttachments.
+const hasAttachmentsCondition = `(EXISTS (SELECT 1 FROM visitors WHERE booking_id = bookings.id)
+	OR EXISTS (SELECT 1 FROM extra_orders WHERE booking_id = bookings.id))`
 
 // AddVisitor invites a visitor to an active room booking of actor.
 func (service *Service) AddVisitor(ctx context.Context, actor model.Actor, bookingID string, input visitor.Input) (model.Visitor, error) {
@@ -58,29 +63,32 @@ func (service *Service) cancelAttachments(tx *gorm.DB, booking model.Booking) er
 }
 
 // loadAttachments sets the attachments of each of bookings, with a fixed number of queries.
-func loadAttachments(db *gorm.DB, bookings []model.Booking, now time.Time) error {
-	var roomBookingIDs []string
-	for _, booking := range bookings {
-		if booking.Space.Type == model.SpaceRoom {
-			roomBookingIDs = append(roomBookingIDs, booking.ID)
-		}
-	}
-	if len(roomBookingIDs) == 0 {
+func loadAttachments(db *gorm.DB, bookings []*model.Booking, now time.Time) error {
+	if len(bookings) == 0 {
 		return nil
 	}
-	orders, err := extra.ListBookingOrders(db, roomBookingIDs, now)
+	bookingIDs := make([]string, len(bookings))
+	for index, booking := range bookings {
+		bookingIDs[index] = booking.ID
+	}
+	orders, err := extra.ListBookingOrders(db, bookingIDs, now)
 	if err != nil {
 		return err
 	}
-	visitors, err := visitor.ListBookingVisitors(db, roomBookingIDs, now)
-	for index, booking := range bookings {
-		bookings[index].Extras, bookings[index].Visitors = orders[booking.ID], visitors[booking.ID]
+	visitors, err := visitor.ListBookingVisitors(db, bookingIDs, now)
+	for _, booking := range bookings {
+		booking.Extras, booking.Visitors = orders[booking.ID], visitors[booking.ID]
 	}
 	return err
 }
 
 func withAttachments(db *gorm.DB, booking model.Booking, now time.Time) (model.Booking, error) {
-	bookings := []model.Booking{booking}
-	err := loadAttachments(db, bookings, now)
-	return bookings[0], err
+	if booking.Space.Type != model.SpaceRoom {
+		return booking, nil
+	}
+	hasAttachments, err := database.HasRows(db.Table("bookings").Where("id = ? AND "+hasAttachmentsCondition, booking.ID))
+	if err == nil && hasAttachments {
+		err = loadAttachments(db, []*model.Booking{&booking}, now)
+	}
+	return booking, err
 }

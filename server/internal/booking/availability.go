@@ -6,6 +6,7 @@ import (
 
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/building"
+	"alcove/server/internal/database"
 	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
@@ -40,15 +41,18 @@ func (service *Service) ListBusyIntervals(ctx context.Context, actor model.Actor
 			formatTime(end), formatTime(start), maxAvailabilityDays)
 	}
 	db := service.db.Read(ctx)
-	if _, err := building.GetFloor(db, actor, floorID); err != nil {
-		return nil, err
-	}
-	var intervals []BusyInterval
-	err := db.Table("bookings").
-		Select("space_id, starts_at, ends_at, user_id IS ? AS is_own_booking", actor.UserID).
-		Where("floor_id = ?", floorID).
+	query := db.Table("bookings").
+		Select("space_id, starts_at, ends_at, user_id IS ?", actor.UserID).
+		Where("floor_id = (SELECT id FROM floors WHERE id = ? AND organisation_id = ?)", floorID, actor.OrganisationID).
 		Scopes(model.FilterBlockingBookings(start, end, service.clock.Now())).
-		Order("starts_at").Find(&intervals).Error
+		Order("starts_at")
+	intervals, err := database.ScanRows(query, func(row *BusyInterval) []any {
+		return []any{&row.SpaceID, &row.StartsAt, &row.EndsAt, &row.IsOwnBooking}
+	})
+	if err == nil && len(intervals) == 0 {
+		// An unknown floor has no intervals either.
+		_, err = building.GetFloor(db, actor, floorID)
+	}
 	return intervals, err
 }
 

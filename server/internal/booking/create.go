@@ -47,7 +47,7 @@ func (service *Service) createBooking(tx *gorm.DB, actor model.Actor, input Crea
 	if err != nil {
 		return model.Booking{}, err
 	}
-	if previous, isRetry, err := findPreviousResult(tx, actor, input.IdempotencyKey, checksum); isRetry || err != nil {
+	if previous, isRetry, err := findPreviousResult(tx, actor, input.IdempotencyKey, checksum, now); isRetry || err != nil {
 		return previous, err
 	}
 
@@ -143,21 +143,20 @@ func (service *Service) replaceReleasedBooking(tx *gorm.DB, actor model.Actor, r
 	return service.saveBooking(tx, &released)
 }
 
-func findPreviousResult(db *gorm.DB, actor model.Actor, idempotencyKey, checksum string) (model.Booking, bool, error) {
+func findPreviousResult(db *gorm.DB, actor model.Actor, idempotencyKey, checksum string, now time.Time) (model.Booking, bool, error) {
 	if idempotencyKey == "" {
 		return model.Booking{}, false, nil
 	}
 	var previous model.Booking
 	// SQLite uses the partial index only when the query repeats its condition.
-	err := joinSpace(db).
-		Where("bookings.user_id = ? AND bookings.idempotency_key = ? AND bookings.idempotency_key <> ''",
-			actor.UserID, idempotencyKey).
-		Find(&previous).Error
+	err := db.Raw("SELECT id, request_checksum FROM bookings WHERE user_id = ? AND idempotency_key = ? AND idempotency_key <> ''",
+		actor.UserID, idempotencyKey).Find(&previous).Error
 	if err != nil || previous.ID == "" {
 		return model.Booking{}, false, err
 	}
 	if previous.RequestChecksum != checksum {
 		return model.Booking{}, false, ErrIdempotencyKeyReused.Errorf("Idempotency-Key was used with a different request body")
 	}
-	return previous, true, nil
+	previous, err = GetOwnBooking(db, actor, previous.ID, now)
+	return previous, true, err
 }

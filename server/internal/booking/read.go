@@ -2,13 +2,11 @@ package booking
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"gorm.io/gorm"
 
 	"alcove/server/internal/database"
-	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
@@ -20,25 +18,6 @@ func (service *Service) GetBooking(ctx context.Context, actor model.Actor, booki
 		return model.Booking{}, err
 	}
 	return withAttachments(db, booking, now)
-}
-
-// ListBookings returns the bookings of actor from today on, by start, without cancelled and
-// replaced ones and those of unlicensed types.
-func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]model.Booking, error) {
-	now := service.clock.Now()
-	// Today depends on the building, so the query bounds it for every time zone.
-	bookings, err := findBookings(joinSpace(service.db.Read(ctx)).
-		Where("bookings.user_id = ? AND bookings.starts_at > ? AND bookings.status <> 'cancelled' AND NOT bookings.replaced",
-			actor.UserID, now.Add(-2*model.MaxBookingLength)).
-		Order("bookings.starts_at"), now)
-	if err != nil {
-		return nil, err
-	}
-	bookings = slices.DeleteFunc(bookings, func(booking model.Booking) bool {
-		today := localtime.GetDayOf(now, booking.Space.Location())
-		return !booking.EndsAt.After(today.Start()) || actor.Licences.RequireSpaceType(booking.Space.Type) != nil
-	})
-	return bookings, loadAttachments(service.db.Read(ctx), bookings, now)
 }
 
 // GetOwnBooking returns a booking of actor with its space and its effective status at now.

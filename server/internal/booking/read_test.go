@@ -7,6 +7,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"alcove/server/internal/apptest"
+	"alcove/server/internal/model"
+	"alcove/server/internal/visitor"
 )
 
 func listOwnBookingIDs(t *testing.T, fixture *apptest.Fixture) []string {
@@ -70,4 +72,17 @@ func TestListBookings_OmitsUnlicensedType(t *testing.T) {
 	fixture.Employee.Licences.Desk = false
 
 	assert.Empty(t, listOwnBookingIDs(t, fixture))
+}
+
+func TestListBookings_MatchesGetBooking(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	input := fixture.NewRoomInput(fixture.CreateRoom(), "08:00", "09:00")
+	input.Title, input.CheckIn, input.Visitors = "Planning", true, []visitor.Input{{Contact: model.Contact{Name: "Jonas Berg"}}}
+	meeting := fixture.CreateBooking(fixture.Employee, input)
+	desk := fixture.BookDay(fixture.Employee, fixture.CreateDesk(), "2027-02-10")
+
+	actual, err := fixture.Bookings.ListBookings(t.Context(), fixture.Employee)
+
+	require.NoError(t, err)
+	assert.Equal(t, []model.Booking{fixture.GetBooking(fixture.Employee, meeting.ID), fixture.GetBooking(fixture.Employee, desk.ID)}, actual)
 }

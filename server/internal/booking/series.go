@@ -42,9 +42,10 @@ type SeriesResult struct {
 }
 
 type occurrence struct {
-	SeriesResult
-	input CreateInput
-	space model.SpaceSummary
+	day        localtime.Day
+	input      CreateInput
+	space      model.SpaceSummary
+	hasOwnDesk bool
 }
 
 // CreateSeries makes every booking of input that the rules allow, and reports each date.
@@ -74,8 +75,9 @@ func (service *Service) CreateSeries(ctx context.Context, actor model.Actor, inp
 
 // createOccurrence returns an error only for a fault of the whole request.
 func (service *Service) createOccurrence(tx *gorm.DB, actor model.Actor, occurrence occurrence, now time.Time) (SeriesResult, error) {
-	result := occurrence.SeriesResult
-	if result.Refusal != nil {
+	result := SeriesResult{Day: occurrence.day}
+	if occurrence.hasOwnDesk {
+		result.Refusal = &ErrDeskAlreadyBooked
 		return result, nil
 	}
 	err := database.RunInSavepoint(tx, func(tx *gorm.DB) error {
@@ -113,7 +115,7 @@ func planSeries(db *gorm.DB, actor model.Actor, input SeriesInput, now time.Time
 		}
 		occurrences = append(occurrences, repeated...)
 	}
-	slices.SortStableFunc(occurrences, func(first, second occurrence) int { return first.Day.Date().Compare(second.Day.Date()) })
+	slices.SortStableFunc(occurrences, func(first, second occurrence) int { return first.day.Date().Compare(second.day.Date()) })
 
 	for index := range occurrences {
 		if input.IdempotencyKey != "" {
@@ -150,9 +152,9 @@ func repeatWeekly(db *gorm.DB, actor model.Actor, item CreateInput, weekCount in
 	for weekIndex := range occurrences {
 		dayCount := 7 * weekIndex
 		occurrences[weekIndex] = occurrence{
-			SeriesResult: SeriesResult{Day: firstDay.AddDays(dayCount)},
-			input:        postponeInput(item, dayCount, space.Location()),
-			space:        space,
+			day:   firstDay.AddDays(dayCount),
+			input: postponeInput(item, dayCount, space.Location()),
+			space: space,
 		}
 	}
 	return occurrences, nil

@@ -13,7 +13,7 @@ import (
 // replaceTakenDesk points a desk occurrence at the nearest free desk, which is the requested
 // one when it is free. It refuses the occurrence when the user has a desk on that day.
 func replaceTakenDesk(db *gorm.DB, actor model.Actor, occurrence *occurrence, now time.Time) error {
-	day := occurrence.Day
+	day := occurrence.day
 	if occurrence.space.Type != model.SpaceDesk || !day.LastMinute().After(now) {
 		return nil
 	}
@@ -26,12 +26,8 @@ func replaceTakenDesk(db *gorm.DB, actor model.Actor, occurrence *occurrence, no
 		Joins("CROSS JOIN spaces ON spaces.id = bookings.space_id").
 		Where("bookings.user_id = ? AND spaces.type = ? AND bookings.status <> 'checkedOut'", actor.UserID, model.SpaceDesk).
 		Scopes(model.FilterBlockingBookings(start, day.End(), now)))
-	if err != nil {
+	if occurrence.hasOwnDesk = hasDesk; hasDesk || err != nil {
 		return err
-	}
-	if hasDesk {
-		occurrence.Refusal = &ErrDeskAlreadyBooked
-		return nil
 	}
 
 	result, err := suggestion.ListSuggestions(db, actor, suggestion.Query{

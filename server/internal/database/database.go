@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"net/url"
@@ -31,8 +32,10 @@ const (
 
 // DB is the open database.
 type DB struct {
-	reader *gorm.DB
-	writer *gorm.DB
+	readPool  *sql.DB
+	writePool *sql.DB
+	reader    *gorm.DB
+	writer    *writer
 }
 
 // Open opens or creates the database in dataDirectory and applies pending migrations.
@@ -45,55 +48,73 @@ func Open(dataDirectory string) (*DB, error) {
 		return nil, fmt.Errorf("resolve database path: %w", err)
 	}
 
-	writer, err := openPool(path, writerOptions, 1, &gorm.Config{})
-	if err != nil {
+	db := &DB{}
+	if db.writePool, err = openPool(path, writerOptions, 1); err != nil {
 		return nil, err
 	}
-	if err := migrate(writer); err != nil {
-		return nil, errors.Join(err, closePool(writer))
-	}
-	// Only the readers prepare statements: preparing needs a free connection, and the
-	// writer has none during a transaction.
-	reader, err := openPool(path, readerOptions, 2*runtime.GOMAXPROCS(0),
-		&gorm.Config{PrepareStmt: true, PrepareStmtMaxSize: maxPreparedStatementCount})
-	if err != nil {
-		return nil, errors.Join(err, closePool(writer))
-	}
-	return &DB{reader: reader, writer: writer}, nil
-}
-
-// Read returns a session on the read-only pool.
-func (db *DB) Read(ctx context.Context) *gorm.DB {
-	return db.reader.WithContext(ctx)
-}
-
-// Close closes every connection.
-func (db *DB) Close() error {
-	return errors.Join(closePool(db.reader), closePool(db.writer))
-}
-
-func openPool(path, options string, connectionCount int, config *gorm.Config) (*gorm.DB, error) {
-	config.Logger = logger.Discard // The default logger prints SQL values.
-	config.SkipDefaultTransaction = true
-
-	dsn := url.URL{Scheme: "file", Path: filepath.ToSlash(path), OmitHost: true, RawQuery: options}
-	pool, err := gorm.Open(sqlite.Open(dsn.String()), config)
-	if err != nil {
-		return nil, fmt.Errorf("open database %s: %w", path, err)
-	}
-	connections, err := pool.DB()
-	if err != nil {
+	if db.readPool, err = openPool(path, readerOptions, 2*runtime.GOMAXPROCS(0)); err != nil {
 		return nil, err
 	}
-	connections.SetMaxOpenConns(connectionCount)
-	connections.SetMaxIdleConns(connectionCount)
-	return pool, nil
+	if err := db.connect(); err != nil {
+		return nil, errors.Join(fmt.Errorf("open database %s: %w", path, err), db.Close())
+	}
+	return db, nil
 }
 
-func closePool(pool *gorm.DB) error {
-	connections, err := pool.DB()
+func (db *DB) connect() error {
+	// Migrations are scripts of several statements, which cannot be prepared.
+	migrator, err := openSession(db.writePool, false)
 	if err != nil {
 		return err
 	}
-	return connections.Close()
+	if err := migrate(migrator); err != nil {
+		return err
+	}
+	connection, err := db.writePool.Conn(context.Background())
+	if err != nil {
+		return err
+	}
+	db.writer = &writer{connection: connection}
+	if db.writer.session, err = openSession(connection, true); err != nil {
+		return err
+	}
+	db.reader, err = openSession(db.readPool, true)
+	return err
+}
+
+// Read returns a session on the read-only pool. Its queries run to their end even if ctx ends
+// first: watching ctx costs two goroutines a query, which is more than most queries.
+func (db *DB) Read(ctx context.Context) *gorm.DB {
+	return db.reader.WithContext(context.WithoutCancel(ctx))
+}
+
+// Close closes every connection, once a running write has ended.
+func (db *DB) Close() error {
+	readErr := db.readPool.Close()
+	if db.writer != nil {
+		// The only error is that the connection was closed before.
+		_ = db.writer.runOutsideTransaction(db.writer.connection.Close)
+	}
+	return errors.Join(readErr, db.writePool.Close())
+}
+
+func openPool(path, options string, connectionCount int) (*sql.DB, error) {
+	dsn := url.URL{Scheme: "file", Path: filepath.ToSlash(path), OmitHost: true, RawQuery: options}
+	pool, err := sql.Open(sqlite.DriverName, dsn.String())
+	if err != nil {
+		return nil, err
+	}
+	pool.SetMaxOpenConns(connectionCount)
+	pool.SetMaxIdleConns(connectionCount)
+	return pool, nil
+}
+
+func openSession(connections gorm.ConnPool, preparesStatements bool) (*gorm.DB, error) {
+	return gorm.Open(sqlite.New(sqlite.Config{Conn: connections}), &gorm.Config{
+		Logger:                 logger.Discard, // The default logger prints SQL values.
+		SkipDefaultTransaction: true,
+		DisableAutomaticPing:   true,
+		PrepareStmt:            preparesStatements,
+		PrepareStmtMaxSize:     maxPreparedStatementCount,
+	})
 }

@@ -6,17 +6,22 @@ import (
 	"gorm.io/gorm"
 )
 
-type afterCommitKey struct{}
+type writeStateKey struct{}
 
-// Write runs body in an immediate transaction on the single write connection, so write
-// transactions never interleave. An error from body rolls the transaction back.
+// writeState travels in the context of a tx.
+type writeState struct {
+	writer    *writer
+	callbacks []func()
+}
+
+// Write runs body atomically, and returns once its changes are on disk. Writes never interleave.
+// An error from body, or the end of ctx, discards the changes.
 func (db *DB) Write(ctx context.Context, body func(tx *gorm.DB) error) error {
-	var callbacks []func()
-	ctx = context.WithValue(ctx, afterCommitKey{}, &callbacks)
-	if err := db.writer.WithContext(ctx).Transaction(body); err != nil {
+	state := &writeState{writer: db.writer}
+	if err := db.writer.write(context.WithValue(ctx, writeStateKey{}, state), body); err != nil {
 		return err
 	}
-	for _, callback := range callbacks {
+	for _, callback := range state.callbacks {
 		callback()
 	}
 	return nil
@@ -25,22 +30,22 @@ func (db *DB) Write(ctx context.Context, body func(tx *gorm.DB) error) error {
 // AfterCommit runs callback once tx, which must come from Write, has committed.
 // A rollback discards the callback.
 func AfterCommit(tx *gorm.DB, callback func()) {
-	callbacks := getCallbacks(tx)
-	*callbacks = append(*callbacks, callback)
+	state := getWriteState(tx)
+	state.callbacks = append(state.callbacks, callback)
 }
 
 // RunInSavepoint runs body within tx. An error from body undoes only what body did, and
 // discards the callbacks that it registered.
 func RunInSavepoint(tx *gorm.DB, body func(tx *gorm.DB) error) error {
-	callbacks := getCallbacks(tx)
-	callbackCount := len(*callbacks)
-	err := tx.Transaction(body)
+	state := getWriteState(tx)
+	callbackCount := len(state.callbacks)
+	err := state.writer.runInSavepoint(tx, body)
 	if err != nil {
-		*callbacks = (*callbacks)[:callbackCount]
+		state.callbacks = state.callbacks[:callbackCount]
 	}
 	return err
 }
 
-func getCallbacks(tx *gorm.DB) *[]func() {
-	return tx.Statement.Context.Value(afterCommitKey{}).(*[]func())
+func getWriteState(tx *gorm.DB) *writeState {
+	return tx.Statement.Context.Value(writeStateKey{}).(*writeState)
 }

@@ -1,0 +1,65 @@
+package booking
+
+import (
+	"context"
+
+	"alcove/server/internal/database"
+	"alcove/server/internal/localtime"
+	"alcove/server/internal/model"
+)
+
+// listedBooking holds the columns of a booking that its owner is shown.
+type listedBooking struct {
+	model.Booking
+	hasAttachments bool
+}
+
+const selectOwnBookings = `
+	SELECT bookings.id, title, starts_at, ends_at, arrival_at, check_in_opens_at, check_in_closes_at, requires_check_in,
+	       status, checked_in_at, extension_count, source, calendar_event_id, series_id, version,
+	       space.id, space.type, space.name, space.capacity, space.bookable, coalesce(space.department_name, ''),
+	       space.floor_id, space.floor_name, space.building_id, space.building_name, space.timezone,
+	       space.type = 'room' AND ` + hasAttachmentsCondition + `
+	FROM bookings
+	JOIN space_summaries AS space ON space.id = bookings.space_id
+	WHERE user_id = ? AND starts_at > ? AND status <> 'cancelled' AND NOT replaced
+	ORDER BY starts_at`
+
+func listOwnBookingFields(row *listedBooking) []any {
+	space := &row.Space
+	return []any{
+		&row.ID, &row.Title, &row.StartsAt, &row.EndsAt, &row.ArrivalAt, &row.CheckInOpensAt, &row.CheckInClosesAt, &row.RequiresCheckIn,
+		&row.Status, &row.CheckedInAt, &row.ExtensionCount, &row.Source, &row.CalendarEventID, &row.SeriesID, &row.Version,
+		&space.ID, &space.Type, &space.Name, &space.Capacity, &space.Bookable, &space.DepartmentName,
+		&space.FloorID, &space.FloorName, &space.BuildingID, &space.BuildingName, &space.Timezone,
+		&row.hasAttachments,
+	}
+}
+
+// ListBookings returns the bookings of actor from today on, by start, without cancelled and
+// replaced ones and those of unlicensed types.
+func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]model.Booking, error) {
+	db, now := service.db.Read(ctx), service.clock.Now()
+	// Today depends on the building, so the query bounds it for every time zone.
+	rows, err := database.ScanRows(db.Raw(selectOwnBookings, actor.UserID, now.Add(-2*model.MaxBookingLength)), listOwnBookingFields)
+	if err != nil {
+		return nil, err
+	}
+
+	bookings := make([]model.Booking, 0, len(rows))
+	var bookingsToLoad []*model.Booking
+	for _, row := range rows {
+		today := localtime.GetDayOf(now, row.Space.Location())
+		if !row.EndsAt.After(today.Start()) || actor.Licences.RequireSpaceType(row.Space.Type) != nil {
+			continue
+		}
+		row.OrganisationID, row.UserID, row.FloorID, row.SpaceID = actor.OrganisationID, actor.UserID, row.Space.FloorID, row.Space.ID
+		row.Space.OrganisationID = actor.OrganisationID
+		row.Status = row.GetEffectiveStatus(now)
+		bookings = append(bookings, row.Booking)
+		if row.hasAttachments {
+			bookingsToLoad = append(bookingsToLoad, &bookings[len(bookings)-1])
+		}
+	}
+	return bookings, loadAttachments(db, bookingsToLoad, now)
+}
