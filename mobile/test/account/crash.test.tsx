@@ -6,6 +6,7 @@ import { pressButton } from '../booking/bookingSteps';
 import { injectFault } from '../network';
 import { users } from '../office';
 import { closeApp, renderApp, renderSignedInApp, server, services } from '../renderApp';
+import { shortenRequestTimeout } from '../requestTimeouts';
 import { findDashboard } from '../signInSteps';
 
 const errorMessage = `no passkey for ${users.employee.email}`;
@@ -68,6 +69,7 @@ describe('an error outside of rendering', () => {
   });
 
   it('reaches the previous handler although the server does not answer', async () => {
+    shortenRequestTimeout(2500);
     injectFault('POST /crash-reports', 'pending');
     const error = new SyntaxError(errorMessage);
 
