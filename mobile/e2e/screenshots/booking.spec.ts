@@ -21,10 +21,10 @@ test('booking a room with a conflict', async ({ app, page, server, capture }) =>
   await colleague.createBooking('Heath', { start: '2027-01-12T13:00:00Z', end: '2027-01-12T14:00:00Z' });
   await clickButton(page, 'Confirm');
   await expect(page.getByText('Just taken, pick another time')).toBeVisible();
+  await expect(page.getByRole('button', { name: '15:00–16:00' })).toBeVisible();
   await capture('booking/conflict');
 
-  await pickTime(page, 'Start', '15:00');
-  await clickButton(page, /^Book Heath/);
+  await clickButton(page, 'Book Heath at 15:00');
   await expect(page.getByText('Heath is booked')).toBeVisible();
   await capture('booking/saved');
 });

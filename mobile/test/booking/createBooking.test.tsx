@@ -54,8 +54,10 @@ describe('acceptance check 4: a colleague confirms the same time first', () => {
     await arrangeBooking('Aspen', createRoomRequest('14:00', '15:00'), users.colleague);
     await pressButton(user, 'Confirm');
 
+    await pressButton(user, 'Other time');
     await pickValue(user, 'Start', '15:00');
-    await pressButton(user, /^Book Aspen/);
+    await pressButton(user, 'Done');
+    await pressButton(user, 'Confirm');
 
     await screen.findByText('Aspen is booked');
     expect(await apiUser.listBookings()).toMatchObject([
