@@ -117,7 +117,8 @@ func TestRestore_LeavesDirectoryEmptyAfterInvalidBackup(t *testing.T) {
 	damagedPath := createBackup(t, apptest.NewFixture(t))
 	content, err := os.ReadFile(damagedPath)
 	require.NoError(t, err)
-	content[len(content)/2]++
+	// One changed byte can decompress to the same data.
+	clear(content[len(content)/2:][:100])
 	require.NoError(t, os.WriteFile(damagedPath, content, 0o600))
 
 	for name, archivePath := range map[string]string{

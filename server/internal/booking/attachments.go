@@ -62,33 +62,24 @@ func (service *Service) cancelAttachments(tx *gorm.DB, booking model.Booking) er
 	return service.visitors.CancelBookingVisitors(tx, booking.ID)
 }
 
-// loadAttachments sets the attachments of each of bookings, with a fixed number of queries.
-func loadAttachments(db *gorm.DB, bookings []*model.Booking, now time.Time) error {
-	if len(bookings) == 0 {
+// loadAttachments sets the attachments of each of bookingsByID, with a fixed number of queries.
+func loadAttachments(db *gorm.DB, bookingsByID map[string]*model.Booking) error {
+	if len(bookingsByID) == 0 {
 		return nil
 	}
-	bookingIDs := make([]string, len(bookings))
-	for index, booking := range bookings {
-		bookingIDs[index] = booking.ID
-	}
-	orders, err := extra.ListBookingOrders(db, bookingIDs, now)
-	if err != nil {
+	if err := extra.LoadBookingOrders(db, bookingsByID); err != nil {
 		return err
 	}
-	visitors, err := visitor.ListBookingVisitors(db, bookingIDs, now)
-	for _, booking := range bookings {
-		booking.Extras, booking.Visitors = orders[booking.ID], visitors[booking.ID]
-	}
-	return err
+	return visitor.LoadBookingVisitors(db, bookingsByID)
 }
 
-func withAttachments(db *gorm.DB, booking model.Booking, now time.Time) (model.Booking, error) {
+func withAttachments(db *gorm.DB, booking model.Booking) (model.Booking, error) {
 	if booking.Space.Type != model.SpaceRoom {
 		return booking, nil
 	}
 	hasAttachments, err := database.HasRows(db.Table("bookings").Where("id = ? AND "+hasAttachmentsCondition, booking.ID))
 	if err == nil && hasAttachments {
-		err = loadAttachments(db, []*model.Booking{&booking}, now)
+		err = loadAttachments(db, map[string]*model.Booking{booking.ID: &booking})
 	}
 	return booking, err
 }

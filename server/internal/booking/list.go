@@ -47,7 +47,7 @@ func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]
 	}
 
 	bookings := make([]model.Booking, 0, len(rows))
-	var bookingsToLoad []*model.Booking
+	bookingsToLoad := map[string]*model.Booking{}
 	for _, row := range rows {
 		today := localtime.GetDayOf(now, row.Space.Location())
 		if !row.EndsAt.After(today.Start()) || actor.Licences.RequireSpaceType(row.Space.Type) != nil {
@@ -58,8 +58,8 @@ func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]
 		row.Status = row.GetEffectiveStatus(now)
 		bookings = append(bookings, row.Booking)
 		if row.hasAttachments {
-			bookingsToLoad = append(bookingsToLoad, &bookings[len(bookings)-1])
+			bookingsToLoad[row.ID] = &bookings[len(bookings)-1]
 		}
 	}
-	return bookings, loadAttachments(db, bookingsToLoad, now)
+	return bookings, loadAttachments(db, bookingsToLoad)
 }

@@ -17,7 +17,7 @@ func (service *Service) GetBooking(ctx context.Context, actor model.Actor, booki
 	if err != nil {
 		return model.Booking{}, err
 	}
-	return withAttachments(db, booking, now)
+	return withAttachments(db, booking)
 }
 
 // GetOwnBooking returns a booking of actor with its space and its effective status at now.

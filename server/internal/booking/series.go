@@ -86,7 +86,7 @@ func (service *Service) createOccurrence(tx *gorm.DB, actor model.Actor, occurre
 			return err
 		}
 		booking.Status = booking.GetEffectiveStatus(now)
-		booking, err = withAttachments(tx, booking, now)
+		booking, err = withAttachments(tx, booking)
 		result.Booking = &booking
 		return err
 	})

@@ -45,7 +45,7 @@ func (service *Service) writeBooking(
 			return err
 		}
 		booking.Status = booking.GetEffectiveStatus(now)
-		booking, err = withAttachments(tx, booking, now)
+		booking, err = withAttachments(tx, booking)
 		return err
 	})
 	if err != nil {

@@ -2,6 +2,8 @@ package extra
 
 import (
 	"context"
+	"maps"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -36,14 +38,15 @@ func (service *Service) ListBuildingOrders(ctx context.Context, actor model.Acto
 	return findOrders(db.Where("building_id = ? AND deliver_at >= ? AND deliver_at < ?", buildingID, day.Start(), day.End()), now)
 }
 
-// ListBookingOrders returns the orders of the bookings with bookingIDs, by booking, with a fixed number of queries.
-func ListBookingOrders(db *gorm.DB, bookingIDs []string, now time.Time) (map[string][]model.ExtraOrder, error) {
-	orders, err := findOrders(db.Where("booking_id IN ?", bookingIDs), now)
-	ordersByBookingID := map[string][]model.ExtraOrder{}
+// LoadBookingOrders sets the Extras of each of bookingsByID, with a fixed number of queries.
+func LoadBookingOrders(db *gorm.DB, bookingsByID map[string]*model.Booking) error {
+	orders, err := findOrderRows(db.Where("booking_id IN ?", slices.Collect(maps.Keys(bookingsByID))))
 	for _, order := range orders {
-		ordersByBookingID[order.BookingID] = append(ordersByBookingID[order.BookingID], order)
+		booking := bookingsByID[order.BookingID]
+		order.Booking = *booking
+		booking.Extras = append(booking.Extras, order)
 	}
-	return ordersByBookingID, err
+	return err
 }
 
 func getOrder(query *gorm.DB, actor model.Actor, orderID string, now time.Time) (model.ExtraOrder, error) {
@@ -59,12 +62,15 @@ func getOrder(query *gorm.DB, actor model.Actor, orderID string, now time.Time) 
 
 // findOrders returns the rows of query by delivery time. Their bookings have the effective status at now.
 func findOrders(query *gorm.DB, now time.Time) ([]model.ExtraOrder, error) {
-	var orders []model.ExtraOrder
-	err := query.Preload("Building").Preload("Host").Preload("ServiceItem").Preload("Booking.Space").
-		Order("deliver_at, id").Find(&orders).Error
+	orders, err := findOrderRows(query.Preload("Building").Preload("Booking.Space"))
 	for index := range orders {
 		orders[index].Booking.Status = orders[index].Booking.GetEffectiveStatus(now)
 	}
+	return orders, err
+}
+
+func findOrderRows(query *gorm.DB) (orders []model.ExtraOrder, err error) {
+	err = query.Preload("Host").Preload("ServiceItem").Order("deliver_at, id").Find(&orders).Error
 	return orders, err
 }
 

@@ -53,7 +53,6 @@ type Services struct {
 
 // Server implements api.StrictServerInterface.
 type Server struct {
-	api.StrictServerInterface
 	Services
 	config     config.Config
 	logger     *slog.Logger

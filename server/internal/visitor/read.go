@@ -3,6 +3,7 @@ package visitor
 import (
 	"cmp"
 	"context"
+	"maps"
 	"slices"
 	"time"
 
@@ -48,14 +49,14 @@ func (service *Service) ListBuildingVisitors(ctx context.Context, actor model.Ac
 		)`, map[string]any{"buildingId": buildingID, "start": today.Start(), "end": today.End()})
 }
 
-// ListBookingVisitors returns the visitors of the bookings with bookingIDs, by booking, with a fixed number of queries.
-func ListBookingVisitors(db *gorm.DB, bookingIDs []string, now time.Time) (map[string][]model.Visitor, error) {
-	visitors, err := findVisitors(db, now, "booking_id IN ?", bookingIDs)
-	visitorsByBookingID := map[string][]model.Visitor{}
+// LoadBookingVisitors sets the Visitors of each of bookingsByID, with a fixed number of queries.
+func LoadBookingVisitors(db *gorm.DB, bookingsByID map[string]*model.Booking) error {
+	visitors, err := findVisitorRows(db, db.Where("booking_id IN ?", slices.Collect(maps.Keys(bookingsByID))))
 	for _, visitor := range visitors {
-		visitorsByBookingID[*visitor.BookingID] = append(visitorsByBookingID[*visitor.BookingID], visitor)
+		visitor.Booking = bookingsByID[*visitor.BookingID]
+		visitor.Booking.Visitors = append(visitor.Booking.Visitors, visitor)
 	}
-	return visitorsByBookingID, err
+	return err
 }
 
 func getVisitor(db *gorm.DB, actor model.Actor, visitorID string, now time.Time) (model.Visitor, error) {
@@ -72,18 +73,23 @@ func getVisitor(db *gorm.DB, actor model.Actor, visitorID string, now time.Time)
 
 // findVisitors returns the visitors that match condition, by time. Their bookings have the effective status at now.
 func findVisitors(db *gorm.DB, now time.Time, condition string, arguments ...any) ([]model.Visitor, error) {
-	var visitors []model.Visitor
-	err := db.Preload("Host").Preload("Building").Preload("Booking").Preload("Booking.Space").
-		Where(condition, arguments...).Where("NOT anonymised").Find(&visitors).Error
-	if err != nil || len(visitors) == 0 {
-		return nil, err
-	}
+	visitors, err := findVisitorRows(db, db.Preload("Booking.Space").Where(condition, arguments...))
 	for _, visitor := range visitors {
 		if visitor.Booking != nil {
 			visitor.Booking.Status = visitor.Booking.GetEffectiveStatus(now)
 		}
 	}
-	// With ORDER BY, SQLite may prefer visitors_to_anonymise to the index that suits condition.
+	return visitors, err
+}
+
+// findVisitorRows returns the rows of query by time, with their host, building and invitation status.
+func findVisitorRows(db, query *gorm.DB) ([]model.Visitor, error) {
+	var visitors []model.Visitor
+	err := query.Preload("Host").Preload("Building").Where("NOT anonymised").Find(&visitors).Error
+	if err != nil || len(visitors) == 0 {
+		return nil, err
+	}
+	// With ORDER BY, SQLite may prefer visitors_to_anonymise to the index that suits query.
 	slices.SortFunc(visitors, func(first, second model.Visitor) int {
 		return cmp.Or(first.ExpectedAt.Compare(second.ExpectedAt), cmp.Compare(first.ID, second.ID))
 	})
