@@ -42,6 +42,9 @@ func (server *devServer) loadDemoOffice(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if err := seeder.SeedPhotos(ctx); err != nil {
+		return err
+	}
 	server.seeder = seeder
 	return seeder.Seed(ctx)
 }
