@@ -33,7 +33,7 @@ test('adding a photo to a department', async ({ app, page, capture }) => {
   await app.openSignedIn('/map');
   await openFloorPlan(page, 'Floor 2');
   await clickButton(page, 'Show as list');
-  await clickButton(page, 'Design');
+  await clickButton(page, 'Department Design');
   await capture('photos/department');
 
   await clickButton(page, 'Add photo');

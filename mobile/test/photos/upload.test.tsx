@@ -88,7 +88,7 @@ describe('departments', () => {
     await renderSignedInApp('/map');
     await layOutPlan();
 
-    fireEvent(await screen.findByRole('button', { name: 'Sales' }), 'accessibilityAction');
+    fireEvent(await screen.findByRole('button', { name: 'Department Sales' }), 'accessibilityAction');
 
     expect(await screen.findByRole('heading', { name: 'Sales' })).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('departments', () => {
     const { user } = await renderSignedInApp('/map');
     await showSpaceList(user);
 
-    await pressButton(user, /^Sales$/);
+    await pressButton(user, 'Department Sales');
 
     expect(await screen.findByText('Floor 1 · 3 desks free')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { Bounds } from '@/lib/viewport';
@@ -13,9 +14,11 @@ interface DepartmentLabelProps {
 }
 
 export function DepartmentLabel({ name, bounds, color, onActivate }: DepartmentLabelProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Text
       role="button"
+      aria-label={t('photos.departmentLabel', { name })}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onActivate}
       variant="badge"

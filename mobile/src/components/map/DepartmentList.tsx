@@ -23,6 +23,7 @@ export function DepartmentList({
         {departments.map(({ id, name }) => (
           <ListRow
             key={id}
+            aria-label={t('photos.departmentLabel', { name })}
             icon={Users}
             title={name}
             onPress={() => updateMap({ selectedDepartmentId: id })}

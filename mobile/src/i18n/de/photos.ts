@@ -10,6 +10,7 @@ export const photos: Translations['photos'] = {
   loadFailed: 'Die Fotos wurden nicht geladen.',
   reload: 'Neu laden',
   departments: 'Abteilungen',
+  departmentLabel: 'Abteilung {{name}}',
   add: {
     action: 'Neues Foto',
     title: 'Foto von {{name}} hinzufügen',

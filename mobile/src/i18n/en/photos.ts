@@ -8,6 +8,7 @@ export const photos = {
   loadFailed: 'The photos didn’t load.',
   reload: 'Reload',
   departments: 'Departments',
+  departmentLabel: 'Department {{name}}',
   add: {
     action: 'Add photo',
     title: 'Add a photo of {{name}}',

@@ -10,6 +10,7 @@ export const photos: Translations['photos'] = {
   loadFailed: 'De foto’s zijn niet geladen.',
   reload: 'Opnieuw laden',
   departments: 'Afdelingen',
+  departmentLabel: 'Afdeling {{name}}',
   add: {
     action: 'Foto toevoegen',
     title: 'Foto van {{name}} toevoegen',
