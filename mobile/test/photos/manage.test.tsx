@@ -51,7 +51,7 @@ it('clears the image caches on sign-out', async () => {
   const { user } = await renderSignedInApp('/settings');
 
   await pressButton(user, /^Sign out$/);
-  await user.press(screen.getAllByRole('button', { name: /^Sign out$/ }).at(-1)!);
+  await pressButton(user, 'Yes, sign out');
 
   expect(clearDiskCache).toHaveBeenCalled();
   expect(clearMemoryCache).toHaveBeenCalled();
