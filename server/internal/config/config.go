@@ -2,9 +2,13 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"maps"
 	"net/netip"
+	"os"
+	"slices"
 
 	"github.com/caarlos0/env/v11"
 
@@ -28,10 +32,32 @@ type Config struct {
 
 // Load reads the settings from environment, or from the process environment when it is nil.
 func Load(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Prefix: "ALCOVE_", Environment: environment})
+	if environment == nil {
+		environment = env.ToMap(os.Environ())
+	}
+	if err := validateVariables(environment); err != nil {
+		return Config{}, err
+	}
+	config, err := parseEnvironment(environment)
 	if err != nil {
-		return Config{}, fmt.Errorf("read ALCOVE_* environment variables: %w", err)
+		return Config{}, err
 	}
 	config.Apps.Domain = config.PublicURL.getHostname()
 	return config, config.Apps.Validate()
+}
+
+func parseEnvironment(environment map[string]string) (Config, error) {
+	return env.ParseAsWithOptions[Config](env.Options{Prefix: "ALCOVE_", Environment: environment})
+}
+
+// validateVariables parses each variable alone, because the library's error names the Go field instead.
+func validateVariables(environment map[string]string) error {
+	var errs []error
+	for _, name := range slices.Sorted(maps.Keys(environment)) {
+		_, err := parseEnvironment(map[string]string{name: environment[name]})
+		if parseError, isInvalid := errors.AsType[env.ParseError](err); isInvalid {
+			errs = append(errs, fmt.Errorf("%s: %w", name, parseError.Err))
+		}
+	}
+	return errors.Join(errs...)
 }
