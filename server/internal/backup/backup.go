@@ -19,8 +19,8 @@ import (
 
 // Create writes a consistent backup of dataDirectory to archivePath, which must not exist. The server may be running.
 func Create(ctx context.Context, dataDirectory, archivePath string) (err error) {
-	if _, err := os.Stat(filepath.Join(dataDirectory, database.FileName)); err != nil {
-		return fmt.Errorf("data directory %q has no database: %w", dataDirectory, err)
+	if err := database.RequireExisting(dataDirectory); err != nil {
+		return err
 	}
 	if _, err := os.Lstat(archivePath); err == nil {
 		return fmt.Errorf("backup file %q already exists", archivePath)

@@ -7,7 +7,6 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
-	"os"
 	"path/filepath"
 	"runtime"
 
@@ -15,9 +14,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
 )
-
-// FileName is the name of the database file in the data directory.
-const FileName = "alcove.db"
 
 const (
 	// Times are stored as Unix microseconds and read as UTC.
@@ -40,8 +36,8 @@ type DB struct {
 
 // Open opens or creates the database in dataDirectory and applies pending migrations.
 func Open(dataDirectory string) (*DB, error) {
-	if err := os.MkdirAll(dataDirectory, 0o700); err != nil {
-		return nil, fmt.Errorf("create data directory: %w", err)
+	if err := createDatabaseFile(dataDirectory); err != nil {
+		return nil, fmt.Errorf("create database in ALCOVE_DATA_DIR: %w", err)
 	}
 	path, err := filepath.Abs(filepath.Join(dataDirectory, FileName))
 	if err != nil {
@@ -93,9 +89,21 @@ func (db *DB) Close() error {
 	readErr := db.readPool.Close()
 	if db.writer != nil {
 		// The only error is that the connection was closed before.
-		_ = db.writer.runOutsideTransaction(db.writer.connection.Close)
+		_ = db.writer.runOutsideTransaction(db.closeWriteConnection)
 	}
 	return errors.Join(readErr, db.writePool.Close())
+}
+
+// closeWriteConnection closes the prepared statements first. While one is open, SQLite keeps the
+// files open and does not merge the write-ahead log. GORM's own Close does not wait for them.
+func (db *DB) closeWriteConnection() error {
+	statements := db.writer.session.ConnPool.(*gorm.PreparedStmtDB).Stmts
+	for _, query := range statements.Keys() {
+		if statement, isCached := statements.Get(query); isCached {
+			_ = statement.Close() // The only error is that of its last execution.
+		}
+	}
+	return db.writer.connection.Close()
 }
 
 func openPool(path, options string, connectionCount int) (*sql.DB, error) {

@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"errors"
+	"os"
 	"path/filepath"
 	"testing"
 	"time"
@@ -32,6 +33,26 @@ func TestOpen_AcceptsURLCharactersInDataDirectory(t *testing.T) {
 	openDatabase(t, dataDirectory)
 
 	assert.FileExists(t, filepath.Join(dataDirectory, database.FileName))
+}
+
+func TestOpen_CreatesFileForOwnerOnly(t *testing.T) {
+	dataDirectory := t.TempDir()
+
+	openDatabase(t, dataDirectory)
+
+	info, err := os.Stat(filepath.Join(dataDirectory, database.FileName))
+	require.NoError(t, err)
+	assert.Equal(t, os.FileMode(0o600), info.Mode().Perm())
+}
+
+func TestClose_MergesWriteAheadLog(t *testing.T) {
+	dataDirectory := t.TempDir()
+	db := openDatabase(t, dataDirectory)
+	executeStatement(t, db, "INSERT INTO settings (key, value) VALUES (?, ?)", "key", "value")
+
+	require.NoError(t, db.Close())
+
+	assert.NoFileExists(t, filepath.Join(dataDirectory, database.FileName+"-wal"))
 }
 
 func TestOpen_RefusesNewerDatabase(t *testing.T) {
