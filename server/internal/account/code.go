@@ -3,8 +3,6 @@ package account
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
-	"encoding/hex"
 	"fmt"
 	"net/http"
 	"strings"
@@ -100,12 +98,16 @@ func (service *Service) ResetPassword(ctx context.Context, input ResetInput, cli
 	return service.StartSession(ctx, user)
 }
 
-// DeleteCodes voids the codes of a user, including one whose mail is still queued.
-func DeleteCodes(tx *gorm.DB, userID string) error {
-	if err := mail.DeleteByKeys(tx, getCodeMailKey(userID)); err != nil {
+// DeleteCodes voids the codes of users, including those whose mail is still queued.
+func DeleteCodes(tx *gorm.DB, userIDs ...string) error {
+	mailKeys := make([]string, len(userIDs))
+	for index, userID := range userIDs {
+		mailKeys[index] = getCodeMailKey(userID)
+	}
+	if err := mail.DeleteByKeys(tx, mailKeys...); err != nil {
 		return err
 	}
-	return tx.Where("user_id = ?", userID).Delete(&passwordCode{}).Error
+	return tx.Where("user_id IN ?", userIDs).Delete(&passwordCode{}).Error
 }
 
 // GetUserByEmail returns a user of any organisation. Its error names email, so it is for the operator only.
@@ -145,6 +147,5 @@ func createCode(tx *gorm.DB, userID string, channel codeChannel, expiresAt time.
 // hashCode ignores case, whitespace and hyphens.
 func hashCode(code string) string {
 	characters := strings.Join(strings.Fields(strings.ReplaceAll(code, "-", "")), "")
-	hash := sha256.Sum256([]byte(strings.ToUpper(characters)))
-	return hex.EncodeToString(hash[:])
+	return model.HashToken(strings.ToUpper(characters))
 }

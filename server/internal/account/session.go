@@ -117,10 +117,10 @@ func (service *Service) SignOut(ctx context.Context, actor model.Actor) error {
 	})
 }
 
-// RevokeSessions ends every session of a user. It works from any process: the tokens stop
+// RevokeSessions ends every session of users. It works from any process: the tokens stop
 // working on commit, and the server's DeleteEndedSessions job closes their WebSockets.
-func RevokeSessions(tx *gorm.DB, userID string) error {
-	return tx.Model(&model.Session{}).Where("user_id = ?", userID).Update("revoked", true).Error
+func RevokeSessions(tx *gorm.DB, userIDs ...string) error {
+	return tx.Model(&model.Session{}).Where("user_id IN ?", userIDs).Update("revoked", true).Error
 }
 
 // DeleteEndedSessions deletes revoked and expired sessions.

@@ -4,8 +4,6 @@ package apikey
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
-	"encoding/hex"
 	"fmt"
 	"regexp"
 	"slices"
@@ -52,7 +50,7 @@ func (service *Service) CreateKey(ctx context.Context, organisationID, name stri
 		}
 		return tx.Create(&model.APIKey{
 			ID: model.NewID(), OrganisationID: organisationID, Name: name, Scope: scope,
-			TokenHash: hashToken(token), CreatedAt: service.clock.Now(),
+			TokenHash: model.HashToken(token), CreatedAt: service.clock.Now(),
 		}).Error
 	})
 	if err != nil {
@@ -81,10 +79,4 @@ func (service *Service) RevokeKey(ctx context.Context, organisationID, name stri
 
 func selectByName(db *gorm.DB, organisationID, name string) *gorm.DB {
 	return db.Model(&model.APIKey{}).Where("organisation_id = ? AND name = ?", organisationID, name)
-}
-
-// hashToken needs neither salt nor a slow hash, because a token has at least 128 random bits.
-func hashToken(token string) string {
-	hash := sha256.Sum256([]byte(token))
-	return hex.EncodeToString(hash[:])
 }

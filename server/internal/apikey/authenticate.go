@@ -22,7 +22,7 @@ func (service *Service) Authenticate(ctx context.Context, token string) (model.A
 		SELECT api_keys.scope, organisations.*
 		FROM api_keys
 		JOIN organisations ON organisations.id = api_keys.organisation_id
-		WHERE api_keys.token_hash = ?`, hashToken(token)).Find(&row).Error
+		WHERE api_keys.token_hash = ?`, model.HashToken(token)).Find(&row).Error
 	if err != nil {
 		return model.Actor{}, err
 	}

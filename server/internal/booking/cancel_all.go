@@ -9,7 +9,7 @@ import (
 // CancelSpaceBookings cancels, in tx, the upcoming and running bookings of a space that can no
 // longer be used. Each holder gets one notice.
 func (service *Service) CancelSpaceBookings(tx *gorm.DB, spaceID string) error {
-	cancelled, err := service.cancelActiveBookings(tx, "bookings.space_id = ?", spaceID)
+	cancelled, err := service.cancelActiveBookings(tx, "bookings.space_id IN ?", spaceID)
 	if err != nil {
 		return err
 	}
@@ -27,20 +27,17 @@ func (service *Service) CancelSpaceBookings(tx *gorm.DB, spaceID string) error {
 	return nil
 }
 
-// CancelUserBookings cancels, in tx, the upcoming and running bookings of a user and their
-// upcoming visitors, without a notice.
-func (service *Service) CancelUserBookings(tx *gorm.DB, userID string) error {
-	if _, err := service.cancelActiveBookings(tx, "bookings.user_id = ?", userID); err != nil {
-		return err
-	}
-	return service.visitors.CancelHostVisitors(tx, userID)
+// CancelUserBookings cancels, in tx, the upcoming and running bookings of users, without a notice.
+func (service *Service) CancelUserBookings(tx *gorm.DB, userIDs ...string) error {
+	_, err := service.cancelActiveBookings(tx, "bookings.user_id IN ?", userIDs...)
+	return err
 }
 
 // cancelActiveBookings returns the bookings that it has cancelled, by start.
-func (service *Service) cancelActiveBookings(tx *gorm.DB, condition, id string) ([]model.Booking, error) {
+func (service *Service) cancelActiveBookings(tx *gorm.DB, condition string, ids ...string) ([]model.Booking, error) {
 	now := service.clock.Now()
 	bookings, err := findBookings(joinSpace(tx).
-		Where(condition, id).
+		Where(condition, ids).
 		Where("bookings.starts_at > ?", now.Add(-model.MaxBookingLength)).
 		Order("bookings.starts_at"), now)
 	if err != nil {

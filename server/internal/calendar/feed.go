@@ -3,8 +3,6 @@ package calendar
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
-	"encoding/hex"
 	"strings"
 	"time"
 
@@ -29,7 +27,7 @@ func (service *Service) HasFeed(ctx context.Context, actor model.Actor) (bool, e
 func (service *Service) CreateFeed(ctx context.Context, actor model.Actor) (string, error) {
 	token := rand.Text()
 	return token, service.db.Write(ctx, func(tx *gorm.DB) error {
-		return tx.Save(&model.CalendarFeed{UserID: actor.UserID, TokenHash: hashToken(token)}).Error
+		return tx.Save(&model.CalendarFeed{UserID: actor.UserID, TokenHash: model.HashToken(token)}).Error
 	})
 }
 
@@ -41,7 +39,7 @@ func (service *Service) RevokeFeed(ctx context.Context, actor model.Actor) error
 // RenderFeed returns the iCalendar file with the recent and upcoming bookings of the owner of token.
 func (service *Service) RenderFeed(ctx context.Context, token string) (string, error) {
 	db, now := service.db.Read(ctx), service.clock.Now()
-	feed, err := database.GetOne[model.CalendarFeed](db.Where("token_hash = ?", hashToken(token)), "calendar feed")
+	feed, err := database.GetOne[model.CalendarFeed](db.Where("token_hash = ?", model.HashToken(token)), "calendar feed")
 	if err != nil {
 		return "", err
 	}
@@ -107,9 +105,4 @@ func joinLine(separator string, parts ...string) string {
 		}
 	}
 	return strings.Join(lines, separator)
-}
-
-func hashToken(token string) string {
-	hash := sha256.Sum256([]byte(token))
-	return hex.EncodeToString(hash[:])
 }

@@ -46,7 +46,7 @@ func (service *Service) SyncDueRooms(ctx context.Context) error {
 	results, err := service.SyncRooms(ctx, service.clock.Now().Add(-syncInterval))
 	for _, result := range results {
 		if result.Err != nil && ctx.Err() == nil {
-			service.logger.WarnContext(ctx, "room calendar not read", "spaceKey", result.SpaceKey, "error", result.Err)
+			service.logger.WarnContext(ctx, "room calendar not read", "space_key", result.SpaceKey, "error", result.Err)
 		}
 	}
 	return err

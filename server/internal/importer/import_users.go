@@ -2,6 +2,7 @@ package importer
 
 import (
 	"maps"
+	"slices"
 
 	"alcove/server/internal/colleague"
 	"alcove/server/internal/model"
@@ -36,12 +37,23 @@ func (run *importRun) importUsers(entries []userEntry) error {
 	if err := users.save(); err != nil {
 		return err
 	}
-	for _, user := range users.deactivated {
-		if err := run.offboarding.EndAccess(run.tx, user.ID); err != nil {
+	if err := run.endAccess(users.deactivated); err != nil {
+		return err
+	}
+	return colleague.OptimizeIndex(run.tx)
+}
+
+func (run *importRun) endAccess(users []model.User) error {
+	userIDs := make([]string, len(users))
+	for index, user := range users {
+		userIDs[index] = user.ID
+	}
+	for batch := range slices.Chunk(userIDs, batchSize) {
+		if err := run.offboarding.EndAccess(run.tx, batch...); err != nil {
 			return err
 		}
 	}
-	return colleague.OptimizeIndex(run.tx)
+	return nil
 }
 
 // validateUsers reports the conflicts of entries with stored users.

@@ -45,9 +45,8 @@ func parseText(text string) (string, error) {
 	return text, nil
 }
 
-// parseKey ignores case, because spreadsheets capitalise what is typed.
 func parseKey(text string) (string, error) {
-	return parseText(strings.ToLower(text))
+	return parseText(model.NormalizeKey(text))
 }
 
 func parseBoolean(text string) (bool, error) {

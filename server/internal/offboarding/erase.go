@@ -28,7 +28,13 @@ func (service *Service) EraseUser(ctx context.Context, email string) error {
 		if err != nil {
 			return err
 		}
-		if err := runSteps(tx, user.ID, requireNoVisitorOnSite, service.EndAccess, deleteRows); err != nil {
+		if err := requireNoVisitorOnSite(tx, user.ID); err != nil {
+			return err
+		}
+		if err := service.EndAccess(tx, user.ID); err != nil {
+			return err
+		}
+		if err := deleteRows(tx, user.ID); err != nil {
 			return err
 		}
 		return mail.DeleteByAddress(tx, user.Email)

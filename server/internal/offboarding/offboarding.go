@@ -38,20 +38,16 @@ func (service *Service) DeactivateUser(ctx context.Context, email string) error 
 	})
 }
 
-// EndAccess does, in tx, what follows from the deactivation of a user: it revokes their sessions
-// and codes, and cancels their bookings and expected visitors.
-func (service *Service) EndAccess(tx *gorm.DB, userID string) error {
-	return runSteps(tx, userID,
+// EndAccess does, in tx, what follows from the deactivation of users: it revokes their sessions
+// and codes, and cancels their bookings and expected visitors. A trigger revokes their calendar feeds.
+func (service *Service) EndAccess(tx *gorm.DB, userIDs ...string) error {
+	for _, step := range []func(tx *gorm.DB, userIDs ...string) error{
 		account.RevokeSessions,
 		account.DeleteCodes,
 		service.bookings.CancelUserBookings,
 		service.visitors.CancelHostVisitors,
-	)
-}
-
-func runSteps(tx *gorm.DB, userID string, steps ...func(tx *gorm.DB, userID string) error) error {
-	for _, step := range steps {
-		if err := step(tx, userID); err != nil {
+	} {
+		if err := step(tx, userIDs...); err != nil {
 			return err
 		}
 	}

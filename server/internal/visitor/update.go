@@ -48,9 +48,9 @@ func (service *Service) CancelVisitor(ctx context.Context, actor model.Actor, vi
 	})
 }
 
-// CancelHostVisitors cancels, in tx, the upcoming visits of a host who can no longer receive them.
-func (service *Service) CancelHostVisitors(tx *gorm.DB, hostID string) error {
-	return service.cancelExpectedVisitors(tx, "host_id = ? AND expected_at > ?", hostID, service.clock.Now())
+// CancelHostVisitors cancels, in tx, the upcoming visits of hosts who can no longer receive them.
+func (service *Service) CancelHostVisitors(tx *gorm.DB, hostIDs ...string) error {
+	return service.cancelExpectedVisitors(tx, "host_id IN ? AND expected_at > ?", hostIDs, service.clock.Now())
 }
 
 type transition struct{ from, to model.VisitorStatus }
