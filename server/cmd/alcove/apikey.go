@@ -2,7 +2,6 @@ package main
 
 import (
 	"fmt"
-	"text/tabwriter"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -12,9 +11,9 @@ import (
 )
 
 func newAPIKeyCommand() *cobra.Command {
-	command := &cobra.Command{Use: "api-key", Short: "Manage the keys of sensors, displays, portals and facility systems"}
+	command := newCommandGroup("api-key", "Manage the keys of sensors, displays, portals and facility systems",
+		newCreateAPIKeyCommand(), newListAPIKeysCommand(), newRevokeAPIKeyCommand())
 	addOrganisationFlag(command)
-	command.AddCommand(newCreateAPIKeyCommand(), newListAPIKeysCommand(), newRevokeAPIKeyCommand())
 	return command
 }
 
@@ -49,13 +48,9 @@ func newListAPIKeysCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			// The table is buffered, so Flush reports a failed write.
-			table := tabwriter.NewWriter(command.OutOrStdout(), 0, 0, 2, ' ', 0)
-			_, _ = fmt.Fprintln(table, "NAME\tSCOPE\tCREATED")
-			for _, key := range keys {
-				_, _ = fmt.Fprintf(table, "%s\t%s\t%s\n", key.Name, key.Scope, key.CreatedAt.Format(time.RFC3339))
-			}
-			return table.Flush()
+			return writeTable(command.OutOrStdout(), []string{"NAME", "SCOPE", "CREATED"}, keys, func(key model.APIKey) []string {
+				return []string{key.Name, string(key.Scope), key.CreatedAt.Format(time.RFC3339)}
+			})
 		}),
 	}
 }

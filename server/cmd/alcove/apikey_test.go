@@ -7,8 +7,7 @@ import (
 )
 
 func TestAPIKey_CreatesListsAndRevokes(t *testing.T) {
-	useNewDataDirectory(t)
-	mustExecuteCommand(t, "import", exampleOffice)
+	importExampleOffice(t)
 
 	createOutput := mustExecuteCommand(t, "api-key", "create", "lobby-screen", "--scope", "display")
 	listOutput := mustExecuteCommand(t, "api-key", "list")
@@ -20,8 +19,7 @@ func TestAPIKey_CreatesListsAndRevokes(t *testing.T) {
 }
 
 func TestAPIKey_RefusesUnknownOrganisation(t *testing.T) {
-	useNewDataDirectory(t)
-	mustExecuteCommand(t, "import", exampleOffice)
+	importExampleOffice(t)
 
 	_, err := executeCommand(t, "api-key", "list", "--organisation", "contoso")
 

@@ -10,14 +10,12 @@ import (
 )
 
 func newCalendarCommand() *cobra.Command {
-	command := &cobra.Command{Use: "calendar", Short: "Work with the published calendars of rooms"}
-	command.AddCommand(&cobra.Command{
+	return newCommandGroup("calendar", "Work with the published calendars of rooms", &cobra.Command{
 		Use:   "sync",
 		Short: "Read every room's calendar now and report the result",
 		Args:  cobra.NoArgs,
 		RunE:  runWithApp(syncCalendars),
 	})
-	return command
 }
 
 func syncCalendars(command *cobra.Command, application *app.App, _ []string) error {

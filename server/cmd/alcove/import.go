@@ -12,6 +12,8 @@ import (
 	"github.com/spf13/cobra"
 
 	"alcove/server/internal/app"
+	"alcove/server/internal/config"
+	"alcove/server/internal/database"
 	"alcove/server/internal/importer"
 )
 
@@ -42,9 +44,7 @@ func newImportCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			return runWithApp(func(command *cobra.Command, application *app.App, _ []string) error {
-				return importOffice(command, application.Importer, office, options)
-			})(command, arguments)
+			return importOffice(command, office, options)
 		},
 	}
 	flags := command.Flags()
@@ -55,9 +55,26 @@ func newImportCommand() *cobra.Command {
 	return command
 }
 
-func importOffice(command *cobra.Command, service *importer.Service, office importer.Office, options importer.Options) error {
+func importOffice(command *cobra.Command, office importer.Office, options importer.Options) error {
+	settings, err := config.Load(nil)
+	if err != nil {
+		return err
+	}
+	if database.IsMissing(settings.DataDirectory) {
+		command.PrintErrf("Data directory %q has no database yet, so the import starts a new one.\n", settings.DataDirectory)
+		if options.DryRun {
+			if settings.DataDirectory, err = os.MkdirTemp("", "alcove-dry-run-"); err != nil {
+				return err
+			}
+			defer func() { _ = os.RemoveAll(settings.DataDirectory) }() // It holds only an empty database.
+		}
+	}
 	options.OnProgress = newProgressReporter(command.ErrOrStderr())
-	report, err := service.Import(command.Context(), office, options)
+	var report importer.Report
+	err = withApp(command, settings, func(application *app.App) (err error) {
+		report, err = application.Importer.Import(command.Context(), office, options)
+		return err
+	})
 	if err != nil {
 		return err
 	}

@@ -3,40 +3,11 @@ package main
 import (
 	"os"
 	"path/filepath"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
-
-const exampleOffice = "../../../docs/example-office"
-
-// useNewDataDirectory points the commands at a directory that does not exist yet.
-func useNewDataDirectory(t *testing.T) string {
-	t.Helper()
-	dataDirectory := filepath.Join(t.TempDir(), "data")
-	t.Setenv("ALCOVE_DATA_DIR", dataDirectory)
-	return dataDirectory
-}
-
-func executeCommand(t *testing.T, arguments ...string) (string, error) {
-	t.Helper()
-	var output strings.Builder
-	command := newRootCommand()
-	command.SetArgs(arguments)
-	command.SetOut(&output)
-	command.SetErr(&output)
-	err := command.ExecuteContext(t.Context())
-	return output.String(), err
-}
-
-func mustExecuteCommand(t *testing.T, arguments ...string) string {
-	t.Helper()
-	output, err := executeCommand(t, arguments...)
-	require.NoError(t, err, output)
-	return output
-}
 
 func copyExampleOffice(t *testing.T, fileName, content string) string {
 	t.Helper()
@@ -51,6 +22,21 @@ func TestImport_DryRunLeavesEverythingToCreate(t *testing.T) {
 
 	assert.Contains(t, mustExecuteCommand(t, "import", exampleOffice, "--dry-run"), "Dry run: nothing was saved.")
 	assert.Contains(t, mustExecuteCommand(t, "import", exampleOffice), "15 created")
+}
+
+func TestImport_DryRunCreatesNoDataDirectory(t *testing.T) {
+	dataDirectory := useNewDataDirectory(t)
+
+	mustExecuteCommand(t, "import", exampleOffice, "--dry-run")
+
+	assert.NoDirExists(t, dataDirectory)
+}
+
+func TestImport_AnnouncesOnlyNewDatabase(t *testing.T) {
+	useNewDataDirectory(t)
+
+	assert.Contains(t, mustExecuteCommand(t, "import", exampleOffice), "has no database yet")
+	assert.NotContains(t, mustExecuteCommand(t, "import", exampleOffice), "has no database yet")
 }
 
 func TestImport_DeactivatesMissingUsers(t *testing.T) {

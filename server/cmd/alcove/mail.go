@@ -4,37 +4,44 @@ import (
 	"errors"
 	"fmt"
 	netmail "net/mail"
+	"time"
 
 	"github.com/spf13/cobra"
 
-	"alcove/server/internal/app"
+	"alcove/server/internal/config"
 	"alcove/server/internal/mail"
 	"alcove/server/internal/model"
 )
 
 func newMailCommand() *cobra.Command {
-	command := &cobra.Command{Use: "mail", Short: "Check the SMTP settings"}
-	command.AddCommand(&cobra.Command{
+	return newCommandGroup("mail", "Check the SMTP settings", &cobra.Command{
 		Use:   "send-test ADDRESS",
 		Short: "Send a test message now and report the SMTP server's answer",
 		Args:  cobra.ExactArgs(1),
-		RunE:  runWithApp(sendTestMail),
+		RunE:  sendTestMail,
 	})
-	return command
 }
 
 // sendTestMail bypasses the outbox, so that a failure reaches the operator instead of being retried.
-func sendTestMail(command *cobra.Command, application *app.App, arguments []string) error {
-	if application.MailSender == nil {
+func sendTestMail(command *cobra.Command, arguments []string) error {
+	settings, err := config.Load(nil)
+	if err != nil {
+		return err
+	}
+	sender, err := mail.NewSMTPSender(settings.SMTP)
+	if err != nil {
+		return err
+	}
+	if sender == nil {
 		return errors.New("ALCOVE_SMTP_HOST is not set")
 	}
 	recipient, err := netmail.ParseAddress(arguments[0])
 	if err != nil {
 		return fmt.Errorf("ADDRESS %q must be a mail address: %w", arguments[0], err)
 	}
-	err = application.MailSender.Send(command.Context(), mail.Message{
+	err = sender.Send(command.Context(), mail.Message{
 		ID:         model.NewID(),
-		Date:       application.Clock.Now(),
+		Date:       time.Now(),
 		To:         mail.Address{Name: recipient.Name, Email: recipient.Address},
 		Language:   model.LanguageEnglish,
 		Subject:    "Alcove test message",
@@ -43,6 +50,6 @@ func sendTestMail(command *cobra.Command, application *app.App, arguments []stri
 	if err != nil {
 		return err
 	}
-	_, err = fmt.Fprintf(command.OutOrStdout(), "%s accepted the message for %s\n", application.Config.SMTP.Host, recipient.Address)
+	_, err = fmt.Fprintf(command.OutOrStdout(), "%s accepted the message for %s\n", settings.SMTP.Host, recipient.Address)
 	return err
 }

@@ -44,7 +44,6 @@ func startSMTPServer(t *testing.T) <-chan string {
 }
 
 func TestSendTest_DeliversMessage(t *testing.T) {
-	useNewDataDirectory(t)
 	messages := startSMTPServer(t)
 
 	mustExecuteCommand(t, "mail", "send-test", "ada@example.com")
@@ -53,7 +52,6 @@ func TestSendTest_DeliversMessage(t *testing.T) {
 }
 
 func TestSendTest_ReportsFailureOfSMTPServer(t *testing.T) {
-	useNewDataDirectory(t)
 	startSMTPServer(t)
 	t.Setenv("ALCOVE_SMTP_SECURITY", "starttls")
 
@@ -63,8 +61,6 @@ func TestSendTest_ReportsFailureOfSMTPServer(t *testing.T) {
 }
 
 func TestSendTest_NamesMissingSetting(t *testing.T) {
-	useNewDataDirectory(t)
-
 	_, err := executeCommand(t, "mail", "send-test", "ada@example.com")
 
 	assert.EqualError(t, err, "ALCOVE_SMTP_HOST is not set")

@@ -21,10 +21,11 @@ func main() {
 
 func newRootCommand() *cobra.Command {
 	root := &cobra.Command{
-		Use:          "alcove",
-		Short:        "Room, desk and locker booking server",
-		Long:         "Room, desk and locker booking server.\n\nSettings come from ALCOVE_* environment variables, such as ALCOVE_DATA_DIR.",
-		SilenceUsage: true,
+		Use:   "alcove",
+		Short: "Room, desk and locker booking server",
+		Long:  "Room, desk and locker booking server.\n\nSettings come from ALCOVE_* environment variables, such as ALCOVE_DATA_DIR.",
+		// This runs once the arguments and flags are valid. The usage explains no later error.
+		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
 	}
 	root.AddCommand(
 		newServeCommand(),
@@ -39,4 +40,17 @@ func newRootCommand() *cobra.Command {
 		newRestoreCommand(),
 	)
 	return root
+}
+
+// newCommandGroup returns the parent of subcommands. Without Args and RunE, cobra would answer
+// an unknown subcommand with the help text and exit status 0.
+func newCommandGroup(name, description string, subcommands ...*cobra.Command) *cobra.Command {
+	group := &cobra.Command{
+		Use:   name,
+		Short: description,
+		Args:  cobra.NoArgs,
+		RunE:  func(command *cobra.Command, _ []string) error { return command.Help() },
+	}
+	group.AddCommand(subcommands...)
+	return group
 }

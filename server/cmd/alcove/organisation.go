@@ -25,7 +25,7 @@ func runWithOrganisation(
 		if err != nil {
 			return err
 		}
-		organisation, err := application.Accounts.SelectOrganisation(command.Context(), key)
+		organisation, err := application.Accounts.SelectOrganisation(command.Context(), model.NormalizeKey(key))
 		if err != nil {
 			return fmt.Errorf("--%s: %w", organisationFlag, err)
 		}

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
-	"slices"
 
 	"github.com/spf13/cobra"
 
@@ -16,9 +15,9 @@ import (
 )
 
 func newStickerCommand() *cobra.Command {
-	command := &cobra.Command{Use: "sticker", Short: "Print and replace the QR and NFC stickers of spaces"}
+	command := newCommandGroup("sticker", "Print and replace the QR and NFC stickers of spaces",
+		newStickerExportCommand(), newStickerRotateCommand())
 	addOrganisationFlag(command)
-	command.AddCommand(newStickerExportCommand(), newStickerRotateCommand())
 	return command
 }
 
@@ -47,7 +46,7 @@ func newStickerExportCommand() *cobra.Command {
 	flags.StringVar(&filter.FloorKey, "floor", "", "only the floor with this `KEY`")
 	flags.StringArrayVar(&filter.SpaceKeys, "space", nil, "only the space with this `KEY`; repeatable")
 	flags.StringVar(&options.PaperSize, "paper", "a4", "paper size: a4 or letter")
-	flags.StringVar((*string)(&options.Language), "language", string(model.LanguageEnglish), "language of the caption: en, nl or de")
+	addLanguageFlag(command, &options.Language, "the caption")
 	return command
 }
 
@@ -55,10 +54,7 @@ func validatePDFOptions(options sticker.PDFOptions) error {
 	if options.PaperSize != "a4" && options.PaperSize != "letter" {
 		return fmt.Errorf("--paper %q must be a4 or letter", options.PaperSize)
 	}
-	if !slices.Contains([]model.Language{model.LanguageEnglish, model.LanguageDutch, model.LanguageGerman}, options.Language) {
-		return fmt.Errorf("--language %q must be en, nl or de", options.Language)
-	}
-	return nil
+	return validateLanguage(options.Language)
 }
 
 func writeStickerFiles(outputDirectory string, stickers []sticker.Sticker, options sticker.PDFOptions) error {

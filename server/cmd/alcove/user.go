@@ -2,7 +2,7 @@ package main
 
 import (
 	"fmt"
-	"slices"
+	"net/url"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -12,12 +12,9 @@ import (
 	"alcove/server/internal/model"
 )
 
-var invitationLanguages = []model.Language{model.LanguageEnglish, model.LanguageDutch, model.LanguageGerman}
-
 func newUserCommand() *cobra.Command {
-	command := &cobra.Command{Use: "user", Short: "Invite, admit, deactivate and erase users"}
-	command.AddCommand(newInviteCommand(), newIssueCodeCommand(), newDeactivateCommand(), newEraseCommand())
-	return command
+	return newCommandGroup("user", "Invite, admit, deactivate and erase users",
+		newInviteCommand(), newIssueCodeCommand(), newDeactivateCommand(), newEraseCommand())
 }
 
 func newInviteCommand() *cobra.Command {
@@ -27,10 +24,8 @@ func newInviteCommand() *cobra.Command {
 		Short: "Mail users the server address and how to start",
 		Long: "Mail users the server address and how to start.\n\n" +
 			"Without EMAIL, it invites the active users who have no password and no earlier invitation.",
+		PreRunE: func(*cobra.Command, []string) error { return validateInvitation(invitation) },
 		RunE: runWithOrganisation(func(command *cobra.Command, application *app.App, organisation model.Organisation, emails []string) error {
-			if !slices.Contains(invitationLanguages, invitation.Language) {
-				return fmt.Errorf("--language %q must be one of %v", invitation.Language, invitationLanguages)
-			}
 			invitation.Emails, invitation.ServerURL = emails, string(application.Config.PublicURL)
 			userCount, err := application.Accounts.InviteUsers(command.Context(), organisation, invitation)
 			if err != nil {
@@ -42,9 +37,16 @@ func newInviteCommand() *cobra.Command {
 	}
 	addOrganisationFlag(command)
 	command.Flags().StringVar(&invitation.DownloadURL, "download-url", "", "the `URL` at which staff get the app")
-	command.Flags().StringVar((*string)(&invitation.Language), "language", "en",
-		fmt.Sprintf("the `LANGUAGE` of the mail: one of %v", invitationLanguages))
+	addLanguageFlag(command, &invitation.Language, "the mail")
 	return command
+}
+
+func validateInvitation(invitation account.Invitation) error {
+	downloadURL, err := url.Parse(invitation.DownloadURL)
+	if invitation.DownloadURL != "" && (err != nil || downloadURL.Host == "") {
+		return fmt.Errorf("--download-url %q must be an absolute URL, such as https://example.com/alcove", invitation.DownloadURL)
+	}
+	return validateLanguage(invitation.Language)
 }
 
 func newIssueCodeCommand() *cobra.Command {

@@ -6,12 +6,6 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func importExampleOffice(t *testing.T) {
-	t.Helper()
-	useNewDataDirectory(t)
-	mustExecuteCommand(t, "import", exampleOffice)
-}
-
 func TestUserCommands_ExplainRefusal(t *testing.T) {
 	importExampleOffice(t)
 
@@ -19,6 +13,7 @@ func TestUserCommands_ExplainRefusal(t *testing.T) {
 		`user "nobody@example.com" not found`: {"user", "issue-code", "nobody@example.com"},
 		"ALCOVE_SMTP_HOST is not set":         {"user", "invite"},
 		"must be one of [en nl de]":           {"user", "invite", "--language", "fr"},
+		"must be an absolute URL":             {"user", "invite", "--download-url", "intranet"},
 		"confirm with --yes":                  {"user", "erase", "ada@example.com"},
 	} {
 		_, err := executeCommand(t, arguments...)

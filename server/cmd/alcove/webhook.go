@@ -2,18 +2,17 @@ package main
 
 import (
 	"fmt"
-	"text/tabwriter"
+	"strconv"
 
 	"github.com/spf13/cobra"
 
 	"alcove/server/internal/app"
 	"alcove/server/internal/model"
+	"alcove/server/internal/webhook"
 )
 
 func newWebhookCommand() *cobra.Command {
-	command := &cobra.Command{Use: "webhook", Short: "Manage the addresses that receive booking, order and visitor events"}
-	addOrganisationFlag(command)
-	command.AddCommand(
+	command := newCommandGroup("webhook", "Manage the addresses that receive booking, order and visitor events",
 		&cobra.Command{
 			Use:     "create NAME URL",
 			Short:   "Register an address and print its signing secret, once",
@@ -26,6 +25,7 @@ func newWebhookCommand() *cobra.Command {
 			Use: "delete NAME", Short: "Remove an address with its undelivered events", Args: cobra.ExactArgs(1), RunE: runWithOrganisation(deleteWebhook),
 		},
 	)
+	addOrganisationFlag(command)
 	return command
 }
 
@@ -44,13 +44,9 @@ func listWebhooks(command *cobra.Command, application *app.App, organisation mod
 	if err != nil {
 		return err
 	}
-	// The table is buffered, so Flush reports a failed write.
-	table := tabwriter.NewWriter(command.OutOrStdout(), 0, 0, 2, ' ', 0)
-	_, _ = fmt.Fprintln(table, "NAME\tPENDING\tURL")
-	for _, endpoint := range endpoints {
-		_, _ = fmt.Fprintf(table, "%s\t%d\t%s\n", endpoint.Name, endpoint.PendingCount, endpoint.URL)
-	}
-	return table.Flush()
+	return writeTable(command.OutOrStdout(), []string{"NAME", "PENDING", "URL"}, endpoints, func(endpoint webhook.Endpoint) []string {
+		return []string{endpoint.Name, strconv.Itoa(endpoint.PendingCount), endpoint.URL}
+	})
 }
 
 func deleteWebhook(command *cobra.Command, application *app.App, organisation model.Organisation, arguments []string) error {
