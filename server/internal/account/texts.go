@@ -18,8 +18,8 @@ var (
 	invitationSubject      = i18n.Text{EN: "Welcome to Alcove", NL: "Welkom bij Alcove", DE: "Willkommen bei Alcove"}
 	invitationIntroduction = i18n.Text{
 		EN: "Hi %s, %s uses the Alcove app to book places at the office, and your account is ready.",
-		NL: "Hoi %s, %s gebruikt de app Alcove om plekken op kantoor te boeken. Je account staat klaar.",
-		DE: "Hallo %s, %s nutzt die App Alcove, um Plätze im Büro zu buchen. Dein Konto ist bereit.",
+		NL: "Hoi %s, %s gebruikt de Alcove-app om plekken op kantoor te boeken. Je account staat klaar.",
+		DE: "Hallo %s, %s nutzt die Alcove-App, um Plätze im Büro zu buchen. Dein Konto ist bereit.",
 	}
 	invitationSteps = i18n.Text{
 		EN: "Install the app, and enter the server address if it asks for one. " +
@@ -29,7 +29,7 @@ var (
 		DE: "Installiere die App und gib die Serveradresse ein, falls sie danach fragt. " +
 			"Tippe dann auf „Neu hier oder Passwort vergessen?“, und wir senden dir einen Code, um dein Passwort festzulegen.",
 	}
-	downloadLabel = i18n.Text{EN: "Get the app", NL: "App downloaden", DE: "App laden"}
+	downloadLabel = i18n.Text{EN: "Get the app", NL: "App downloaden", DE: "App herunterladen"}
 	serverLabel   = i18n.Text{EN: "Server address", NL: "Serveradres", DE: "Serveradresse"}
 	emailLabel    = i18n.Text{EN: "Work e-mail", NL: "Zakelijk e-mailadres", DE: "Geschäftliche E-Mail"}
 )

@@ -13,7 +13,7 @@ var (
 	// The arguments are the space and the time of the booking.
 	cancelledByManagerText = i18n.Text{
 		EN: "An office manager cancelled your booking of %s on %s.",
-		NL: "Een officemanager heeft je boeking van %s op %s geannuleerd.",
+		NL: "Een officemanager heeft je boeking voor %s op %s geannuleerd.",
 		DE: "Das Office-Management hat deine Buchung für %s am %s storniert.",
 	}
 	// The arguments are the space and the time of the booking.

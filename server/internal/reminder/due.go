@@ -47,7 +47,7 @@ var rules = []rule{
 		text: i18n.Text{
 			EN: "Check in before %s, or your booking is released.",
 			NL: "Check in vóór %s, anders wordt je boeking vrijgegeven.",
-			DE: "Check vor %s ein, sonst wird deine Buchung freigegeben.",
+			DE: "Bitte vor %s einchecken, sonst wird deine Buchung freigegeben.",
 		},
 	},
 }

@@ -66,11 +66,11 @@ var (
 	timeLabel     = i18n.Text{EN: "Time", NL: "Tijd", DE: "Uhrzeit"}
 	buildingLabel = i18n.Text{EN: "Building", NL: "Gebouw", DE: "Gebäude"}
 	addressLabel  = i18n.Text{EN: "Address", NL: "Adres", DE: "Adresse"}
-	hostLabel     = i18n.Text{EN: "Host", NL: "Contactpersoon", DE: "Kontakt"}
+	hostLabel     = i18n.Text{EN: "Host", NL: "Contactpersoon", DE: "Kontaktperson"}
 
 	arrivalTitle = i18n.Text{EN: "Your visitor has arrived", NL: "Je bezoeker is er", DE: "Dein Gast ist da"}
 	// The arguments are the visitor and the building.
 	arrivalText = i18n.Text{
-		EN: "%s is waiting for you at %s.", NL: "%s wacht op je in %s.", DE: "%s wartet auf dich am Empfang (%s).",
+		EN: "%s is waiting for you at %s.", NL: "%s wacht op je in %s.", DE: "%s wartet am Empfang auf dich (%s).",
 	}
 )

@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const appStatus: Translations['appStatus'] = {
-  offline: 'Offline, nur lesen',
+  offline: 'Offline, nur Ansicht',
   updatedAt: 'Stand {{time}}',
   notFoundTitle: 'Hier gibt es nichts',
   notFoundMessage: 'Dieser Link ist vielleicht veraltet.',

@@ -18,7 +18,7 @@ export const auth: Translations['auth'] = {
   serverInvalid: 'Gib eine sichere Adresse (https) ein, etwa buero.firma.de.',
   serverNotFound: 'Unter dieser Adresse antwortet kein Alcove-Server.',
   connect: 'Verbinden',
-  noLicenceMessage: 'Bitte dein Office-Management, die Lizenz für {{organisation}} zu verlängern.',
+  noLicenceMessage: 'Dein Office-Management kann die Lizenz für {{organisation}} verlängern.',
   checkAgain: 'Erneut prüfen',
-  sessionNotSaved: 'Dieses Telefon konnte deine Anmeldung nicht speichern.',
+  sessionNotSaved: 'Dieses Handy konnte deine Anmeldung nicht speichern.',
 };

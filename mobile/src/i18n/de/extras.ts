@@ -29,7 +29,7 @@ export const extras: Translations['extras'] = {
     continue_one: 'Weiter mit {{count}} Extra',
     continue_other: 'Weiter mit {{count}} Extras',
     skip: 'Weiter ohne Extras',
-    edit: 'Extras bearbeiten',
+    edit: 'Extras ändern',
     takenOver: 'Aus deiner freigegebenen Buchung',
   },
   order: {
@@ -60,7 +60,7 @@ export const extras: Translations['extras'] = {
     title: 'Bestellungen',
     summary: '{{requestedCount}} offen · {{confirmedCount}} bestätigt',
     date: 'Datum',
-    totals: 'Tagessummen',
+    totals: 'Tagesübersicht',
     confirm: 'Bestätigen',
     confirmed: 'Bestellung bestätigt',
     emptyTitle: 'Keine Bestellungen an diesem Tag',

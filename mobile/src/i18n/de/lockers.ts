@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 export const lockers: Translations['lockers'] = {
   title: 'Schließfächer',
   near: 'Nahe {{name}}',
-  nearest: 'Am nächsten',
+  nearest: 'Nächstes freies Fach',
   freeOnFloor: '{{count}} frei auf dieser Etage',
   prompt: 'Brauchst du ein Schließfach?',
   bookNearby: 'Schließfach in der Nähe buchen',

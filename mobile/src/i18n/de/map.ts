@@ -37,7 +37,7 @@ export const map: Translations['map'] = {
     untilTime: 'Jetzt–{{time}}',
     inPast: 'Diese Zeit ist schon vorbei. Wähle eine spätere.',
     apply: 'Verfügbarkeit anzeigen',
-    reset: 'Zurück zu jetzt',
+    reset: 'Auf jetzt zurücksetzen',
   },
   types: {
     title: 'Was suchst du?',

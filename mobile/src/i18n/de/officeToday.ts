@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const officeToday: Translations['officeToday'] = {
-  title: 'Büro heute',
+  title: 'Heute im Büro',
   visitors: '{{expectedCount}} erwartet · {{arrivedCount}} im Haus',
   occupancy: 'Aktuelle Auslastung',
   percentage: '{{value}}\u00a0%',

@@ -6,7 +6,7 @@ export const passkeys: Translations['passkeys'] = {
   emptyTitle: 'Noch keine Passkeys',
   explanation:
     'Mit einem Passkey meldest du dich per Gesicht, Fingerabdruck oder Displaysperre statt mit deinem Passwort an.',
-  unsupported: 'Auf diesem Telefon kannst du keinen Passkey für diesen Server hinzufügen.',
+  unsupported: 'Auf diesem Handy kannst du keinen Passkey für diesen Server hinzufügen.',
   add: 'Passkey hinzufügen',
   name: 'Name des Passkeys',
   nameRequired: 'Gib einen Namen ein, etwa „Diensthandy“.',
@@ -22,9 +22,9 @@ export const passkeys: Translations['passkeys'] = {
   removed: 'Passkey entfernt',
   failures: {
     noPasskey:
-      'Kein Passkey gefunden. Melde dich mit deinem Passwort an und füge in den Einstellungen einen hinzu.',
-    alreadyExists: 'Dieses Telefon hat schon einen Passkey für dein Konto.',
+      'Kein Passkey gefunden. Melde dich mit deinem Passwort an und füge in den Optionen einen hinzu.',
+    alreadyExists: 'Dieses Handy hat schon einen Passkey für dein Konto.',
     noProvider: 'Richte zuerst eine Displaysperre und einen Passwortmanager ein.',
-    failed: 'Dieses Telefon konnte den Passkey nicht verwenden. Versuch es noch einmal.',
+    failed: 'Dieses Handy konnte den Passkey nicht verwenden. Versuch es noch einmal.',
   },
 };

@@ -21,13 +21,13 @@ export const photos: Translations['photos'] = {
     preparing: 'Foto wird vorbereitet',
     permissionDenied:
       'Alcove darf die Kamera nicht nutzen. Erlaube es in den Einstellungen deines Handys oder wähle aus der Galerie.',
-    pickFailed: 'Das Foto ließ sich nicht öffnen. Versuche ein anderes.',
+    pickFailed: 'Das Foto ließ sich nicht öffnen. Versuch ein anderes.',
     preview: 'Vorschau deines Fotos',
     upload: 'Foto hochladen',
     uploading: 'Wird hochgeladen …',
     uploadFailed: 'Hochladen fehlgeschlagen. {{reason}}',
     retry: 'Erneut hochladen',
-    discard: 'Anderes wählen',
+    discard: 'Anderes Foto',
     done: 'Foto hinzugefügt',
   },
   delete: {

@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 export const reminders: Translations['reminders'] = {
   body: {
     meetingEnding: 'Dein Meeting endet um {{time}}.',
-    checkInDue: 'Check vor {{time}} ein, sonst wird deine Buchung freigegeben.',
+    checkInDue: 'Bitte vor {{time}} einchecken, sonst wird deine Buchung freigegeben.',
   },
   channels: {
     meetingEnding: 'Meeting-Ende',
@@ -14,7 +14,7 @@ export const reminders: Translations['reminders'] = {
     title: 'Keine Buchung verlieren',
     message: 'Lass dich ans Einchecken und ans Ende deines Meetings erinnern.',
     accept: 'Aktivieren',
-    decline: 'Nicht jetzt',
+    decline: 'Jetzt nicht',
   },
   view: 'Ansehen',
 };

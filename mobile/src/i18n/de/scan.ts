@@ -33,7 +33,7 @@ export const scan: Translations['scan'] = {
     },
     disabled: {
       title: 'NFC ist aus',
-      message: 'Schalte NFC in den Einstellungen ein oder scanne den QR-Code.',
+      message: 'Schalte NFC in den Einstellungen deines Handys ein oder scanne den QR-Code.',
     },
     denied: {
       title: 'NFC ist nicht erlaubt',

@@ -11,7 +11,7 @@ export const security: Translations['security'] = {
   signOutOthers: 'Andere Geräte abmelden',
   signOutOthersTitle: 'Andere Geräte abmelden?',
   signOutOthersMessage:
-    'Hier bleibst du angemeldet. Hast du ein Telefon verloren, entferne auch seinen Passkey.',
+    'Hier bleibst du angemeldet. Hast du ein Handy verloren, entferne auch seinen Passkey.',
   signOutOthersConfirm: 'Geräte abmelden',
   othersSignedOut: 'Deine anderen Geräte sind abgemeldet',
 };

@@ -16,7 +16,7 @@ export const settings: Translations['settings'] = {
     option: '{{value}} Min. vor dem Ende',
   },
   exactAlarms: {
-    title: 'Pünktlich erinnern',
+    title: 'Pünktliche Erinnerungen',
     description: 'Erlaube „Wecker und Erinnerungen“ für Alcove, sonst zeigt Android sie eventuell verspätet.',
   },
   privacy: 'Privatsphäre',

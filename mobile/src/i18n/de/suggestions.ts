@@ -18,7 +18,7 @@ export const suggestions: Translations['suggestions'] = {
     mostUsed: 'Dein üblicher Platz',
     nearTaken: 'Nahe {{name}} (belegt)',
     near: 'Nahe {{name}}',
-    nearest: 'Nächster freier Platz',
+    nearest: 'Nächstgelegener freier Platz',
     freeAllDay: 'Ganztägig frei',
     freeLater: 'Später frei',
   },
@@ -34,7 +34,7 @@ export const suggestions: Translations['suggestions'] = {
     peopleCount_other: '{{count}} Personen',
     addDetails: 'Details ergänzen',
     emptyTitle: 'Kein Raum passt',
-    emptyMessage: 'Versuche es mit weniger Personen oder weniger Ausstattung.',
+    emptyMessage: 'Versuch es mit weniger Personen oder weniger Ausstattung.',
   },
   conflict: {
     message: 'Titel, Extras und Gäste bleiben erhalten.',

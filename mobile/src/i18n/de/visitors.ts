@@ -12,7 +12,7 @@ export const visitors: Translations['visitors'] = {
   onSiteSince: 'Im Haus seit {{time}}',
   roomReleased: 'Raum freigegeben',
   undo: 'Rückgängig',
-  undoArrival: 'Ankunft zurücknehmen',
+  undoArrival: 'Anmeldung zurücknehmen',
   undoDeparture: 'Abmeldung zurücknehmen',
   status: {
     expected: 'Erwartet',
@@ -27,8 +27,8 @@ export const visitors: Translations['visitors'] = {
     cancelled: 'Der Besuch von {{name}} ist abgesagt',
   },
   mark: {
-    arrived: 'Ist da',
-    left: 'Ist weg',
+    arrived: 'Anmelden',
+    left: 'Abmelden',
   },
   invitation: {
     pending: 'Einladung wird gesendet',
@@ -66,11 +66,11 @@ export const visitors: Translations['visitors'] = {
     selectLabel: '{{name}} wählen',
   },
   draft: {
-    edit: 'Gäste bearbeiten',
+    edit: 'Gäste ändern',
     remove: '{{name}} entfernen',
     continue_one: 'Weiter mit {{count}} Gast',
     continue_other: 'Weiter mit {{count}} Gästen',
-    skip: 'Ohne Gäste weiter',
+    skip: 'Weiter ohne Gäste',
   },
   invite: {
     title: 'Gast einladen',
@@ -80,7 +80,7 @@ export const visitors: Translations['visitors'] = {
       '{{name}} steht auf der Gästeliste. Es wurde keine Einladung gesendet, weil E-Mail nicht eingerichtet ist.',
   },
   edit: {
-    title: 'Besuch bearbeiten',
+    title: 'Besuch ändern',
     done: 'Besuch geändert',
   },
   cancel: {
@@ -103,7 +103,7 @@ export const visitors: Translations['visitors'] = {
     submit: 'Als angekommen eintragen',
     searchHost: 'Für wen ist der Besuch?',
     hostHint: 'Die Kontaktperson wird sofort benachrichtigt. Wählst du niemanden, bist du es.',
-    noHost: 'Niemand hat diesen Namen.',
+    noHost: 'Niemand mit diesem Namen gefunden.',
     changeHost: 'Ändern',
   },
   scope: {

@@ -5,7 +5,7 @@ export const weekPlan: Translations['weekPlan'] = {
   previousWeek: 'Vorherige Woche',
   nextWeek: 'Nächste Woche',
   bestDesk: 'Bester Platz',
-  bestDeskDescription: 'Dein Favorit, dein üblicher Platz oder der nächste dazu',
+  bestDeskDescription: 'Dein Favorit, dein üblicher Platz oder einer in der Nähe',
   notInOffice: 'Nicht im Büro',
   freeCount_one: '{{count}} Platz frei',
   freeCount_other: '{{count}} Plätze frei',

@@ -29,7 +29,7 @@ export const extras: Translations['extras'] = {
     continue_one: 'Verder met {{count}} extra',
     continue_other: 'Verder met {{count}} extra’s',
     skip: 'Verder zonder extra’s',
-    edit: 'Extra’s bewerken',
+    edit: 'Extra’s wijzigen',
     takenOver: 'Van je vrijgegeven boeking',
   },
   order: {

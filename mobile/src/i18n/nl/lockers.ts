@@ -2,13 +2,13 @@ import type { Translations } from '../translations';
 
 export const lockers: Translations['lockers'] = {
   title: 'Kluisjes',
-  near: 'Dicht bij {{name}}',
-  nearest: 'Dichtstbijzijnde vrije',
+  near: 'Vlak bij {{name}}',
+  nearest: 'Dichtstbijzijnde vrije kluisje',
   freeOnFloor: '{{count}} vrij op deze verdieping',
   prompt: 'Kluisje nodig?',
-  bookNearby: 'Boek een kluisje in de buurt',
-  book: 'Boek',
-  bookByName: 'Boek {{name}}',
+  bookNearby: 'Kluisje in de buurt boeken',
+  book: 'Boeken',
+  bookByName: '{{name}} boeken',
   confirmTitle: '{{name}} boeken?',
   confirmMessage: 'Je kunt één kluisje per dag boeken.',
   confirm: 'Kluisje boeken',

@@ -8,7 +8,7 @@ export const map: Translations['map'] = {
   showPlan: 'Toon als kaart',
   zoomIn: 'Inzoomen',
   zoomOut: 'Uitzoomen',
-  findMyDesk: 'Vind mijn bureau',
+  findMyDesk: 'Zoek mijn bureau',
   myDesk: 'Mijn bureau',
   noDeskToday: 'Vandaag geen bureau geboekt',
   noFloorsTitle: 'Nog geen verdiepingen',

@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const officeToday: Translations['officeToday'] = {
-  title: 'Kantoor vandaag',
+  title: 'Vandaag op kantoor',
   visitors: '{{expectedCount}} verwacht · {{arrivedCount}} aanwezig',
   occupancy: 'Bezetting op dit moment',
   percentage: '{{value}}%',

@@ -16,6 +16,6 @@ export const password: Translations['password'] = {
   resendCode: 'Stuur een nieuwe code',
   codeResent: 'Gebruik de code uit de nieuwste e-mail.',
   new: 'Nieuw wachtwoord',
-  newHint: 'Minstens 10 tekens. Een paar woorden werkt goed.',
+  newHint: 'Minstens 10 tekens, bijvoorbeeld een paar woorden.',
   saveAndSignIn: 'Opslaan en inloggen',
 };

@@ -2,7 +2,7 @@ import type { Translations } from '../translations';
 
 export const people: Translations['people'] = {
   searchLabel: 'Collega’s zoeken',
-  promptTitle: 'Vind een collega',
+  promptTitle: 'Zoek een collega',
   promptMessage: 'Typ een naam om te zien waar iemand vandaag werkt.',
   noResultsTitle: 'Niemand gevonden voor vandaag',
   noResultsMessage:

@@ -17,7 +17,7 @@ export const photos: Translations['photos'] = {
     message: 'Al je collega’s zien hem. Houd mensen, schermen en notities buiten beeld.',
     camera: 'Foto maken',
     gallery: 'Kiezen uit galerij',
-    preparing: 'Foto voorbereiden',
+    preparing: 'Foto wordt voorbereid',
     permissionDenied:
       'Alcove mag de camera niet gebruiken. Sta dit toe in de instellingen van je telefoon of kies uit je galerij.',
     pickFailed: 'Die foto kon niet worden geopend. Probeer een andere.',

@@ -12,7 +12,7 @@ export const reminders: Translations['reminders'] = {
   },
   offer: {
     title: 'Raak geen boeking kwijt',
-    message: 'Krijg een herinnering om in te checken, en een voordat je vergadering eindigt.',
+    message: 'We herinneren je aan het inchecken en aan het einde van je vergadering.',
     accept: 'Aanzetten',
     decline: 'Niet nu',
   },

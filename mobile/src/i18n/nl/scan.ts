@@ -12,7 +12,7 @@ export const scan: Translations['scan'] = {
   offline: 'Inchecken kan alleen met verbinding. Probeer het opnieuw als je weer online bent.',
   stayCheckedIn: 'Ingecheckt blijven',
   keepLocker: 'Kluisje houden',
-  lockerLimit: 'Je hebt vandaag al een kluisje geboekt. Er kan er één per persoon per dag.',
+  lockerLimit: 'Je hebt vandaag al een kluisje geboekt. Je kunt er één per dag boeken.',
   camera: {
     allow: 'Camera toestaan',
     denied: {
@@ -26,7 +26,7 @@ export const scan: Translations['scan'] = {
     },
   },
   nfc: {
-    action: 'Tik op NFC-sticker',
+    action: 'NFC-sticker lezen',
     reading: {
       title: 'Klaar om te scannen',
       message: 'Houd je telefoon tegen de sticker.',
@@ -38,7 +38,7 @@ export const scan: Translations['scan'] = {
     denied: {
       title: 'NFC is niet toegestaan',
       message:
-        'Alcove heeft NFC nodig om een sticker met een tik te lezen, en deze telefoon staat dat niet toe.',
+        'Alcove heeft NFC nodig om een sticker contactloos te lezen, en deze telefoon staat dat niet toe.',
     },
     unreadable: {
       title: 'Sticker niet gelezen',
@@ -75,7 +75,7 @@ export const scan: Translations['scan'] = {
   },
   bookedLater: {
     title: '{{name}} is vanaf {{time}} geboekt',
-    room: 'Dat is minder dan de 15 minuten die een boeking minstens duurt.',
+    room: 'Tot die tijd past er geen boeking van minstens 15 minuten.',
     desk: 'Een bureau boek je tot het einde van de dag, dus kies een ander bureau.',
   },
   findOther: {

@@ -15,7 +15,7 @@ export const settings: Translations['settings'] = {
     option: '{{value}} min voor het einde',
   },
   exactAlarms: {
-    title: 'Stipte herinneringen',
+    title: 'Herinneringen op tijd',
     description: 'Sta ‘Wekkers en herinneringen’ toe voor Alcove, anders toont Android ze soms te laat.',
   },
   privacy: 'Privacy',

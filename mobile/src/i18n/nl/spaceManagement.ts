@@ -7,7 +7,7 @@ export const spaceManagement: Translations['spaceManagement'] = {
     action: 'Deze plek sluiten',
     title: '{{name}} sluiten?',
     message:
-      'Alle lopende en toekomstige boekingen worden geannuleerd en de boekers krijgen bericht. Niemand kan boeken totdat je de plek weer opent.',
+      'Alle lopende en toekomstige boekingen worden geannuleerd en wie geboekt had, krijgt bericht. Niemand kan boeken totdat je de plek weer opent.',
     confirm: 'Ja, sluiten',
     keep: 'Open laten',
     done: '{{name}} is gesloten',

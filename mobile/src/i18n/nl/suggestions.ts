@@ -3,9 +3,9 @@ import type { Translations } from '../translations';
 export const suggestions: Translations['suggestions'] = {
   choose: 'Kiezen',
   book: 'Boeken',
-  chooseOnMap: 'Kies op kaart',
+  chooseOnMap: 'Kies op de kaart',
   alternatives: 'Andere opties',
-  justTaken: 'Net bezet. Dit is de beste optie die nog vrij is.',
+  justTaken: 'Net geboekt. Dit is de beste optie die nog vrij is.',
   earliest: 'Op dat moment is er geen ruimte vrij. Deze komen het eerst vrij.',
   nothingNearby: 'Op dat moment is er verder niets vrij.',
   favourite: {
@@ -33,7 +33,7 @@ export const suggestions: Translations['suggestions'] = {
     peopleCount_one: '{{count}} persoon',
     peopleCount_other: '{{count}} personen',
     addDetails: 'Details toevoegen',
-    emptyTitle: 'Geen ruimte die past',
+    emptyTitle: 'Geen geschikte ruimte',
     emptyMessage: 'Probeer minder personen of minder voorzieningen.',
   },
   conflict: {

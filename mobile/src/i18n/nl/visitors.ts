@@ -12,8 +12,8 @@ export const visitors: Translations['visitors'] = {
   onSiteSince: 'Aanwezig sinds {{time}}',
   roomReleased: 'Ruimte vrijgegeven',
   undo: 'Ongedaan maken',
-  undoArrival: 'Aankomst ongedaan maken',
-  undoDeparture: 'Vertrek ongedaan maken',
+  undoArrival: 'Aanmelding ongedaan maken',
+  undoDeparture: 'Afmelding ongedaan maken',
   status: {
     expected: 'Verwacht',
     arrived: 'Aanwezig',
@@ -89,7 +89,7 @@ export const visitors: Translations['visitors'] = {
     message: 'De receptie verwacht {{name}} dan niet meer.',
     messageWithMail: '{{name}} krijgt een annulering per e-mail.',
     confirm: 'Ja, annuleren',
-    keep: 'Bezoek behouden',
+    keep: 'Bezoek houden',
   },
   detail: {
     title: 'Bezoeker',
