@@ -17,7 +17,10 @@ import (
 
 const maxRuleInterval = 1000
 
-var durationPattern = regexp.MustCompile(`^\+?P(?:(\d{1,4})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,6})H)?(?:(\d{1,6})M)?(?:(\d{1,9})S)?)?$`)
+var (
+	durationPattern  = regexp.MustCompile(`^\+?P(?:(\d{1,4})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,6})H)?(?:(\d{1,6})M)?(?:(\d{1,9})S)?)?$`)
+	untilDatePattern = regexp.MustCompile(`(UNTIL=\d{8})\b`)
+)
 
 // eventLength counts whole days by the calendar, so that they follow clock changes.
 type eventLength struct {
@@ -133,6 +136,8 @@ func readStarts(component *ics.VEvent, start time.Time, isOverride bool) (*rrule
 }
 
 func parseRule(text string, start time.Time) (*rrule.RRule, error) {
+	// An UNTIL without a time includes its day, but the library reads it as the start of the day.
+	text = untilDatePattern.ReplaceAllString(strings.TrimSuffix(text, ";"), "${1}T235959")
 	options, err := rrule.StrToROptionInLocation(text, start.Location())
 	if err != nil {
 		return nil, err

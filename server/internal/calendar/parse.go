@@ -25,7 +25,13 @@ type instanceKey struct {
 // ParseBusyIntervals returns the intervals in window that the events of an iCalendar file
 // block, by start. They are whole minutes and are split at each midnight in location, which is
 // also the zone of all-day events and of times without a zone.
-func ParseBusyIntervals(content string, window booking.Interval, location *time.Location) ([]booking.Interval, error) {
+func ParseBusyIntervals(content string, window booking.Interval, location *time.Location) (_ []booking.Interval, err error) {
+	// rrule-go panics on some rules, such as the 53rd Monday of a month, which would end the server.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("an event cannot be evaluated; check each RRULE: %v", cause)
+		}
+	}()
 	events, err := parseEvents(content, location)
 	if err != nil {
 		return nil, err

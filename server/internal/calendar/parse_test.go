@@ -63,6 +63,11 @@ var validCases = []struct {
 		[]string{"02-10 09:00–10:00", "02-12 14:00–16:00", "02-14 09:00–10:00"},
 	},
 	{
+		"last day given as a date",
+		[]string{"DTSTART:20270210T090000|DURATION:PT1H|RRULE:FREQ=DAILY;UNTIL=20270211;"},
+		[]string{"02-10 09:00–10:00", "02-11 09:00–10:00"},
+	},
+	{
 		"recurring all day with an excluded date",
 		[]string{"DTSTART;VALUE=DATE:20270210|DTEND;VALUE=DATE:20270211|RRULE:FREQ=WEEKLY;COUNT=2|EXDATE;VALUE=DATE:20270210"},
 		[]string{"02-17 00:00–00:00"},
@@ -91,6 +96,7 @@ func TestParseBusyIntervals_RefusesFileAndNamesCause(t *testing.T) {
 		"more than once":    buildCalendar("DTSTART:20270210T090000|RRULE:FREQ=HOURLY;INTERVAL=2;BYHOUR=8"),
 		`"Mars/Olympus"`:    buildCalendar("DTSTART;TZID=Mars/Olympus:20270210T090000"),
 		"event 1: DTSTART":  buildCalendar("DTEND:20270210T090000"),
+		"be evaluated":      buildCalendar("DTSTART:20270210T090000|DURATION:PT1H|RRULE:FREQ=MONTHLY;BYDAY=53MO"),
 		"positive duration": buildCalendar("DTSTART:20270210T090000|DURATION:-PT1H"),
 	}
 
