@@ -12,9 +12,8 @@ import (
 
 func importOfficeWithPublicURL(t *testing.T) {
 	t.Helper()
-	useNewDataDirectory(t)
+	importExampleOffice(t)
 	t.Setenv("ALCOVE_PUBLIC_URL", "https://alcove.example.org")
-	mustExecuteCommand(t, "import", exampleOffice)
 }
 
 // exportStickerFile runs the export and returns the content of one of its files.
@@ -31,6 +30,14 @@ func TestStickerExport_WritesPDFOnChosenPaper(t *testing.T) {
 	importOfficeWithPublicURL(t)
 
 	assert.Contains(t, exportStickerFile(t, "stickers.pdf", "--paper", "letter"), "/MediaBox [0 0 612.00 792.00]")
+}
+
+func TestStickerExport_IgnoresCaseOfKeys(t *testing.T) {
+	importOfficeWithPublicURL(t)
+
+	table := exportStickerFile(t, "stickers.csv", "--organisation", "Acme", "--floor", "Mill-Ground", "--space", "Loom")
+
+	assert.Contains(t, table, "\nloom,")
 }
 
 func TestStickerExport_RefusesUnknownOption(t *testing.T) {

@@ -62,7 +62,9 @@ type spaceState struct {
 // RecordReadings stores the latest of inputs for each space. It skips a reading that it cannot use,
 // so that one faulty sensor does not cost a gateway its whole batch.
 func (service *Service) RecordReadings(ctx context.Context, actor model.Actor, inputs []ReadingInput) ([]SkippedReading, error) {
+	inputs = slices.Clone(inputs)
 	for index, input := range inputs {
+		inputs[index].SpaceKey = model.NormalizeKey(input.SpaceKey)
 		if (input.SpaceID == "") == (input.SpaceKey == "") {
 			return nil, apperror.InvalidRequest.Errorf("/items/%d: exactly one of spaceId and spaceKey is required", index)
 		}

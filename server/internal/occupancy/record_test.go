@@ -51,6 +51,16 @@ func TestRecordReadings_KeepsLatestReadingOfBatchWhateverItsReference(t *testing
 	assert.Equal(t, map[string]bool{room.ID: true}, getOccupancy(t, fixture, ""))
 }
 
+func TestRecordReadings_IgnoresCaseOfSpaceKey(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	room := fixture.CreateRoom()
+	fixture.UpdateColumn(&room, "key", "room-a1")
+
+	recordReadings(t, fixture, occupancy.ReadingInput{SpaceReference: occupancy.SpaceReference{SpaceKey: "Room-A1"}, Occupied: true})
+
+	assert.Equal(t, map[string]bool{room.ID: true}, getOccupancy(t, fixture, ""))
+}
+
 func TestRecordReadings_SkipsUnusableReading(t *testing.T) {
 	for measuredAt, expectedReason := range map[string]occupancy.SkipReason{
 		"07:49": occupancy.SkipExpired, "07:58": occupancy.SkipSuperseded, "08:02": occupancy.SkipInFuture,

@@ -66,6 +66,7 @@ func (service *Service) ListStickers(ctx context.Context, organisationID string,
 	if service.publicURL == "" {
 		return nil, errors.New("ALCOVE_PUBLIC_URL must be set, because each sticker holds a link to it")
 	}
+	filter = filter.normalizeKeys()
 	var stickers []Sticker
 	err := service.db.Read(ctx).Table("spaces").
 		Select(`spaces.key AS space_key, spaces.name AS space_name, spaces.type AS space_type, floors.name AS floor_name,
@@ -83,12 +84,21 @@ func (service *Service) ListStickers(ctx context.Context, organisationID string,
 func (service *Service) RotateTagCode(ctx context.Context, organisationID, spaceKey string) error {
 	return service.db.Write(ctx, func(tx *gorm.DB) error {
 		result := tx.Model(&model.Space{}).
-			Where("organisation_id = ? AND key = ?", organisationID, spaceKey).Update("tag_code", model.NewTagCode())
+			Where("organisation_id = ? AND key = ?", organisationID, model.NormalizeKey(spaceKey)).
+			Update("tag_code", model.NewTagCode())
 		if result.Error == nil && result.RowsAffected == 0 {
 			return fmt.Errorf("no space has key %q", spaceKey)
 		}
 		return result.Error
 	})
+}
+
+func (filter Filter) normalizeKeys() Filter {
+	normalized := Filter{BuildingKey: model.NormalizeKey(filter.BuildingKey), FloorKey: model.NormalizeKey(filter.FloorKey)}
+	for _, spaceKey := range filter.SpaceKeys {
+		normalized.SpaceKeys = append(normalized.SpaceKeys, model.NormalizeKey(spaceKey))
+	}
+	return normalized
 }
 
 func (filter Filter) apply(query *gorm.DB) *gorm.DB {
