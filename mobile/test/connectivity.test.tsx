@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { injectFault, setFlightMode, setServerAvailable } from './network';
 import { toOfficeTime, users } from './office';
@@ -52,6 +53,23 @@ describe('cold start', () => {
 });
 
 describe('reconnecting', () => {
+  it('notices a network that returned while the app was in the background', async () => {
+    await renderSignedInApp();
+    await screen.findByText('No bookings yet');
+    setAppState('background');
+    setFlightMode(true);
+    await screen.findByText(banner);
+    // iOS sends no event for a change in the background.
+    jest.mocked(NetInfo.refresh).mockImplementationOnce(() => {
+      setFlightMode(false);
+      return NetInfo.fetch();
+    });
+
+    setAppState('active');
+
+    await waitFor(() => expect(screen.queryByText(banner)).not.toBeOnTheScreen());
+  });
+
   it('refreshes after flight mode', async () => {
     const { apiUser } = await renderSignedInApp();
     await screen.findByText('No bookings yet');

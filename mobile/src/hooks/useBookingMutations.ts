@@ -77,13 +77,17 @@ export function useCancelBooking(booking: Booking): BookingMutation {
   );
 }
 
+export function postCheckIn(bookingId: string): Promise<Booking> {
+  return callApi((api) => api.POST('/bookings/{bookingId}/checkin', { params: { path: { bookingId } } }));
+}
+
 export function useCheckIn(booking: Booking): BookingMutation {
   const { t } = useTranslation();
-  return useBookingMutation(
-    booking,
-    (_, params) => (api) => api.POST('/bookings/{bookingId}/checkin', { params }),
-    t('booking.checkIn.done'),
-  );
+  return useMutation({
+    mutationFn: () => postCheckIn(booking.id),
+    onSuccess: (savedBooking) => showSavedBooking(savedBooking, t('booking.checkIn.done')),
+    onError: () => invalidateBookings(booking),
+  });
 }
 
 export function useCheckOut(booking: Booking): BookingMutation {

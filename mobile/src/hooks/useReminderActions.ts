@@ -1,27 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/services/apiClient';
+import { recheckConnectivity } from '@/services/connectivity';
 import type { ReminderData } from '@/services/device/pushService';
 
-import { showSavedBooking, useExtendBooking } from './useBookingMutations';
+import { postCheckIn, showSavedBooking, useExtendBooking } from './useBookingMutations';
 
 interface ReminderActions {
   extend: (reminder: ReminderData) => void;
   checkIn: (bookingId: string) => void;
 }
 
-/** The writes that a reminder offers. They need no cached booking, so they work right after a cold start. */
+/** The writes that a reminder offers. They run as the app resumes, when its offline state may be stale. */
 export function useReminderActions(): ReminderActions {
+  const { mutate: extendBooking } = useExtendBooking();
   const { t } = useTranslation();
-  const extension = useExtendBooking();
-  const checkIn = useMutation({
-    mutationFn: (bookingId: string) =>
-      callApi((api) => api.POST('/bookings/{bookingId}/checkin', { params: { path: { bookingId } } })),
+  const { mutate: checkIn } = useMutation({
+    mutationFn: postCheckIn,
     onSuccess: (booking) => showSavedBooking(booking, t('booking.checkIn.done')),
   });
   return {
-    extend: ({ bookingId, deadline }) => extension.mutate({ bookingId, currentEnd: deadline }),
-    checkIn: checkIn.mutate,
+    extend: ({ bookingId, deadline }) =>
+      void recheckConnectivity().then(() => extendBooking({ bookingId, currentEnd: deadline })),
+    checkIn: (bookingId) => void recheckConnectivity().then(() => checkIn(bookingId)),
   };
 }

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import {
   isOnline,
@@ -27,6 +27,14 @@ export async function probeServer(): Promise<void> {
   if (session === getSession()) setServerReachable(isReachable);
 }
 
+/** Checks an offline state again. The system suspends the app's network and its events in the background. */
+export async function recheckConnectivity(): Promise<void> {
+  if (isOnline()) return;
+  // This reports the current state to the monitor's listener.
+  await NetInfo.refresh();
+  if (useConnectivityStore.getState().hasNetwork) await probeServer();
+}
+
 /** Tracks the network and the server, for the app and for TanStack Query. Returns the stop function. */
 export function startConnectivityMonitor(): () => void {
   let isProbing = false;
@@ -49,6 +57,9 @@ export function startConnectivityMonitor(): () => void {
   const subscriptions = [
     useConnectivityStore.subscribe((state) => onlineManager.setOnline(isOnline(state))),
     subscribeToSession(() => setServerReachable(true)),
+    focusManager.subscribe((isFocused) => {
+      if (isFocused) void recheckConnectivity();
+    }),
     NetInfo.addEventListener(({ isConnected }) => {
       setHasNetwork(isConnected !== false);
       void probeUnreachableServer();

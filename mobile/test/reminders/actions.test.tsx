@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { ReminderData } from '@/services/device/pushService';
 
 import { arrangeBooking, createRoomRequest, pressButton } from '../booking/bookingSteps';
-import { setFlightMode } from '../network';
+import { setFlightMode, setServerAvailable } from '../network';
 import { toOfficeTime, users } from '../office';
 import { closeApp, renderApp, renderSignedInApp, server, services, setClock } from '../renderApp';
 import type { ApiUser } from '../server/ApiUser';
@@ -82,6 +82,17 @@ it('blocks Extend in flight mode', async () => {
   await expectMeetingEnd(apiUser, reminder.bookingId, '11:00');
 });
 
+it('extends although the app lost the server while it was in the background', async () => {
+  const { reminder } = await renderAtReminder();
+  setServerAvailable(false);
+  await screen.findByText('Offline, read only');
+  setServerAvailable(true);
+
+  services.push.fireExtendAction(reminder);
+
+  expect(await screen.findByText('Extended by 15 minutes')).toBeOnTheScreen();
+});
+
 it('checks in from a reminder that starts the app', async () => {
   const { id: bookingId } = await arrangeReservation();
   await setClock(toOfficeTime('10:10'));
@@ -104,6 +115,18 @@ it('moves the booking after "Running late" on a reminder', async () => {
   expect(await screen.findByText('Booking updated')).toBeOnTheScreen();
   // The meeting now starts at 10:40 and is released at 10:55.
   await waitForScheduledTimes('10:50');
+});
+
+it('does not open "Running late" later for a reminder that was out of date', async () => {
+  const { id: bookingId } = await arrangeReservation();
+  services.push.fireResponse({ action: 'runningLate', bookingId });
+  await renderSignedInApp();
+  await waitForScheduledTimes('10:10');
+
+  await setClock(toOfficeTime('09:45'));
+
+  await screen.findByRole('button', { name: 'Check in' });
+  expect(screen.queryByText('15 min later')).not.toBeOnTheScreen();
 });
 
 it('opens the screen of a tapped notice', async () => {
