@@ -3,6 +3,7 @@ import type { Schemas } from '@/types/api';
 import { getExpectedArrival } from './bookingStatus';
 import {
   addMinutes,
+  ceilToStep,
   getLaterInstant,
   getLocalDate,
   getMinutesBetween,
@@ -13,6 +14,7 @@ import {
 
 export const minRoomMinutes = 15;
 export const maxRoomMinutes = 8 * 60;
+const delayStepMinutes = 5;
 
 /** The space and times of a booking, saved or not. A `Booking` is one. */
 export interface BookingPeriod {
@@ -68,9 +70,13 @@ export function postponePeriod(period: BookingPeriod, arrival: Instant): Booking
   return { space, start: arrival, end: addMinutes(arrival, lengthMinutes) };
 }
 
-/** The period of a user who arrives `delayMinutes` after they were expected, or after `now` if later. */
+/**
+ * The period of a user who arrives `delayMinutes` after they were expected, or after `now` if later.
+ * The arrival is rounded up to `delayStepMinutes`.
+ */
 export function getDelayedPeriod(period: BookingPeriod, delayMinutes: number, now: Instant): BookingPeriod {
-  return postponePeriod(period, addMinutes(getLaterInstant(getExpectedArrival(period), now), delayMinutes));
+  const arrival = addMinutes(getLaterInstant(getExpectedArrival(period), now), delayMinutes);
+  return postponePeriod(period, ceilToStep(arrival, delayStepMinutes));
 }
 
 /** A draft that replaces the released `booking` from `now` on. */

@@ -91,14 +91,26 @@ it('replaces a released booking on "Book again"', async () => {
 });
 
 describe('"Running late"', () => {
-  it("moves a meeting's start", async () => {
+  it("moves a meeting's start to a multiple of 5 minutes", async () => {
     const { user } = await renderReservedMeeting();
-    await setClock(toOfficeTime('10:10'));
+    await setClock(toOfficeTime('10:08'));
 
     await pressButton(user, 'Running late');
     await pressButton(user, /15 min later/);
 
     expect(await screen.findByText('10:25–11:00 · Aspen · Floor 1')).toBeOnTheScreen();
+  });
+
+  it('keeps the other times on offer when the chosen one is taken', async () => {
+    await arrangeBooking('Aspen', createRoomRequest('11:00', '12:00'), users.colleague);
+    const { user } = await renderReservedMeeting();
+    await setClock(toOfficeTime('10:10'));
+
+    await pressButton(user, 'Running late');
+    await pressButton(user, /1 hour later/);
+
+    await screen.findByText('Just taken, pick another time');
+    expect(screen.getByText('30 min later')).toBeOnTheScreen();
   });
 
   it("moves a whole-day desk's check-in deadline", async () => {

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUpdateBooking } from '@/hooks/useBookingMutations';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
-import { getDelayedPeriod, getRequestTimes } from '@/lib/bookingRequest';
+import { getDelayedPeriod, getRequestTimes, type BookingPeriod } from '@/lib/bookingRequest';
 import { getExpectedArrival } from '@/lib/bookingStatus';
 import { formatPeriod } from '@/lib/bookingText';
 import { isBefore } from '@/lib/buildingTime';
@@ -23,10 +23,15 @@ interface RunningLateSheetProps {
 export function RunningLateSheet({ booking, isOpen, onClose }: RunningLateSheetProps): ReactElement {
   const textContext = useBookingTextContext(booking.space);
   const { t, formatter, now } = textContext;
-  const updateBooking = useUpdateBooking(booking);
+  const { mutate: updateBooking, isPending } = useUpdateBooking(booking);
   const options = delayOptionsMinutes
     .map((delayMinutes) => ({ delayMinutes, period: getDelayedPeriod(booking, delayMinutes, now) }))
     .filter(({ period }) => isBefore(getExpectedArrival(period), period.end));
+
+  // The sheet stays open after a refusal, so that the user can choose another time.
+  function postponeBooking(period: BookingPeriod): void {
+    if (!isPending) updateBooking(getRequestTimes(period), { onSuccess: onClose });
+  }
 
   return (
     <Sheet
@@ -46,10 +51,7 @@ export function RunningLateSheet({ booking, isOpen, onClose }: RunningLateSheetP
                 ? t('booking.runningLate.arrival', { time: formatter.formatTime(period.arrivalAt) })
                 : formatPeriod(period, textContext)
             }
-            onPress={() => {
-              updateBooking.mutate(getRequestTimes(period));
-              onClose();
-            }}
+            onPress={() => postponeBooking(period)}
           />
         ))}
       </ListGroup>

@@ -41,6 +41,11 @@ export function NotificationHost(): ReactElement | null {
   useEffect(() => push.onExtendAction((reminder) => handleExtendAction(reminder)), [push]);
   useEffect(() => push.onResponse((response) => handleResponse(response)), [push]);
 
-  if (!lateBooking || !getBookingActions(lateBooking, now).includes('runningLate')) return null;
+  if (!lateBooking) return null;
+  if (!getBookingActions(lateBooking, now).includes('runningLate')) {
+    // Otherwise the sheet would open by itself when the check-in of a moved booking opens.
+    setLateBookingId(null);
+    return null;
+  }
   return <RunningLateSheet booking={lateBooking} isOpen onClose={() => setLateBookingId(null)} />;
 }
