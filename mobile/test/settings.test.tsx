@@ -8,6 +8,7 @@ import { setFlightMode } from './network';
 import { users } from './office';
 import { renderSignedInApp, server, services, setAppState } from './renderApp';
 import type { ApiUser } from './server/ApiUser';
+import { waitForStoredText } from './storage';
 
 function waitForSavedUser(apiUser: ApiUser, expected: object) {
   return waitFor(async () => expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject(expected));
@@ -124,6 +125,29 @@ it('opens the phone’s settings after a refusal, and notices the change on retu
 
   expect(Linking.openSettings).toHaveBeenCalled();
   expect(await screen.findByText('On')).toBeOnTheScreen();
+});
+
+describe('on a phone that restricts exact alarms', () => {
+  beforeEach(() => {
+    services.push.openExactAlarmSettings = jest.fn();
+  });
+
+  it('leads to the phone’s setting', async () => {
+    const { user } = await openSettings();
+
+    await user.press(await screen.findByRole('button', { name: /On-time reminders/ }));
+
+    expect(services.push.openExactAlarmSettings).toHaveBeenCalled();
+  });
+
+  it('hides the setting when the server pushes the reminders', async () => {
+    services.push.token = 'device-token';
+
+    await openSettings();
+
+    await waitForStoredText('"remote"');
+    expect(screen.queryByText('On-time reminders')).not.toBeOnTheScreen();
+  });
 });
 
 it('signs out after confirmation', async () => {

@@ -36,6 +36,7 @@ export class FakePushService implements PushService {
   /** The user's answer in the permission dialog. */
   permissionAnswer: NotificationPermission = 'granted';
   labels?: NotificationLabels;
+  openExactAlarmSettings?: () => Promise<void>;
   scheduled: (ReminderContent & ReminderData & { at: Date })[] = [];
   /** The ids of the reminders in the notification centre. */
   deliveredIds: string[] = [];

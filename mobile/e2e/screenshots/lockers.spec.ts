@@ -15,7 +15,7 @@ test('lockers near a desk', async ({ app, page, capture }) => {
   await capture('lockers/own');
 });
 
-test('lockers loading and failing without a booking', async ({ app, page, capture }) => {
+test('locker states without a booking', async ({ app, page, capture }) => {
   await app.holdRequests('GET /lockers');
   await app.openSignedIn('/lockers', demoUsers.newEmployee);
   await expect(page.getByRole('button', { name: 'Floor 2' })).toBeVisible();
@@ -25,4 +25,14 @@ test('lockers loading and failing without a booking', async ({ app, page, captur
   await page.getByRole('button', { name: 'Floor 2' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('lockers/error');
+
+  await page.route('**/lockers?*', (route) => route.fulfill({ json: { date: '2027-01-12', items: [] } }));
+  await page.getByRole('button', { name: 'Floor 3' }).click();
+  await expect(page.getByText('No lockers here')).toBeVisible();
+  await capture('lockers/empty');
+
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only').last()).toBeVisible();
+  await page.getByRole('button', { name: 'Floor 2' }).click();
+  await capture('lockers/offline');
 });

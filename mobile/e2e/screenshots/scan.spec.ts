@@ -38,12 +38,18 @@ test('scan outcomes', async ({ app, page, capture }) => {
   await capture('scan/checked-in');
 });
 
-test('scan by link, loading and offline', async ({ app, page, server, capture }) => {
+test('scan by link, failing, loading and offline', async ({ app, page, server, capture }) => {
   await (await server.signIn(demoUsers.newEmployee)).createBooking('Desk 2.06', { start: demoStartTime });
   await app.openSignedIn('/s/demo-desk-2-06');
   await expect(page.getByText('Desk 2.06 is taken')).toBeVisible();
   await capture('scan/taken');
   await clickButton(page, 'Scan another sticker');
+
+  await app.failRequests('GET /scan/demo-dune');
+  await scanSticker(page, 'demo-dune');
+  await expect(page.getByText('That didn’t work')).toBeVisible();
+  await capture('scan/error');
+  await page.mouse.click(195, 200);
 
   await app.holdRequests('GET /scan/demo-heath');
   await scanSticker(page, 'demo-heath');

@@ -2,8 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { NotificationPermission } from '@/services/device/pushService';
 
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { clickButton } from '../support/bookingSteps';
 import { expect, test } from '../support/fixtures';
+
+declare const fakeServices: FakeServices;
 
 /** Sets what `FakePushService` reports when the page loads. */
 async function setNotificationPermission(page: Page, permission: NotificationPermission): Promise<void> {
@@ -29,6 +32,20 @@ test('settings', async ({ app, page, capture }) => {
 
   await clickButton(page, 'Sign out');
   await capture('settings/sign-out');
+});
+
+test('settings on a phone that restricts exact alarms', async ({ app, page, capture }) => {
+  await app.openSignedIn();
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  await page.evaluate(() => {
+    fakeServices.push.openExactAlarmSettings = async () => undefined;
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('On-time reminders')).toBeVisible();
+  await capture('settings/exact-alarms');
+
+  await clickButton(page, /Language/);
+  await capture('settings/language');
 });
 
 test('notifications refused', async ({ app, page, capture }) => {

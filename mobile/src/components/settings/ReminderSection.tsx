@@ -4,10 +4,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { useLicences } from '@/hooks/useMe';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useReminderDelivery } from '@/hooks/useReminderDelivery';
@@ -17,8 +18,6 @@ import { OptionRow } from './OptionRow';
 import { SettingsSection } from './SettingsSection';
 
 const leadMinuteOptions = [5, 10, 15] as const;
-/** From Android 12, local notifications may be an hour late unless the user allows exact alarms. */
-const exactAlarmApiLevel = 31;
 
 function PermissionRow(): ReactElement {
   const { t } = useTranslation();
@@ -28,8 +27,9 @@ function PermissionRow(): ReactElement {
     subtitle: permission && t(`settings.notifications.${permission}`),
     icon: permission === 'granted' ? Bell : BellOff,
   };
-  if (permission !== 'requestable')
+  if (permission !== 'requestable') {
     return <ListRow {...rowProps} onPress={() => void Linking.openSettings()} />;
+  }
   return (
     <ListRow
       {...rowProps}
@@ -63,6 +63,7 @@ function LeadTimeRow(): ReactElement {
 export function ReminderSection(): ReactElement {
   const { t } = useTranslation();
   const { canBookRooms } = useLicences();
+  const { openExactAlarmSettings } = useDeviceServices().push;
   const { permission } = useNotificationPermission();
   const isLocal = useReminderDelivery().data === 'local' && permission === 'granted';
 
@@ -70,12 +71,12 @@ export function ReminderSection(): ReactElement {
     <SettingsSection title={t('settings.reminders')}>
       <PermissionRow />
       {canBookRooms && <LeadTimeRow />}
-      {isLocal && Platform.OS === 'android' && Platform.Version >= exactAlarmApiLevel && (
+      {isLocal && openExactAlarmSettings && (
         <ListRow
           icon={AlarmClock}
           title={t('settings.exactAlarms.title')}
           subtitle={t('settings.exactAlarms.description')}
-          onPress={() => void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')}
+          onPress={() => void openExactAlarmSettings()}
         />
       )}
     </SettingsSection>

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createExpoPushService } from './expoPushService';
 import type { PushService } from './pushService';
@@ -225,4 +225,27 @@ it('clears everything, also in a build without Firebase', async () => {
   expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(library.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
+
+describe('openExactAlarmSettings', () => {
+  function createServiceOn(system: 'android' | 'ios', version: number) {
+    jest.replaceProperty(Platform, 'OS', system);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    return createExpoPushService();
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('opens the system setting on Android 12', async () => {
+    await createServiceOn('android', 31).openExactAlarmSettings?.();
+
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  });
+
+  it.each([
+    ['android', 30],
+    ['ios', 31],
+  ] as const)('is absent on %s with version %d', (system, version) => {
+    expect(createServiceOn(system, version).openExactAlarmSettings).toBeUndefined();
+  });
 });

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type {
   NotificationAction,
@@ -16,6 +16,9 @@ const actionsByCategory: Record<NotificationCategory, NotificationAction[]> = {
   checkInDue: ['checkIn', 'runningLate'],
   notice: [],
 };
+
+/** From Android 12, local notifications may be an hour late unless the user allows exact alarms. */
+const exactAlarmApiLevel = 31;
 
 function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (status.granted) return 'granted';
@@ -134,6 +137,11 @@ export function createExpoPushService(): PushService {
         trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: category },
       });
     },
+
+    openExactAlarmSettings:
+      Platform.OS === 'android' && Platform.Version >= exactAlarmApiLevel
+        ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+        : undefined,
 
     cancelScheduled: Notifications.cancelAllScheduledNotificationsAsync,
 

@@ -42,6 +42,8 @@ export interface PushService {
   register: () => Promise<string | null>;
   /** Schedules a local reminder. `at` must lie in the future. */
   schedule: (bookingId: string, at: Date, content: ReminderContent) => Promise<void>;
+  /** Present on a device that delays local reminders until the user allows exact alarms. */
+  openExactAlarmSettings?: () => Promise<void>;
   cancelScheduled: () => Promise<void>;
   /** Removes the delivered reminders whose id is not in `currentIds`. */
   dismissObsoleteReminders: (currentIds: string[]) => Promise<void>;
