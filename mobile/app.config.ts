@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 
-const permissionTexts = {
+type PermissionKey =
+  'NSCameraUsageDescription' | 'NSPhotoLibraryUsageDescription' | 'NFCReaderUsageDescription';
+
+const permissionTexts: Record<'en' | 'nl' | 'de', Record<PermissionKey, string>> = {
   en: {
     NSCameraUsageDescription: 'Alcove uses the camera to scan stickers and to take photos of spaces.',
     NSPhotoLibraryUsageDescription: 'Alcove uses the photo that you choose to show colleagues a space.',
@@ -40,6 +43,8 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.alcove.mobile',
     associatedDomains: associatedHosts.flatMap((host) => [`webcredentials:${host}`, `applinks:${host}`]),
     config: { usesNonExemptEncryption: false },
+    // A debug build loads its bundle from the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: 'app.alcove.mobile',
@@ -58,7 +63,12 @@ const config: ExpoConfig = {
     // Without it, Android 12 and later may deliver a scheduled reminder an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     googleServicesFile: process.env.ALCOVE_APP_GOOGLE_SERVICES_FILE,
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // WRITE_EXTERNAL_STORAGE stays: the image picker needs it to take a photo before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   locales: {
     en: { ios: permissionTexts.en },
