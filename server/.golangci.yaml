@@ -6,6 +6,7 @@ linters:
     - bodyclose
     - depguard
     - errorlint
+    - exhaustruct_v5
     - gocritic
     - nilerr
     - revive
@@ -31,6 +32,10 @@ linters:
           deny:
             - { pkg: github.com/labstack/echo, desc: only httpapi uses Echo }
             - { pkg: alcove/server/internal/httpapi, desc: features do not use the generated types }
+    # A text without one of its translations is an error.
+    exhaustruct_v5:
+      explicit-mode: true
+      enforce-patterns: ['alcove/server/internal/i18n\.Text']
     testifylint:
       disable: [require-error]
   exclusions:
