@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { FormikProvider, useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { object, string } from 'yup';
 
 import { PasswordField } from '@/components/auth/CredentialFields';
@@ -20,6 +21,7 @@ interface AddPasskeyFormProps {
 
 export function AddPasskeyForm({ authenticator, onAdded }: AddPasskeyFormProps): ReactElement {
   const { t } = useTranslation();
+  const passwordRef = useRef<TextInput>(null);
   const addPasskey = useAddPasskey(authenticator, onAdded);
 
   const form = useFormik({
@@ -36,8 +38,19 @@ export function AddPasskeyForm({ authenticator, onAdded }: AddPasskeyFormProps):
 
   return (
     <FormikProvider value={form}>
-      <FormTextField name="name" label={t('passkeys.name')} maxLength={200} />
-      <PasswordField hint={t('passkeys.passwordHint')} onSubmitEditing={() => void form.submitForm()} />
+      <FormTextField
+        name="name"
+        label={t('passkeys.name')}
+        maxLength={200}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <PasswordField
+        ref={passwordRef}
+        hint={t('passkeys.passwordHint')}
+        onSubmitEditing={() => void form.submitForm()}
+      />
       <Button
         label={t('passkeys.create')}
         isLoading={addPasskey.isPending}
