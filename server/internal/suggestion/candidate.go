@@ -9,6 +9,14 @@ import (
 	"alcove/server/internal/occupancy"
 )
 
+// clockSkewTolerance allows for a phone whose clock reaches the next minute before the server's.
+const clockSkewTolerance = time.Minute
+
+// isImmediateStart reports whether start means "now", for which sensor readings apply.
+func isImmediateStart(start, now time.Time) bool {
+	return !start.After(now.Add(clockSkewTolerance))
+}
+
 // candidate is a space with the columns that the ranking reads.
 type candidate struct {
 	ID         string
@@ -52,7 +60,7 @@ func selectBlockingBookings(db *gorm.DB, buildingID string, start, end, now time
 func listFreeSpaces(db *gorm.DB, query Query, now time.Time) ([]candidate, error) {
 	selection := selectMatchingSpaces(db, query).
 		Where("spaces.id NOT IN (?)", selectBlockingBookings(db, query.BuildingID, query.Start, query.End, now).Select("space_id"))
-	if !query.Start.After(now) {
+	if isImmediateStart(query.Start, now) {
 		selection = selection.Where("spaces.id NOT IN (?)", occupancy.SelectOccupiedSpaceIDs(db, query.BuildingID, now))
 	}
 	var spaces []candidate

@@ -105,3 +105,12 @@ func TestListSuggestions_OmitsOccupiedRoomOnlyForNow(t *testing.T) {
 	assert.Empty(t, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:00", "08:30")))
 	assert.Equal(t, []string{"Fjord 09:00"}, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "09:00", "09:30")))
 }
+
+func TestListSuggestions_OmitsOccupiedRoomForClientClockOneMinuteAhead(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	room := fixture.CreateRoom()
+
+	fixture.InsertRows(&model.OccupancyReading{SpaceID: room.ID, Occupied: true, MeasuredAt: fixture.Clock.Now()})
+
+	assert.Empty(t, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:01", "08:31")))
+}

@@ -67,7 +67,7 @@ func findSlotsFrom(db *gorm.DB, query Query, earliestStart, now time.Time) ([]sl
 	var slots []slot
 	for _, room := range rooms {
 		for _, start := range findGapStarts(busyBySpaceID[room.ID], window, query) {
-			if start.After(now) || !slices.Contains(occupiedIDs, room.ID) {
+			if !isImmediateStart(start, now) || !slices.Contains(occupiedIDs, room.ID) {
 				slots = append(slots, slot{space: room, start: start})
 			}
 		}
