@@ -3,12 +3,22 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/types/api';
 
 import type { BookingDraft } from './bookingRequest';
-import { toInstant, type LocalDate, type LocalTime, type TimeRange } from './buildingTime';
+import { toInstant, type Instant, type LocalDate, type LocalTime, type TimeRange } from './buildingTime';
+import { listDeskBookings } from './deskBooking';
 import { moveExtraRequests } from './extras';
 import { joinDetails } from './text';
+import { getProposedDate, listWorkingDays } from './workingDays';
 
 type Suggestion = Schemas['Suggestion'];
 type Space = Schemas['SpaceSummary'];
+
+/** The first of the next five working days without a desk in `bookings`, or else the first of them. */
+export function proposeDeskDate(bookings: Schemas['Booking'][], now: Instant, timeZone: string): LocalDate {
+  const firstDate = getProposedDate(now, timeZone);
+  return (
+    listWorkingDays(firstDate).find((date) => listDeskBookings(bookings, date, now).length === 0) ?? firstDate
+  );
+}
 
 /** The interval that a whole-day desk blocks. */
 export function getWholeDayRange(date: LocalDate, timeZone: string): TimeRange {

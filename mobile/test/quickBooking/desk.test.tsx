@@ -65,6 +65,15 @@ it('proposes Monday after working hours on Friday', async () => {
   expect(await listBookedDates(apiUser)).toEqual(['2027-01-18 Desk 1.01']);
 });
 
+it('proposes tomorrow to a user who has a desk today', async () => {
+  await arrangeBooking('Desk 1.02', { date: today });
+  const { user } = await renderSignedInApp();
+
+  await pressButton(user, 'Book desk');
+
+  expect(await screen.findByText('Tomorrow · arriving at 09:00')).toBeOnTheScreen();
+});
+
 it('books another day and desk from the chips and options', async () => {
   const { user, apiUser } = await renderSignedInApp('/book/desk');
 

@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
+import { useBookings } from '@/hooks/useBookings';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { getLaterInstant, getLocalDate, getLocalTime, toInstant } from '@/lib/buildingTime';
-import { createDeskRequest, formatDeskReason, getWholeDayRange } from '@/lib/suggestions';
-import { getProposedDate, listWorkingDays } from '@/lib/workingDays';
+import { listDeskBookings } from '@/lib/deskBooking';
+import { createDeskRequest, formatDeskReason, getWholeDayRange, proposeDeskDate } from '@/lib/suggestions';
+import { listWorkingDays } from '@/lib/workingDays';
 import type { Schemas } from '@/types/api';
 
 import { ArrivalChip } from './ArrivalChip';
@@ -29,16 +31,26 @@ export function QuickDeskBooking({
   const { timezone } = building;
   const { t, formatter, now } = useBookingTextContext(building);
   const today = getLocalDate(now, timezone);
-  const [chosenDate, setChosenDate] = useState(nearSpaceId ? today : getProposedDate(now, timezone));
+  const { data: bookings = [] } = useBookings();
+  const [chosenDate, setChosenDate] = useState(() =>
+    nearSpaceId ? today : proposeDeskDate(bookings, now, timezone),
+  );
   const [arrivalTime, setArrivalTime] = useArrivalTime();
   const date = chosenDate < today ? today : chosenDate;
   const range = getWholeDayRange(date, timezone);
   const arrivalAt = getLaterInstant(toInstant(date, arrivalTime, timezone), now);
 
   function formatReason(suggestion: Schemas['Suggestion']): string {
-    if (!nearSpaceId) return formatDeskReason(suggestion, t);
-    if (suggestion.reason !== 'nearby') return t('suggestions.reason.nearest');
-    return t('suggestions.reason.near', { name: date === today ? colleagueName : suggestion.nearSpaceName });
+    const { reason, nearSpaceName } = suggestion;
+    if (reason !== 'nearby')
+      return nearSpaceId ? t('suggestions.reason.nearest') : formatDeskReason(suggestion, t);
+    if (colleagueName && date === today) return t('suggestions.reason.near', { name: colleagueName });
+    const isNearOwnDesk = listDeskBookings(bookings, date, now).some(
+      ({ space }) => space.name === nearSpaceName,
+    );
+    return nearSpaceId || isNearOwnDesk
+      ? t('suggestions.reason.near', { name: nearSpaceName })
+      : formatDeskReason(suggestion, t);
   }
 
   function createProposal(suggestion: Schemas['Suggestion']): Proposal {
