@@ -43,6 +43,16 @@ it('completes a timed-out write through the Retry toast', async () => {
   expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject({ shareLocation: true });
 });
 
+it('times out when the body of a reply stalls', async () => {
+  await renderSignedInApp();
+  shortenRequestTimeout();
+  injectFault('PATCH /me', 'stalledBody');
+
+  await shareLocation();
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 it('shows the licence message for an unlicensed type without locking the app', async () => {
   await renderSignedInApp();
   injectFault('PATCH /me', { status: 403, code: 'licence_required' });

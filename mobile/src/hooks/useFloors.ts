@@ -4,6 +4,9 @@ import { getDayRange, type LocalDate } from '@/lib/buildingTime';
 import { callApi, fetchText } from '@/services/apiClient';
 import type { Schemas } from '@/types/api';
 
+/** A plan can be 5 MB, which takes longer than the default timeout on a slow connection. */
+const planTimeoutMs = 60_000;
+
 export function getFloorSpacesQueryKey(floorId: string): string[] {
   return ['floors', floorId, 'spaces'];
 }
@@ -30,7 +33,7 @@ export function useBuildingSpaces(building: Schemas['Building']): Schemas['Space
 export function useFloorPlan({ planSvgUrl }: Schemas['Floor']): UseQueryResult<string> {
   return useQuery({
     queryKey: ['plans', planSvgUrl],
-    queryFn: () => fetchText(planSvgUrl),
+    queryFn: () => fetchText(planSvgUrl, planTimeoutMs),
     // A changed plan has a new URL.
     staleTime: Infinity,
     refetchOnReconnect: false,

@@ -79,9 +79,9 @@ export function getFileSource(
   };
 }
 
-export async function fetchText(path: string): Promise<string> {
+export async function fetchText(path: string, timeoutMs: number): Promise<string> {
   const session = requireSession();
   const { uri, headers } = getFileSource(session, path);
-  const response = await sendSessionRequest(session, new Request(uri, { headers }));
+  const response = await sendSessionRequest(session, new Request(uri, { headers }), timeoutMs);
   return response.text();
 }

@@ -17,15 +17,21 @@ async function readError(response: Response): Promise<ApiError> {
   return new ApiError(gatewayStatuses.includes(response.status) ? 'unreachable' : 'invalid_response');
 }
 
+/** Reads the body before it resolves, because ky's timeout ends when `fetch` does. Every API body is text. */
+async function fetchWholeResponse(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+  const response = await fetch(input, init);
+  const body = await response.text();
+  return new Response(body || null, { status: response.status, headers: response.headers });
+}
+
 /** Resolves to a successful response, and rejects with an `ApiError` unless the caller aborted. */
 export async function sendRequest(request: Request, timeoutMs = requestTimeoutMs): Promise<Response> {
   // ky's retry needs `signal.throwIfAborted`, which React Native lacks. TanStack Query retries reads.
-  const response = await ky(request, { timeout: timeoutMs, retry: 0, throwHttpErrors: false }).catch(
-    (error: unknown) => {
-      if (error instanceof TimeoutError) throw new ApiError('timeout');
-      throw request.signal.aborted ? error : new ApiError('unreachable');
-    },
-  );
+  const options = { fetch: fetchWholeResponse, timeout: timeoutMs, retry: 0, throwHttpErrors: false };
+  const response = await ky(request, options).catch((error: unknown) => {
+    if (error instanceof TimeoutError) throw new ApiError('timeout');
+    throw request.signal.aborted ? error : new ApiError('unreachable');
+  });
   if (!response.ok) throw await readError(response);
   return response;
 }

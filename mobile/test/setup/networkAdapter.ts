@@ -12,13 +12,13 @@ import type { Schemas } from '@/types/api';
 import { testClientHeader } from '../server/ApiUser';
 import { describeRequest, matchesRequest, type RequestPattern } from '../server/requestPattern';
 
-/** `pending` never reaches the server. `lostReply` does, but its reply never arrives. */
-export type Fault = 'pending' | 'lostReply' | { status: number; code?: Schemas['ErrorCode'] };
+/** `pending` never reaches the server. `lostReply` does, but its reply never arrives. With `stalledBody`, only the headers do. */
+export type Fault = 'pending' | 'lostReply' | 'stalledBody' | { status: number; code?: Schemas['ErrorCode'] };
 
 interface Reply {
   status: number;
   headers: [string, string][];
-  body: Buffer;
+  body: Buffer | Promise<Buffer>;
 }
 
 interface NativeRequestInit {
@@ -69,8 +69,10 @@ async function sendWithFaults(url: string, init: NativeRequestInit, body: Uint8A
   const fault = findFault(request);
   if (!fault) return sendOverHttp(url, init, body);
   if (typeof fault === 'object') return createErrorReply(fault);
-  if (fault === 'lostReply') await sendOverHttp(url, init, body);
-  return new Promise(() => undefined);
+  const unsettledPromise = new Promise<never>(() => undefined);
+  if (fault === 'pending') return unsettledPromise;
+  const reply = await sendOverHttp(url, init, body);
+  return fault === 'stalledBody' ? { ...reply, body: unsettledPromise } : unsettledPromise;
 }
 
 class NativeResponse extends globalThis.expo.SharedObject {
@@ -85,11 +87,11 @@ class NativeResponse extends globalThis.expo.SharedObject {
   }
 
   async text(): Promise<string> {
-    return this.reply.body.toString();
+    return (await this.reply.body).toString();
   }
 
   async arrayBuffer(): Promise<ArrayBuffer> {
-    return new Uint8Array(this.reply.body).buffer;
+    return new Uint8Array(await this.reply.body).buffer;
   }
 }
 
