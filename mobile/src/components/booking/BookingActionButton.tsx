@@ -7,7 +7,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useCheckIn, useCheckOut, useExtendBooking } from '@/hooks/useBookingMutations';
 import { useNow } from '@/hooks/useNow';
 import { createReplacementDraft } from '@/lib/bookingRequest';
@@ -69,26 +69,20 @@ function CheckOutButton({ booking, ...buttonProps }: ActionProps): ReactElement 
   const keyPrefix = booking.space.type === 'locker' ? 'booking.returnLocker' : 'booking.checkOut';
   const { t } = useTranslation();
   const { mutate, isPending } = useCheckOut(booking);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        {...buttonProps}
-        label={t(`${keyPrefix}.action`)}
-        icon={LogOut}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon={LogOut}
-        title={t(`${keyPrefix}.title`, { name: booking.space.name })}
-        message={t(`${keyPrefix}.message`)}
-        confirmLabel={t(`${keyPrefix}.confirm`)}
-        isLoading={isPending}
-        onConfirm={() => mutate()}
-      />
-    </>
+    <ConfirmButton
+      {...buttonProps}
+      label={t(`${keyPrefix}.action`)}
+      icon={LogOut}
+      sheet={{
+        icon: LogOut,
+        title: t(`${keyPrefix}.title`, { name: booking.space.name }),
+        message: t(`${keyPrefix}.message`),
+        confirmLabel: t(`${keyPrefix}.confirm`),
+        isLoading: isPending,
+        onConfirm: () => mutate(),
+      }}
+    />
   );
 }
 

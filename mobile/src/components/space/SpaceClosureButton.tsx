@@ -1,9 +1,9 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
 import { useSetSpaceClosed } from '@/hooks/useSpaceMutations';
 import type { Schemas } from '@/types/api';
@@ -12,38 +12,33 @@ import type { Schemas } from '@/types/api';
 export function SpaceClosureButton({ space }: { space: Schemas['Space'] }): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useSetSpaceClosed(space);
-  const [isConfirming, setIsConfirming] = useState(false);
   const { name } = space;
 
   if (!space.bookable && !space.closed) return <Notice message={t('spaceManagement.retired')} />;
-  return (
-    <>
-      {space.closed ? (
-        <Button
-          label={t('spaceManagement.reopen.action')}
-          isLoading={isPending}
-          onPress={() => mutate(false)}
-        />
-      ) : (
-        <Button
-          label={t('spaceManagement.close.action')}
-          variant="dangerText"
-          size="medium"
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon={DoorClosed}
-        isDestructive
-        title={t('spaceManagement.close.title', { name })}
-        message={t('spaceManagement.close.message')}
-        confirmLabel={t('spaceManagement.close.confirm')}
-        cancelLabel={t('spaceManagement.close.keep')}
+  if (space.closed) {
+    return (
+      <Button
+        label={t('spaceManagement.reopen.action')}
         isLoading={isPending}
-        onConfirm={() => mutate(true, { onSuccess: () => setIsConfirming(false) })}
+        onPress={() => mutate(false)}
       />
-    </>
+    );
+  }
+  return (
+    <ConfirmButton
+      label={t('spaceManagement.close.action')}
+      variant="dangerText"
+      size="medium"
+      sheet={{
+        icon: DoorClosed,
+        isDestructive: true,
+        title: t('spaceManagement.close.title', { name }),
+        message: t('spaceManagement.close.message'),
+        confirmLabel: t('spaceManagement.close.confirm'),
+        cancelLabel: t('spaceManagement.close.keep'),
+        isLoading: isPending,
+        onConfirm: () => mutate(true),
+      }}
+    />
   );
 }

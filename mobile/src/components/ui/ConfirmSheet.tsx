@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
 
-interface ConfirmSheetProps extends PropsWithChildren {
+export interface ConfirmSheetProps extends PropsWithChildren {
   isOpen: boolean;
   onClose: () => void;
   onConfirm: () => void;

@@ -1,9 +1,9 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useIsManager } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useCancelVisitor, useUndoVisitorStatus } from '@/hooks/useVisitorMutations';
@@ -19,30 +19,24 @@ interface VisitorProps {
 function CancelVisitButton({ visitor }: VisitorProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useCancelVisitor(visitor.id);
-  const [isConfirming, setIsConfirming] = useState(false);
   const messageKey = visitor.invitationStatus === 'sent' ? 'messageWithMail' : 'message';
 
   return (
-    <>
-      <Button
-        label={t('visitors.cancel.action')}
-        variant="dangerText"
-        size="medium"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon={UserX}
-        isDestructive
-        title={t('visitors.cancel.title')}
-        message={t(`visitors.cancel.${messageKey}`, { name: visitor.name })}
-        confirmLabel={t('visitors.cancel.confirm')}
-        cancelLabel={t('visitors.cancel.keep')}
-        isLoading={isPending}
-        onConfirm={() => mutate()}
-      />
-    </>
+    <ConfirmButton
+      label={t('visitors.cancel.action')}
+      variant="dangerText"
+      size="medium"
+      sheet={{
+        icon: UserX,
+        isDestructive: true,
+        title: t('visitors.cancel.title'),
+        message: t(`visitors.cancel.${messageKey}`, { name: visitor.name }),
+        confirmLabel: t('visitors.cancel.confirm'),
+        cancelLabel: t('visitors.cancel.keep'),
+        isLoading: isPending,
+        onConfirm: () => mutate(),
+      }}
+    />
   );
 }
 
