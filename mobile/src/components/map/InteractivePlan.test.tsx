@@ -46,8 +46,16 @@ function createPlan(status: SpaceStatus) {
   );
 }
 
+/** The props of each drawing of the plan, from the lowest to the topmost. */
+function listPlanSvgProps() {
+  return screen
+    .UNSAFE_getAllByType(Svg)
+    .map(({ props }) => props)
+    .filter(({ viewBox, width }) => viewBox && width === 400);
+}
+
 function getPlanSvgProps() {
-  return screen.UNSAFE_getAllByType(Svg)[0]?.props;
+  return listPlanSvgProps().at(-1);
 }
 
 function finishAnimations() {
@@ -106,6 +114,13 @@ describe('on a floor of 1,000 spaces', () => {
 
     expect(getPlanSvgProps()?.viewBox).toBe('100 75 200 150');
     expect(useMapStore.getState().selectedSpaceId).toBeNull();
+  });
+
+  it('keeps the whole plan under a zoomed drawing', () => {
+    tapPlan({ x: 200, y: 150 }, 'plan-double-tap');
+    finishAnimations();
+
+    expect(listPlanSvgProps().map(({ viewBox }) => viewBox)).toEqual(['0 0 400 300', '100 75 200 150']);
   });
 
   it('centres the highlighted space', () => {

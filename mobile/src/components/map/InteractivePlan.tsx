@@ -24,7 +24,8 @@ import { useThemeColors } from '@/theme/useTheme';
 import type { Schemas } from '@/types/api';
 
 import { Legend } from './Legend';
-import { PlanDrawing } from './PlanDrawing';
+import { parsePlan, PlanDrawing } from './PlanDrawing';
+import { PlanOverview } from './PlanOverview';
 import { SpaceOverlay } from './SpaceOverlay';
 import { usePlanViewport, zoomStep } from './usePlanViewport';
 
@@ -40,6 +41,8 @@ export interface InteractivePlanProps {
 
 const unmeasuredSize: Size = { width: 1, height: 1 };
 const highlightZoomRatio = 0.4;
+/** The view is no taller than the plan, except that a wide plan keeps this height per width to zoom in. */
+const minHeightRatio = 1.2;
 
 export function InteractivePlan({
   floor,
@@ -55,8 +58,10 @@ export function InteractivePlan({
   const isMeasured = size !== unmeasuredSize;
 
   const bounds = floor.planViewBox;
+  const content = useMemo(() => parsePlan(svg), [svg]);
   const spacing = useMemo(() => getMarkerSpacing(spaces), [spaces]);
   const frame = { bounds, size, maxZoom: getMaxZoom(spacing, bounds, size) };
+  const maxHeight = Math.ceil(size.width * Math.max(minHeightRatio, bounds.height / bounds.width));
   const { viewport, gesture, outerStyle, innerStyle, animateTo, zoomBy } = usePlanViewport(frame, handleTap);
 
   const visibleSpaces = states.map(({ space }) => space);
@@ -103,13 +108,23 @@ export function InteractivePlan({
           collapsable={false}
           onLayout={handleLayout}
           className="flex-1 overflow-hidden rounded-input"
+          style={isMeasured && { maxHeight }}
         >
           {isMeasured && (
             <Animated.View style={[styles.layer, size, outerStyle]}>
-              <View style={[size, innerStyle]}>
+              {viewport.zoom > 1 && (
+                <PlanOverview
+                  content={content}
+                  states={states}
+                  spacing={spacing}
+                  frame={frame}
+                  colors={colors}
+                />
+              )}
+              <View className="bg-background" style={[size, innerStyle]}>
                 <View aria-hidden>
                   <PlanDrawing
-                    svg={svg}
+                    content={content}
                     bounds={bounds}
                     viewBox={formatViewBox(viewport, frame)}
                     size={size}

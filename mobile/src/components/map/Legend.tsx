@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,10 +18,11 @@ export function Legend({ hasUnbookable }: { hasUnbookable: boolean }): ReactElem
   const { t } = useTranslation();
   const colors = useThemeColors();
   const statuses: SpaceStatus[] = hasUnbookable ? [...permanentStatuses, 'unbookable'] : permanentStatuses;
+  // Five entries do not fit on one line, so they wrap in three columns.
   return (
     <View className="flex-1 flex-row flex-wrap gap-x-2.5 gap-y-1">
       {statuses.map((status) => (
-        <View key={status} className="flex-row items-center gap-1">
+        <View key={status} className={clsx('flex-row items-center gap-1', hasUnbookable && 'min-w-[28%]')}>
           <Svg width={2 * radius} height={2 * radius}>
             <Markers
               batch={{ status, type: 'desk', radius, centers: [{ x: radius, y: radius }] }}

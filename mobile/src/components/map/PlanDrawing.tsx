@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { G, parse, Rect, Svg } from 'react-native-svg';
 
 import type { Bounds, Size } from '@/lib/viewport';
@@ -6,8 +6,8 @@ import type { ThemeColors } from '@/theme/colors';
 import { fontFamilies } from '@/theme/tokens';
 
 interface PlanDrawingProps {
-  /** A plan as the server stores it: one root element, without CSS. */
-  svg: string;
+  /** The result of `parsePlan`. */
+  content: ReactNode;
   bounds: Bounds;
   viewBox: string;
   size: Size;
@@ -16,15 +16,19 @@ interface PlanDrawingProps {
 
 const cornerRadiusRatio = 0.03;
 
-/** The walls and furniture. It takes no status, so a change of status neither parses nor draws it again. */
+/** Parses a plan as the server stores it: one root element, without CSS. */
+export function parsePlan(svg: string): ReactElement {
+  return <G fontFamily={fontFamilies.medium}>{parse(svg)?.children}</G>;
+}
+
+/** The walls and furniture. It takes no status, so a change of status does not draw it again. */
 export const PlanDrawing = memo(function PlanDrawing({
-  svg,
+  content,
   bounds,
   viewBox,
   size,
   colors,
 }: PlanDrawingProps): ReactElement {
-  const content = useMemo(() => <G fontFamily={fontFamilies.medium}>{parse(svg)?.children}</G>, [svg]);
   const { minX, minY, width, height } = bounds;
   return (
     <Svg {...size} viewBox={viewBox} color={colors.secondary}>
