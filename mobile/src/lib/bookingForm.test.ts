@@ -40,16 +40,39 @@ describe('getInitialFormValues', () => {
   it('proposes the current time as arrival once the default has passed', () => {
     const range = createRange(now, '2027-01-12T11:20:00Z');
 
-    expect(getInitialFormValues(desk, range, '09:00', now)).toMatchObject({
+    expect(getInitialFormValues(desk, range, '09:00', now, [])).toMatchObject({
       isWholeDay: true,
       startTime: '11:20',
+    });
+  });
+
+  it('ends a room booking where the next booking starts', () => {
+    const range = createRange(now, '2027-01-12T11:20:00Z');
+    const busyIntervals = [createRange('2027-01-12T11:00:00Z', '2027-01-12T12:00:00Z')];
+
+    expect(getInitialFormValues(room, range, '09:00', now, busyIntervals)).toMatchObject({
+      startTime: '11:20',
+      endTime: '12:00',
+    });
+  });
+
+  it('skips free intervals under 15 minutes for a room', () => {
+    const range = createRange(now, '2027-01-12T11:20:00Z');
+    const busyIntervals = [
+      createRange('2027-01-12T10:30:00Z', '2027-01-12T11:00:00Z'),
+      createRange('2027-01-12T11:10:00Z', '2027-01-12T12:00:00Z'),
+    ];
+
+    expect(getInitialFormValues(room, range, '09:00', now, busyIntervals)).toMatchObject({
+      startTime: '13:00',
+      endTime: '14:00',
     });
   });
 
   it('proposes one hour for a room when the range exceeds 8 hours', () => {
     const range = createRange('2027-01-12T23:00:00Z', '2027-01-13T22:59:00Z');
 
-    expect(getInitialFormValues(room, range, '09:00', now)).toMatchObject({
+    expect(getInitialFormValues(room, range, '09:00', now, [])).toMatchObject({
       date: '2027-01-13',
       startTime: '09:00',
       endTime: '10:00',

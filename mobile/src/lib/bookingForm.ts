@@ -20,9 +20,11 @@ import {
   getLocalDate,
   getLocalTime,
   getMinutesBetween,
+  hasOverlap,
   isBefore,
   toInstant,
   type Instant,
+  type Interval,
   type LocalDate,
   type LocalTime,
   type TimeRange,
@@ -58,12 +60,25 @@ export function getDraftFormValues({ space, request }: BookingDraft): BookingFor
   return toFormValues({ ...getRequestPeriod(space, request), title: request.title });
 }
 
-/** The values that a new form proposes for `range`, the time window of the map. */
+/**
+ * The first free interval from `start` on, shortened to end at the next of `busyIntervals` if the
+ * minimum length remains. `busyIntervals` is sorted by start.
+ */
+function findFreeInterval(start: Instant, lengthMinutes: number, busyIntervals: Interval[]): Interval {
+  const interval = { start, end: addMinutes(start, lengthMinutes) };
+  const conflict = busyIntervals.find((busyInterval) => hasOverlap(busyInterval, interval));
+  if (!conflict) return interval;
+  if (getMinutesBetween(start, conflict.start) >= minRoomMinutes) return { start, end: conflict.start };
+  return findFreeInterval(conflict.end, lengthMinutes, busyIntervals);
+}
+
+/** The values that a new form proposes for `range`, the time window of the map. A room gets a free time. */
 export function getInitialFormValues(
   space: Space,
   range: TimeRange,
   defaultArrivalTime: LocalTime,
   now: Instant,
+  busyIntervals: Interval[],
 ): BookingFormValues {
   const date = getLocalDate(getLaterInstant(range.start, now), space.timezone);
   const arrival = getLaterInstant(toInstant(date, defaultArrivalTime, space.timezone), now);
@@ -73,11 +88,8 @@ export function getInitialFormValues(
   const rangeMinutes = getMinutesBetween(rangeStart, range.end);
   const start = rangeMinutes > maxRoomMinutes ? arrival : rangeStart;
   const isValidLength = rangeMinutes >= minRoomMinutes && rangeMinutes <= maxRoomMinutes;
-  return toFormValues({
-    space,
-    start,
-    end: isValidLength ? range.end : addMinutes(start, defaultRoomMinutes),
-  });
+  const lengthMinutes = isValidLength ? rangeMinutes : defaultRoomMinutes;
+  return toFormValues({ space, ...findFreeInterval(start, lengthMinutes, busyIntervals) });
 }
 
 export function isEndOnNextDay({ startTime, endTime }: BookingFormValues): boolean {

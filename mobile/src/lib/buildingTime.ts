@@ -15,6 +15,11 @@ export interface TimeRange {
   end: Date;
 }
 
+export interface Interval {
+  start: Instant;
+  end: Instant;
+}
+
 export const localDateFormat = 'YYYY-MM-DD';
 export const localTimeFormat = 'HH:mm';
 
@@ -111,6 +116,11 @@ export function getMinutesBetween(start: Instant, end: Instant): number {
 
 export function isBefore(instant: Instant, other: Instant): boolean {
   return new Date(instant) < new Date(other);
+}
+
+/** Intervals that only touch do not overlap. */
+export function hasOverlap(first: Interval, second: Interval): boolean {
+  return isBefore(first.start, second.end) && isBefore(second.start, first.end);
 }
 
 export function getLaterInstant(first: Instant, second: Instant): Date {

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-import { isBefore, type TimeRange } from './buildingTime';
+import { hasOverlap, isBefore, type TimeRange } from './buildingTime';
 
 /** `unknown` applies while the bookings are neither loaded nor cached. */
 export type SpaceStatus = 'mine' | 'occupied' | 'booked' | 'free' | 'unbookable' | 'unknown';
@@ -25,11 +25,6 @@ export interface FloorAvailability {
 
 type BusyInterval = Schemas['BusyInterval'];
 
-/** Intervals that only touch do not overlap. */
-function overlapsWindow(interval: BusyInterval, timeWindow: TimeRange): boolean {
-  return isBefore(interval.start, timeWindow.end) && isBefore(timeWindow.start, interval.end);
-}
-
 /** Returns the period that `first` and the intervals directly following it cover. */
 function getBusyPeriod(
   first: BusyInterval,
@@ -48,7 +43,7 @@ function getSpaceState(
   intervals: BusyInterval[],
   { busyIntervals, occupiedSpaceIds, timeWindow, now }: FloorAvailability,
 ): SpaceState {
-  const overlappingIntervals = intervals.filter((interval) => overlapsWindow(interval, timeWindow));
+  const overlappingIntervals = intervals.filter((interval) => hasOverlap(interval, timeWindow));
   const ownInterval = overlappingIntervals.find((interval) => interval.isOwnBooking);
   const [firstInterval] = overlappingIntervals;
   const includesNow = !isBefore(now, timeWindow.start) && isBefore(now, timeWindow.end);

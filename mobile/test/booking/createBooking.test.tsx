@@ -1,14 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { expectRoomColor, findSpace, tapRoom } from '../mapSteps';
 import { injectFault } from '../network';
 import { today, toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
+import { renderSignedInApp } from '../renderApp';
 import { shortenRequestTimeout } from '../requestTimeouts';
 import { findDashboard } from '../signInSteps';
 import { arrangeBooking, createRoomRequest, pressButton, renderSpaceSheet } from './bookingSteps';
 
-async function renderRoomConfirmation(startTime: string) {
-  const app = await renderSpaceSheet('Aspen');
+async function renderSheetFromPlan(roomName: string) {
+  const app = await renderSignedInApp('/map');
+  await tapRoom(roomName);
+  return app;
+}
+
+async function renderRoomConfirmation(startTime: string, renderSheet = renderSpaceSheet) {
+  const app = await renderSheet('Aspen');
   await pickValue(app.user, 'Start', startTime);
   await app.user.paste(screen.getByLabelText('Title'), 'Design review');
   await pressButton(app.user, 'Book now');
@@ -27,14 +35,15 @@ describe('acceptance check 3: booking a free room from the map', () => {
     expect(await screen.findByText('10:00–11:00 · Aspen · Floor 1')).toBeOnTheScreen();
   });
 
-  it("shows the room as the user's own on the map", async () => {
-    const { user } = await renderRoomConfirmation('10:00');
+  it('turns the room blue on the map', async () => {
+    const { user } = await renderRoomConfirmation('10:00', renderSheetFromPlan);
 
     await pressButton(user, 'Confirm');
     await findDashboard();
     await user.press(screen.getByRole('tab', { name: 'Map' }));
 
-    expect(await screen.findByRole('button', { name: /^Aspen, Mine/ })).toBeOnTheScreen();
+    expect(await findSpace('Aspen', 'Mine')).toBeOnTheScreen();
+    expectRoomColor('Aspen', 'mine-tint');
   });
 });
 

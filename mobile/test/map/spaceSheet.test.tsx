@@ -58,6 +58,26 @@ it('shows the later bookings of a busy day on request', async () => {
   expect(screen.getByText('13:00–13:30')).toBeOnTheScreen();
 });
 
+it('proposes the first free hour of a room that is taken', async () => {
+  await arrangeBooking('Aspen', buildMeeting('09:10', '10:30'), users.colleague);
+  await renderSignedInApp('/map');
+
+  await tapRoom('Aspen');
+
+  expect(screen.getByRole('button', { name: 'Start, 10:30' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'End, 11:30' })).toBeOnTheScreen();
+});
+
+it('warns when the chosen time is taken', async () => {
+  await arrangeBooking('Aspen', buildMeeting('11:00', '12:00'), users.colleague);
+  const { user } = await renderSignedInApp('/map');
+  await tapRoom('Aspen');
+
+  await pickValue(user, 'Start', '10:30');
+
+  expect(await screen.findByText('Already booked for some or all of this time.')).toBeOnTheScreen();
+});
+
 it('follows the date of the form', async () => {
   await arrangeBooking('Aspen', buildMeeting('11:00', '12:00', '2027-01-13'), users.colleague);
   const { user } = await renderSignedInApp('/map');

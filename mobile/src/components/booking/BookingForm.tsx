@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { openDraftVisitors } from '@/components/visitors/visitorNavigation';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
+import { useSpaceTimeline } from '@/hooks/useSpaces';
 import {
   applyFormValues,
   getDraftFormValues,
@@ -18,7 +19,7 @@ import {
   type BookingFormValues,
 } from '@/lib/bookingForm';
 import type { BookingDraft } from '@/lib/bookingRequest';
-import type { TimeRange } from '@/lib/buildingTime';
+import { getLocalDate, type TimeRange } from '@/lib/buildingTime';
 import { clearBookingDraft, getBookingDraft } from '@/stores/bookingDraftStore';
 import type { Schemas } from '@/types/api';
 
@@ -26,6 +27,7 @@ import { BookingFields } from './BookingFields';
 import { BookingFormProvider } from './BookingFormProvider';
 import { openBookingConfirmation } from './bookingNavigation';
 import { DraftStepButton } from './DraftStepButton';
+import { TakenTimeNotice } from './TakenTimeNotice';
 
 interface BookingFormProps {
   space: Schemas['SpaceSummary'];
@@ -67,12 +69,16 @@ export function BookingForm({ space, initialRange, onRangeChange }: BookingFormP
   const now = useNow();
   const { data: user } = useMe();
   const resumedDraft = useResumedDraft(space.id);
+  const { data: busyIntervals = [] } = useSpaceTimeline(
+    space,
+    getLocalDate(initialRange.start, space.timezone),
+  );
   if (!user) return null;
 
   const draft = resumedDraft ?? { space, request: { spaceId: space.id } };
   const initialValues = resumedDraft
     ? getDraftFormValues(resumedDraft)
-    : getInitialFormValues(space, initialRange, user.defaultArrivalTime, now);
+    : getInitialFormValues(space, initialRange, user.defaultArrivalTime, now, busyIntervals);
 
   return (
     <BookingFormProvider
@@ -84,6 +90,7 @@ export function BookingForm({ space, initialRange, onRangeChange }: BookingFormP
         <View className="gap-3">
           <RangeReporter space={space} onRangeChange={onRangeChange} />
           <BookingFields space={space} />
+          <TakenTimeNotice space={space} />
           {space.type === 'room' && (
             <View className="flex-row flex-wrap gap-2">
               <DraftStepButton label={t('extras.add')} icon={Coffee} draft={draft} onOpen={openDraftExtras} />

@@ -18,6 +18,7 @@ export const booking: Translations['booking'] = {
     arrival: 'Ankunft',
     endsNextDay: 'Endet am nächsten Tag.',
     endBeforeStart: 'Das Ende muss nach dem Beginn liegen.',
+    taken: 'In dieser Zeit ganz oder teilweise schon gebucht.',
     zone: 'Angezeigt in {{zone}}.',
     submit: 'Jetzt buchen',
   },

@@ -16,6 +16,7 @@ export const booking = {
     arrival: 'Arrival',
     endsNextDay: 'Ends the next day.',
     endBeforeStart: 'The end must be after the start.',
+    taken: 'Already booked for some or all of this time.',
     zone: 'Shown in {{zone}}.',
     submit: 'Book now',
   },

@@ -14,11 +14,12 @@ export const booking: Translations['booking'] = {
   form: {
     title: 'Titel',
     titlePlaceholder: 'Optioneel, alleen jij ziet dit',
-    fromTime: 'Vanaf een tijd',
+    fromTime: 'Vanaf tijdstip',
     arrival: 'Aankomst',
     endsNextDay: 'Eindigt de volgende dag.',
     endBeforeStart: 'Het einde moet na het begin liggen.',
-    zone: 'Je ziet de {{zone}}.',
+    taken: 'Al geboekt voor (een deel van) deze tijd.',
+    zone: 'Tijden in {{zone}}.',
     submit: 'Nu boeken',
   },
   confirm: {
