@@ -32,6 +32,10 @@ const services = { ...fakeServices, ...(isBrowser ? {} : expoGoServices) };
 // react-native-web lacks this function, which a text field in a sheet calls when it loses focus.
 if (isBrowser) Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// react-native-web ignores `thumbColor` while a switch is on, and draws the thumb teal.
+const switchThumbRule = 'div:has(+ input[role="switch"]) { background-color: white !important }';
+if (isBrowser) document.head.insertAdjacentHTML('beforeend', `<style>${switchThumbRule}</style>`);
+
 // The debugger's console and Playwright control the fakes through this global.
 Object.assign(globalThis, { fakeServices });
 

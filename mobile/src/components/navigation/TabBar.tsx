@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -6,7 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { playSelectionHaptic } from '@/services/haptics';
 import { shadows } from '@/theme/colors';
 import { compactMaxFontScale } from '@/theme/tokens';
+import { useThemeColors } from '@/theme/useTheme';
 
 import { tabBarHeight, useBottomMargin } from './useContentBottomInset';
 
@@ -25,6 +27,8 @@ const tabs = [
   { name: 'people', icon: Users },
   { name: 'settings', icon: Settings },
 ] as const;
+
+const fadeOverhang = 12;
 
 interface TabButtonProps {
   tab: (typeof tabs)[number];
@@ -69,6 +73,22 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
   );
 }
 
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});
+
+/** Fades out the content that scrolls behind the bar, so that none shows below it. */
+function ContentFade({ height }: { height: number }): ReactElement {
+  const { background } = useThemeColors();
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      locations={[0, 0.55]}
+      style={[styles.fade, { height }]}
+    />
+  );
+}
+
 /** The floating tab bar. It is hidden on the scanner, which fills the screen. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const bottomMargin = useBottomMargin();
@@ -82,24 +102,27 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-3.5 flex-row rounded-full border border-border bg-card px-1"
-      style={[shadows.floating, { bottom: bottomMargin, height: tabBarHeight }]}
-    >
-      {tabs.map((tab) => {
-        const route = state.routes.find(({ name }) => name === tab.name);
-        return (
-          route && (
-            <TabButton
-              key={tab.name}
-              tab={tab}
-              isSelected={tab.name === selectedName}
-              onPress={() => selectTab(route)}
-            />
-          )
-        );
-      })}
-    </View>
+    <>
+      <ContentFade height={bottomMargin + tabBarHeight + fadeOverhang} />
+      <View
+        role="tablist"
+        className="absolute inset-x-3.5 flex-row rounded-full border border-border bg-card px-1"
+        style={[shadows.floating, { bottom: bottomMargin, height: tabBarHeight }]}
+      >
+        {tabs.map((tab) => {
+          const route = state.routes.find(({ name }) => name === tab.name);
+          return (
+            route && (
+              <TabButton
+                key={tab.name}
+                tab={tab}
+                isSelected={tab.name === selectedName}
+                onPress={() => selectTab(route)}
+              />
+            )
+          );
+        })}
+      </View>
+    </>
   );
 }

@@ -14,7 +14,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii } from '@/theme/tokens';
@@ -34,6 +34,10 @@ interface SheetProps extends PropsWithChildren {
   isContentDraggable?: boolean;
 }
 
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
@@ -47,6 +51,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityHint=""
       style={[props.style, { backgroundColor: colors.scrim }]}
     />
+  );
+}
+
+/** A sibling of the navigator, because VoiceOver ignores only the siblings of a modal view. */
+function ModalContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View aria-modal collapsable={false} style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -91,6 +104,7 @@ function PresentedSheet({
       enableContentPanningGesture={isContentDraggable}
       enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
       backgroundStyle={{
         backgroundColor: colors.card,
         borderRadius: 0,
@@ -101,7 +115,6 @@ function PresentedSheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          aria-modal
           onAccessibilityEscape={onClose}
           className="gap-3 px-5 pt-1"
           style={{ paddingBottom: insets.bottom + 20 }}
