@@ -12,6 +12,9 @@ import (
 	"alcove/server/internal/offboarding"
 )
 
+// enlargePageCache allows 128 MB. With SQLite's 2 MB, a large import writes and rereads each page many times.
+const enlargePageCache = "PRAGMA cache_size = -131072"
+
 var errDryRun = errors.New("roll back the dry run")
 
 // Service writes offices to the database.
@@ -67,6 +70,9 @@ func (service *Service) Import(ctx context.Context, office Office, options Optio
 	}
 	err := service.db.Write(ctx, func(tx *gorm.DB) error {
 		run.tx = tx
+		if err := tx.Exec(enlargePageCache).Error; err != nil {
+			return err
+		}
 		if err := run.importOffice(office); err != nil {
 			return err
 		}
