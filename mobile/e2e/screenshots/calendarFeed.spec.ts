@@ -14,4 +14,27 @@ test('calendar feed', async ({ app, page, capture }) => {
   await clickButton(page, 'Back');
   await clickButton(page, /^Calendar feed/);
   await capture('calendar-feed/on');
+
+  await clickButton(page, 'Turn off feed');
+  await capture('calendar-feed/turn-off');
+});
+
+test('calendar feed loading', async ({ app, page, capture }) => {
+  await app.holdRequests('GET /me/calendar-feed');
+  await app.openSignedIn('/calendar-feed');
+  await expect(page.getByRole('heading', { name: 'Calendar feed' })).toBeVisible();
+  await capture('calendar-feed/loading');
+});
+
+test('calendar feed error and offline', async ({ app, page, capture }) => {
+  await app.failRequests('GET /me/calendar-feed');
+  await app.openSignedIn('/calendar-feed');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('calendar-feed/error');
+
+  await page.unrouteAll();
+  await app.goOffline();
+  await clickButton(page, 'Retry');
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await capture('calendar-feed/offline');
 });

@@ -19,7 +19,7 @@ export const calendar: Translations['calendar'] = {
     warning: 'Du siehst sie nur einmal. Wer sie kennt, kann deine Buchungen samt Titeln lesen.',
     copy: 'Adresse kopieren',
     copied: 'Adresse kopiert',
-    subscribe: 'Auf dem Handy abonnieren',
+    subscribe: 'Hier abonnieren',
     noCalendarApp: 'Keine App auf diesem Handy kann das abonnieren. Kopiere stattdessen die Adresse.',
   },
   instructions: {
@@ -36,7 +36,7 @@ export const calendar: Translations['calendar'] = {
     apple: {
       name: 'Apple Kalender',
       steps:
-        'Tippe am iPhone auf „Auf dem Handy abonnieren“. Wähle am Mac „Ablage“, dann „Neues Kalenderabonnement“.',
+        'Tippe am iPhone auf „Hier abonnieren“. Wähle am Mac „Ablage“, dann „Neues Kalenderabonnement“.',
     },
     delay: 'Es kann einige Stunden dauern, bis dein Kalender eine Änderung zeigt.',
   },
