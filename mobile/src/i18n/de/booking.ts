@@ -28,8 +28,7 @@ export const booking: Translations['booking'] = {
     submitAndCheckIn: 'Buchen und einchecken',
     submitWithoutCheckIn: 'Ohne Check-in buchen',
     checkInRule: 'Ohne Check-in wird die Buchung nach 15 Minuten freigegeben.',
-    secondDesk:
-      'Du hast an diesem Tag schon {{name}}. Mit dieser Buchung kommt ein weiterer Schreibtisch dazu.',
+    secondDesk: 'Du hast an diesem Tag schon {{name}}. Mit dieser Buchung kommt ein weiterer Platz dazu.',
     saved: '{{name}} ist gebucht',
     savedAndCheckedIn: '{{name}} ist gebucht und du bist eingecheckt',
   },
@@ -51,7 +50,7 @@ export const booking: Translations['booking'] = {
   },
   checkOut: {
     action: 'Auschecken',
-    title: 'Aus {{name}} auschecken?',
+    title: 'Buchung für {{name}} beenden?',
     message: 'Deine Buchung endet jetzt und andere können diesen Platz buchen.',
     confirm: 'Jetzt auschecken',
     done: 'Du bist ausgecheckt',

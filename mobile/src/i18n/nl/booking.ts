@@ -67,7 +67,7 @@ export const booking: Translations['booking'] = {
     done: 'Met 15 minuten verlengd',
   },
   runningLate: {
-    action: 'Ik ben later',
+    action: 'Ik kom later',
     message: 'Verschuif je boeking, zodat die niet wordt vrijgegeven.',
     arrival: 'Aankomst om {{time}}',
     option: '{{duration}} later',
