@@ -3,7 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { injectFault, setFlightMode, setServerAvailable } from './network';
 import { toOfficeTime, users } from './office';
-import { closeApp, renderApp, renderSignedInApp, server, setAppState, storeSession } from './renderApp';
+import {
+  closeApp,
+  renderApp,
+  renderSignedInApp,
+  server,
+  setAppState,
+  setClock,
+  storeSession,
+} from './renderApp';
 import { shortenRequestTimeout } from './requestTimeouts';
 import { findDashboard } from './signInSteps';
 import { waitForStoredText } from './storage';
@@ -40,6 +48,16 @@ describe('cold start', () => {
 
     expect(await screen.findByText(banner)).toBeOnTheScreen();
     expect(screen.getAllByText(/Budget review/)).not.toHaveLength(0);
+  });
+
+  it('says when the bookings were loaded, not when the app started', async () => {
+    await cacheMeetingAndCloseApp();
+    await setClock(toOfficeTime('09:30'));
+    await server.stop();
+
+    await renderApp();
+
+    expect(await screen.findByText('Updated 09:00')).toBeOnTheScreen();
   });
 
   it('shows the cached bookings before any request returns', async () => {

@@ -19,7 +19,8 @@ function LastUpdateText(): ReactElement | null {
   const { formatTime, formatDate } = useTimeFormatter(timeZone);
   const queryCache = useQueryClient().getQueryCache();
   const [updatedAt] = useState(() =>
-    Math.max(0, ...queryCache.getAll().map(({ state }) => state.dataUpdatedAt)),
+    // Queries that read the device, such as a permission, succeed offline too.
+    Math.max(0, ...queryCache.getAll().map(({ meta, state }) => (meta?.persist ? state.dataUpdatedAt : 0))),
   );
   if (updatedAt === 0) return null;
 
