@@ -81,12 +81,13 @@ export function postCheckIn(bookingId: string): Promise<Booking> {
   return callApi((api) => api.POST('/bookings/{bookingId}/checkin', { params: { path: { bookingId } } }));
 }
 
-export function useCheckIn(booking: Booking): BookingMutation {
+/** Takes the booking's id, because a reminder may start the app with no cached booking. */
+export function useCheckIn(): BookingMutation<string> {
   const { t } = useTranslation();
   return useMutation({
-    mutationFn: () => postCheckIn(booking.id),
-    onSuccess: (savedBooking) => showSavedBooking(savedBooking, t('booking.checkIn.done')),
-    onError: () => invalidateBookings(booking),
+    mutationFn: postCheckIn,
+    onSuccess: (booking) => showSavedBooking(booking, t('booking.checkIn.done')),
+    onError: (_error, bookingId) => void invalidateByEvents({ type: 'bookingChanged', bookingId }),
   });
 }
 

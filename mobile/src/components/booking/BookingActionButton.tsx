@@ -23,14 +23,14 @@ interface ActionProps extends Pick<ButtonProps, 'variant' | 'size' | 'className'
 
 function CheckInButton({ booking, ...buttonProps }: ActionProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending } = useCheckIn(booking);
+  const { mutate, isPending } = useCheckIn();
   return (
     <Button
       {...buttonProps}
       label={t('booking.checkIn.action')}
       icon={Check}
       isLoading={isPending}
-      onPress={() => mutate()}
+      onPress={() => mutate(booking.id)}
     />
   );
 }
