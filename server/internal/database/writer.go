@@ -60,8 +60,11 @@ func (writer *writer) runInGroup(ctx context.Context, body func(tx *gorm.DB) err
 	if group.err != nil {
 		return group, nil
 	}
+	if err := ctx.Err(); err != nil {
+		return group, err
+	}
 
-	// Interrupting a statement would roll back the whole group, so ctx is checked afterwards.
+	// Interrupting a statement would roll back the whole group, so ctx is checked again afterwards.
 	return group, writer.runInSavepoint(writer.session.WithContext(context.WithoutCancel(ctx)), func(tx *gorm.DB) error {
 		if err := body(tx); err != nil {
 			return err
@@ -72,8 +75,12 @@ func (writer *writer) runInGroup(ctx context.Context, body func(tx *gorm.DB) err
 
 // runInSavepoint undoes the work of body when it fails or panics.
 func (writer *writer) runInSavepoint(tx *gorm.DB, body func(tx *gorm.DB) error) error {
-	if err := tx.Exec("SAVEPOINT write").Error; err != nil {
-		return err
+	// Once the transaction is lost, SAVEPOINT would begin a new one and RELEASE would commit it.
+	if writer.group.err == nil {
+		writer.group.err = tx.Exec("SAVEPOINT write").Error
+	}
+	if writer.group.err != nil {
+		return writer.group.err
 	}
 	hasSucceeded := false
 	defer func() {

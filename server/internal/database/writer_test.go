@@ -18,6 +18,11 @@ func insertSetting(tx *gorm.DB, key string) error {
 	return tx.Exec("INSERT INTO settings VALUES (?, '')", key).Error
 }
 
+// rollBackTransaction makes SQLite end the whole transaction, as an I/O error can.
+func rollBackTransaction(tx *gorm.DB) error {
+	return tx.Exec("INSERT OR ROLLBACK INTO settings VALUES (NULL, NULL)").Error
+}
+
 func hasSetting(t *testing.T, db *database.DB, key string) bool {
 	t.Helper()
 	isStored, err := database.HasRows(db.Read(t.Context()).Table("settings").Where("key = ?", key))
@@ -60,9 +65,7 @@ func TestWrite_KeepsConcurrentWritesWhenOneFails(t *testing.T) {
 }
 
 func TestWrite_AcknowledgesNothingThatSQLiteRolledBack(t *testing.T) {
-	assertStoredExactlyWhenAcknowledged(t, func(tx *gorm.DB) error {
-		return tx.Exec("INSERT OR ROLLBACK INTO settings VALUES (NULL, NULL)").Error
-	})
+	assertStoredExactlyWhenAcknowledged(t, rollBackTransaction)
 }
 
 func TestWrite_DiscardsChangesAfterPanic(t *testing.T) {
@@ -87,4 +90,41 @@ func TestWrite_DiscardsChangesWhenContextEnds(t *testing.T) {
 
 	assert.ErrorIs(t, err, context.Canceled)
 	assert.False(t, hasSetting(t, db, "key"))
+}
+
+func TestWrite_SkipsBodyWhenContextHasEnded(t *testing.T) {
+	db := openDatabase(t, t.TempDir())
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	err := db.Write(ctx, func(*gorm.DB) error { return errors.New("body ran") })
+
+	assert.ErrorIs(t, err, context.Canceled)
+}
+
+func TestRunInSavepoint_StoresNothingAfterSQLiteRolledBack(t *testing.T) {
+	db := openDatabase(t, t.TempDir())
+
+	err := db.Write(t.Context(), func(tx *gorm.DB) error {
+		assert.Error(t, database.RunInSavepoint(tx, rollBackTransaction))
+		return database.RunInSavepoint(tx, func(tx *gorm.DB) error { return insertSetting(tx, "key") })
+	})
+
+	assert.Error(t, err)
+	assert.False(t, hasSetting(t, db, "key"))
+}
+
+func TestWrite_RunsNoCallbackWhenCommitFails(t *testing.T) {
+	db := openDatabase(t, t.TempDir())
+
+	err := db.Write(t.Context(), func(tx *gorm.DB) error {
+		database.AfterCommit(tx, func() { t.Error("callback ran") })
+		require.NoError(t, tx.Exec("PRAGMA defer_foreign_keys = 1").Error)
+		require.NoError(t, tx.Exec("INSERT INTO favourites (user_id, space_id) VALUES ('unknown', 'unknown')").Error)
+		return insertSetting(tx, "before")
+	})
+
+	assert.ErrorContains(t, err, "FOREIGN KEY")
+	executeStatement(t, db, "INSERT INTO settings VALUES ('after', '')")
+	assert.False(t, hasSetting(t, db, "before"))
 }
