@@ -96,6 +96,16 @@ func TestListSuggestions_OffersNoTimeInPast(t *testing.T) {
 	assert.Equal(t, []string{"Fjord 09:30"}, listStarts(t, fixture, query))
 }
 
+func TestListSuggestions_KeepsRequestedLengthAtOtherTimeOnceStartHasPassed(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	fixture.BookRoom(fixture.Manager, fixture.CreateRoom(), "10:00", "11:00")
+	fixture.SetTime("10:01")
+
+	actual := listSuggestions(t, fixture, newQuery(fixture, model.SpaceRoom, "10:00", "10:15")).Suggestions[0]
+
+	assert.WithinDuration(t, fixture.ParseTime("11:15"), actual.End, 0)
+}
+
 func TestListSuggestions_OmitsOccupiedRoomOnlyForNow(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	room := fixture.CreateRoom()

@@ -17,10 +17,11 @@ const (
 	maxDelay   = 3 * 24 * time.Hour
 )
 
-// slot is a space that is free for the requested length from start.
+// slot is a space that is free from start to end.
 type slot struct {
 	space candidate
 	start time.Time
+	end   time.Time
 }
 
 type interval struct {
@@ -42,7 +43,7 @@ func findSlots(db *gorm.DB, query Query, now time.Time) (slots []slot, freeCount
 		slots, err = findSlotsFrom(db, query, query.Start, now)
 	default:
 		for _, space := range freeSpaces {
-			slots = append(slots, slot{space: space, start: query.Start})
+			slots = append(slots, slot{space: space, start: query.Start, end: query.End})
 		}
 	}
 	return slots, len(freeSpaces), err
@@ -68,7 +69,7 @@ func findSlotsFrom(db *gorm.DB, query Query, earliestStart, now time.Time) ([]sl
 	for _, room := range rooms {
 		for _, start := range findGapStarts(busyBySpaceID[room.ID], window, query) {
 			if !isImmediateStart(start, now) || !slices.Contains(occupiedIDs, room.ID) {
-				slots = append(slots, slot{space: room, start: start})
+				slots = append(slots, slot{space: room, start: start, end: start.Add(query.length)})
 			}
 		}
 	}
@@ -94,7 +95,7 @@ func findGapStarts(busyIntervals []interval, window interval, query Query) []tim
 	var starts []time.Time
 	gapStart := window.StartsAt
 	for _, busy := range append(busyIntervals, interval{StartsAt: window.EndsAt}) {
-		latestStart := busy.StartsAt.Add(-query.End.Sub(query.Start))
+		latestStart := busy.StartsAt.Add(-query.length)
 		if !latestStart.Before(gapStart) {
 			starts = append(starts, localtime.GetEarlier(localtime.GetLater(query.Start, gapStart), latestStart))
 		}

@@ -39,6 +39,8 @@ type Query struct {
 	// SpaceID asks for the free times of that room that are nearest to Start.
 	SpaceID string
 	Limit   int
+	// length is that of the interval as requested, before a start in the past became now.
+	length time.Duration
 }
 
 // Reason says why a space is suggested.
@@ -86,8 +88,9 @@ func ListSuggestions(db *gorm.DB, actor model.Actor, query Query, now time.Time)
 	if err := actor.Licences.RequireSpaceType(query.Type); err != nil {
 		return Result{}, err
 	}
-	query.Start = localtime.GetLater(query.Start, now).UTC().Truncate(time.Minute)
 	query.End = query.End.UTC().Truncate(time.Minute)
+	query.length = query.End.Sub(query.Start.Truncate(time.Minute))
+	query.Start = localtime.GetLater(query.Start, now).UTC().Truncate(time.Minute)
 	if length := query.End.Sub(query.Start); length <= 0 || length > model.MaxBookingLength {
 		return Result{}, apperror.InvalidRequest.Errorf("end %s must be after start and now, by at most %.0f hours",
 			query.End.Format(time.RFC3339), model.MaxBookingLength.Hours())
@@ -120,11 +123,10 @@ func buildSuggestions(db *gorm.DB, ranking ranking, slots []slot) ([]Suggestion,
 		spacesByID[space.ID] = space
 	}
 
-	length := ranking.query.End.Sub(ranking.query.Start)
 	suggestions := make([]Suggestion, len(slots))
 	for index, slot := range slots {
 		suggestions[index] = Suggestion{
-			Space: spacesByID[slot.space.ID], Start: slot.start, End: slot.start.Add(length), Reason: ranking.getReason(slot),
+			Space: spacesByID[slot.space.ID], Start: slot.start, End: slot.end, Reason: ranking.getReason(slot),
 		}
 		if suggestions[index].Reason == ReasonNearby {
 			suggestions[index].NearSpaceName = ranking.origin.Name
