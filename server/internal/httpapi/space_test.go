@@ -81,12 +81,14 @@ func TestSearchSpaces_MatchesNames(t *testing.T) {
 	}
 	client := fixture.SignIn(fixture.Employee)
 	expectedNamesByText := map[string][]string{
-		"AERO": {"Ærø"},
-		"desk": {"Desk 2.11", "Big desk"},
-		"2.11": {"Desk 2.11"},
-		"%":    nil,
-		`"`:    nil,
-		" ":    nil,
+		"AERO":         {"Ærø"},
+		"desk":         {"Desk 2.11", "Big desk"},
+		"2.11":         {"Desk 2.11"},
+		"jo":           {"Fjord"},
+		"a\" OR \x00*": nil,
+		"%":            nil,
+		`"`:            nil,
+		" ":            nil,
 	}
 
 	for text, expected := range expectedNamesByText {
@@ -101,4 +103,15 @@ func TestSearchSpaces_OmitsOtherOrganisations(t *testing.T) {
 	names := searchSpaceNames(fixture.SignIn(fixture.CreateOtherOrganisationManager()), "fjord")
 
 	assert.Empty(t, names)
+}
+
+func TestSearchSpaces_FindsRenamedSpaceByNewNameOnly(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	room := fixture.CreateRoom()
+	client := fixture.SignIn(fixture.Employee)
+
+	fixture.UpdateColumn(&room, "search_name", "polder")
+
+	assert.Empty(t, searchSpaceNames(client, "jord"))
+	assert.Len(t, searchSpaceNames(client, "older"), 1)
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"maps"
 
+	"alcove/server/internal/building"
 	"alcove/server/internal/model"
 	"alcove/server/internal/search"
 )
@@ -37,7 +38,7 @@ func (run *importRun) importSpaces(entries []spaceEntry) error {
 			return err
 		}
 	}
-	return nil
+	return building.OptimizeSearchIndex(run.tx)
 }
 
 func (run *importRun) updateSpace(space *model.Space, entry spaceEntry) {

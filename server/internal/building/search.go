@@ -1,0 +1,58 @@
+package building
+
+import (
+	"cmp"
+	"context"
+	"slices"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"alcove/server/internal/model"
+	"alcove/server/internal/search"
+)
+
+const (
+	maxSearchResultCount = 50
+	// The index holds trigrams, so it cannot find shorter text.
+	minIndexedTextLength = 3
+)
+
+// SearchSpaces returns the spaces of licensed types whose name contains text. Names that
+// start with text come first.
+func (service *Service) SearchSpaces(ctx context.Context, actor model.Actor, text string) ([]model.SpaceSummary, error) {
+	text = search.NormalizeText(text)
+	if text == "" {
+		return nil, nil
+	}
+	db := service.db.Read(ctx).Select("space_summaries.*").
+		Where("organisation_id = ? AND type IN ?", actor.OrganisationID, actor.Licences.ListSpaceTypes()).Session(&gorm.Session{})
+
+	// Two queries can each stop at the limit, where one with an ORDER BY would read every match.
+	var prefixMatches, otherMatches []model.SpaceSummary
+	err := db.Where("search_name BETWEEN ? AND ?", text, text+"\x7f").
+		Order("search_name").Limit(maxSearchResultCount).Find(&prefixMatches).Error
+	if err != nil || len(prefixMatches) == maxSearchResultCount {
+		return prefixMatches, err
+	}
+	err = selectSubstringCandidates(db, text).Where("instr(search_name, ?) > 1", text).
+		Limit(maxSearchResultCount - len(prefixMatches)).Find(&otherMatches).Error
+	slices.SortFunc(otherMatches, func(first, second model.SpaceSummary) int { return cmp.Compare(first.Name, second.Name) })
+	return append(prefixMatches, otherMatches...), err
+}
+
+func selectSubstringCandidates(db *gorm.DB, text string) *gorm.DB {
+	if len(text) < minIndexedTextLength {
+		return db
+	}
+	// CROSS JOIN keeps the full-text index as the outer loop.
+	return db.Table("space_search").
+		Joins(`CROSS JOIN space_search_documents ON space_search_documents.id = space_search.rowid
+			CROSS JOIN space_summaries ON space_summaries.id = space_search_documents.space_id`).
+		Where("space_search MATCH ?", `"`+strings.NewReplacer(`"`, `""`, "\x00", " ").Replace(text)+`"`)
+}
+
+// OptimizeSearchIndex merges the segments that an import leaves in the name index.
+func OptimizeSearchIndex(tx *gorm.DB) error {
+	return tx.Exec("INSERT INTO space_search (space_search) VALUES ('optimize')").Error
+}
