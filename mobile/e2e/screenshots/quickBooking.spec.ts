@@ -41,7 +41,7 @@ test('quick booking states', async ({ app, page, capture }) => {
   await capture('quick-booking/error');
 
   await app.goOffline();
-  await expect(page.getByText('Offline, read only')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Offline, read only')).toBeVisible();
   await clickButton(page, 'Today');
   await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('quick-booking/offline');

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { addDays, getLocalDate, type LocalDate } from '@/lib/buildingTime';
+import type { TimeFormatter } from '@/lib/timeFormatter';
 
 interface WeekSwitcherProps {
   weekStart: LocalDate;
@@ -15,26 +16,26 @@ interface WeekSwitcherProps {
   onChange: (weekStart: LocalDate) => void;
 }
 
+/** "18–22 January", "January 18–22" or "29 Mar–2 Apr". */
+function formatDateRange(first: LocalDate, last: LocalDate, { formatDate }: TimeFormatter): string {
+  if (first.slice(0, 7) !== last.slice(0, 7)) {
+    return [first, last].map((date) => formatDate(date, { day: 'numeric', month: 'short' })).join('–');
+  }
+  return formatDate(last, { day: 'numeric', month: 'long' }).replace(
+    /\d+(\.?)/,
+    (lastDay, ordinalMark) => `${Number(first.slice(-2))}${ordinalMark}–${lastDay}`,
+  );
+}
+
 export function WeekSwitcher({ weekStart, timezone, onChange }: WeekSwitcherProps): ReactElement {
   const { t, formatter, now } = useBookingTextContext({ timezone });
   const today = getLocalDate(now, timezone);
   const friday = addDays(weekStart, 4);
-  const isInOneMonth = weekStart.slice(0, 7) === friday.slice(0, 7);
-  const firstDay = formatter.formatDate(weekStart, {
-    day: 'numeric',
-    month: isInOneMonth ? undefined : 'short',
-  });
-  const lastDay = formatter.formatDate(friday, { day: 'numeric', month: isInOneMonth ? 'long' : 'short' });
-  // Where the month comes first, as in "January 22", the first day carries it.
-  const title =
-    isInOneMonth && !/^\d/.test(lastDay)
-      ? lastDay.replace(/\d+/, `${firstDay}–$&`)
-      : `${firstDay}–${lastDay}`;
 
   return (
     <View className="flex-row items-center gap-1">
       <Text variant="heading" role="heading" className="flex-1">
-        {title}
+        {formatDateRange(weekStart, friday, formatter)}
       </Text>
       <IconButton
         icon={ChevronLeft}
