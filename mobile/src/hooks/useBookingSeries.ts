@@ -46,12 +46,17 @@ async function cancelDate(booking: Booking): Promise<SeriesItem> {
 }
 
 /** What booking `request` would give on each date. Disabled while `request` is undefined. */
-export function useSeriesPreview(request: SeriesRequest | undefined): UseQueryResult<SeriesItem[]> {
+export function useSeriesPreview(
+  request: SeriesRequest | undefined,
+  { allowsRefetch = true } = {},
+): UseQueryResult<SeriesItem[]> {
   return useQuery({
     queryKey: ['seriesPreview', request],
     queryFn: request ? () => postSeries({ ...request, dryRun: true }) : skipToken,
-    // It does not follow events, because a dry run holds the server's write lock.
+    enabled: (query) => allowsRefetch || query.state.data === undefined,
     gcTime: 0,
+    // It ignores the bookings of other users, because a dry run holds the server's write lock.
+    meta: { refetchOn: [{ type: 'bookingChanged' }] },
   });
 }
 

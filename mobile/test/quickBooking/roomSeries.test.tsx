@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createRoomRequest, pressButton } from '../booking/bookingSteps';
+import { injectFault, listRequests, setFlightMode } from '../network';
 import { toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
 import { renderSignedInApp, server } from '../renderApp';
+import { shortenRequestTimeout } from '../requestTimeouts';
 import { arrangeTakenSpaces, chooseOption, listBookedDates, pressEnabledButton } from './quickBookingSteps';
 
 /** Repeats Cedar on Tuesdays at 14:00. */
@@ -51,6 +53,25 @@ it('shows a clash before booking, and reports it afterwards', async () => {
 
   await screen.findByText('2 booked · 1 not booked');
   expect(await listBookedDates(apiUser)).toEqual(['2027-01-12 Cedar', '2027-01-26 Cedar']);
+});
+
+it('reports the saved dates when the user confirms again after a lost reply and a reconnect', async () => {
+  const { user, apiUser } = await renderRepeat(3);
+  await screen.findByText('Cedar is free on all 3 dates.');
+  const removeFault = injectFault('POST /bookings/series', 'lostReply');
+  shortenRequestTimeout();
+  await pressButton(user, 'Book 3 dates');
+  await screen.findByRole('button', { name: 'Retry' });
+  removeFault();
+  setFlightMode(true);
+  const requestCount = listRequests().length;
+  setFlightMode(false);
+  await waitFor(() => expect(listRequests().slice(requestCount)).toContain('GET /bookings'));
+
+  await pressButton(user, 'Book 3 dates');
+
+  await screen.findByText('3 booked');
+  expect(await apiUser.listBookings()).toHaveLength(3);
 });
 
 it('cancels one booking of a series', async () => {

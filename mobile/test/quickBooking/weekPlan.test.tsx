@@ -116,6 +116,14 @@ describe('a repeat whose desk is taken in the second week', () => {
     expect(await listBookedDates(apiUser)).toEqual(['2027-01-18 Desk 1.01', '2027-01-25 Desk 1.02']);
   });
 
+  it('skips the date once the user has a desk on it', async () => {
+    await renderPreview();
+
+    await arrangeBooking('Desk 2.01', { date: '2027-01-25' });
+
+    expect(await screen.findByText('You already have a desk that day.')).toBeOnTheScreen();
+  });
+
   it('books no other desk when the replacement is taken too', async () => {
     const { user, apiUser } = await renderPreview();
     await arrangeTakenSpaces(['Desk 1.02'], { date: '2027-01-25' });

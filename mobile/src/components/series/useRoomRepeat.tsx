@@ -35,9 +35,12 @@ export function useRoomRepeat({ space, request }: BookingDraft): RoomRepeat {
   const { t } = useTranslation();
   const now = useNow();
   const [weekCount, setWeekCount] = useState(1);
-  const { mutate, isPending, data: results } = useSaveSeries();
+  const { mutate, isIdle, isPending, data: results } = useSaveSeries();
   const isRepeating = weekCount > 1;
-  const preview = useSeriesPreview(isRepeating && !results ? { items: [request], weekCount } : undefined);
+  // After a save whose reply was lost, a new preview would list the user's own bookings as clashes.
+  const preview = useSeriesPreview(isRepeating && !results ? { items: [request], weekCount } : undefined, {
+    allowsRefetch: isIdle,
+  });
   const count = preview.data?.filter(({ booking }) => booking).length ?? weekCount;
 
   function saveSeries(): void {
