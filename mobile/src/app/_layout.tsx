@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -7,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CrashBoundary } from '@/components/crash/CrashBoundary';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
 import { I18nProvider } from '@/i18n/I18nProvider';
@@ -42,9 +42,9 @@ export default function RootLayout(): ReactElement | null {
         <I18nProvider>
           <QueryClientProvider client={queryClient}>
             <CrashBoundary>
-              <BottomSheetModalProvider>
+              <SheetProvider>
                 <RootStack />
-              </BottomSheetModalProvider>
+              </SheetProvider>
             </CrashBoundary>
             <ToastHost />
           </QueryClientProvider>

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,17 +11,14 @@ import { useThemeColors } from '@/theme/useTheme';
 import { Markers } from './Markers';
 
 const radius = 8;
-const permanentStatuses: SpaceStatus[] = ['free', 'booked', 'occupied', 'mine'];
 
-export function Legend({ hasUnbookable }: { hasUnbookable: boolean }): ReactElement {
+function LegendRow({ statuses }: { statuses: SpaceStatus[] }): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const statuses: SpaceStatus[] = hasUnbookable ? [...permanentStatuses, 'unbookable'] : permanentStatuses;
-  // Five entries do not fit on one line, so they wrap in three columns.
   return (
-    <View className="flex-1 flex-row flex-wrap gap-x-2.5 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
       {statuses.map((status) => (
-        <View key={status} className={clsx('flex-row items-center gap-1', hasUnbookable && 'min-w-[28%]')}>
+        <View key={status} className="flex-row items-center gap-1">
           <Svg width={2 * radius} height={2 * radius}>
             <Markers
               batch={{ status, type: 'desk', radius, centers: [{ x: radius, y: radius }] }}
@@ -34,6 +30,21 @@ export function Legend({ hasUnbookable }: { hasUnbookable: boolean }): ReactElem
           </Text>
         </View>
       ))}
+    </View>
+  );
+}
+
+export function Legend({ hasUnbookable }: { hasUnbookable: boolean }): ReactElement {
+  return (
+    <View className="flex-1 gap-1">
+      {hasUnbookable ? (
+        <>
+          <LegendRow statuses={['free', 'booked', 'occupied']} />
+          <LegendRow statuses={['mine', 'unbookable']} />
+        </>
+      ) : (
+        <LegendRow statuses={['free', 'booked', 'occupied', 'mine']} />
+      )}
     </View>
   );
 }

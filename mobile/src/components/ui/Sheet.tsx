@@ -14,12 +14,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useTheme';
 
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -34,10 +35,6 @@ interface SheetProps extends PropsWithChildren {
   isContentDraggable?: boolean;
 }
 
-const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});
-
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
@@ -51,15 +48,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityHint=""
       style={[props.style, { backgroundColor: colors.scrim }]}
     />
-  );
-}
-
-/** A sibling of the navigator, because VoiceOver ignores only the siblings of a modal view. */
-function ModalContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View aria-modal collapsable={false} style={styles.container}>
-      {children}
-    </View>
   );
 }
 
@@ -104,7 +92,7 @@ function PresentedSheet({
       enableContentPanningGesture={isContentDraggable}
       enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backgroundStyle={{
         backgroundColor: colors.card,
         borderRadius: 0,
