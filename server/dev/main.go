@@ -17,6 +17,7 @@ type options struct {
 	listenAddress     string
 	officeDirectories []string
 	password          string
+	isMailDisabled    bool
 	// now is zero when the clock follows the system clock.
 	now time.Time
 }
@@ -44,6 +45,7 @@ func newCommand() *cobra.Command {
 	flags.StringArrayVar(&options.officeDirectories, "office", nil,
 		"import `DIRECTORY` instead of the demo office; repeatable")
 	flags.StringVar(&options.password, "password", defaultPassword, "password of every imported user")
+	flags.BoolVar(&options.isMailDisabled, "no-mail", false, "run like a server without SMTP settings")
 	flags.TimeVar(&options.now, "now", time.Time{}, []string{time.RFC3339}, "start with the clock stopped at this RFC 3339 instant")
 	return command
 }

@@ -44,12 +44,15 @@ func runServer(command *cobra.Command, options options) (err error) {
 	if !options.now.IsZero() {
 		server.clock.Set(options.now)
 	}
-	server.app, err = app.New(ctx, settings, app.Dependencies{
+	dependencies := app.Dependencies{
 		Clock:      server.clock,
-		MailSender: server.mailSender,
 		PushSender: server.pushSender,
 		Logger:     slog.New(slog.NewTextHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
-	})
+	}
+	if !options.isMailDisabled {
+		dependencies.MailSender = server.mailSender
+	}
+	server.app, err = app.New(ctx, settings, dependencies)
 	if err != nil {
 		return err
 	}
