@@ -80,6 +80,7 @@ func TestAddExtras_RefusesMoreThan100(t *testing.T) {
 	_, err := addExtras(t, fixture, order.BookingID, slices.Repeat([]extra.Input{fixture.NewExtraInput()}, 100)...)
 
 	assert.ErrorIs(t, err, extra.ErrLimit)
+	assert.ErrorContains(t, err, "at most 100 extras")
 }
 
 func TestAddExtras_OrdersOnceForRetry(t *testing.T) {

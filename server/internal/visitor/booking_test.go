@@ -101,6 +101,7 @@ func TestAddVisitor_RefusesMoreThan100Visitors(t *testing.T) {
 	_, err := fixture.Bookings.AddVisitor(t.Context(), fixture.Employee, created.ID, visitorInput)
 
 	assert.ErrorIs(t, err, visitor.ErrLimit)
+	assert.ErrorContains(t, err, "at most 100 visitors")
 }
 
 func TestUpdateBooking_MovesVisitBySameAmount(t *testing.T) {
