@@ -1,6 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { clickButton, openSpaceSheet, pickTime } from '../support/bookingSteps';
 import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
+
+const catalogueRequest = /^GET \/buildings\/.+\/service-items/;
+const ordersRequest = /^GET \/buildings\/.+\/extras/;
+
+async function openCatalogue(page: Page): Promise<void> {
+  await clickButton(page, /Supplier review/);
+  await clickButton(page, 'Add extras');
+  await expect(page.getByRole('button', { name: 'Order', exact: true })).toBeVisible();
+}
 
 test('extras while booking', async ({ app, page, capture }) => {
   await app.openSignedIn('/map');
@@ -34,6 +45,35 @@ test('extras of a booking', async ({ app, page, capture }) => {
   await capture('extras/locked');
 });
 
+test('catalogue loading', async ({ app, page, capture }) => {
+  await app.holdRequests(catalogueRequest);
+  await app.openSignedIn('/');
+  await openCatalogue(page);
+  await capture('extras/add-loading');
+});
+
+test('catalogue failed', async ({ app, page, capture }) => {
+  await app.failRequests(catalogueRequest);
+  await app.openSignedIn('/');
+  await openCatalogue(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('extras/add-error');
+
+  await page.route('**/service-items', (route) => route.fulfill({ json: { items: [] } }));
+  await clickButton(page, 'Retry');
+  await expect(page.getByText('No extras here')).toBeVisible();
+  await capture('extras/add-empty');
+});
+
+test('catalogue offline', async ({ app, page, capture }) => {
+  await app.openSignedIn('/');
+  await openCatalogue(page);
+  await expect(page.getByRole('button', { name: 'Add Coffee' })).toBeVisible();
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only').last()).toBeVisible();
+  await capture('extras/add-offline');
+});
+
 test('orders', async ({ app, page, capture }) => {
   await app.openSignedIn('/office-today', demoUsers.manager);
   await clickButton(page, /^Orders/);
@@ -45,8 +85,22 @@ test('orders', async ({ app, page, capture }) => {
   await capture('extras/orders-offline');
 });
 
+test('orders loading', async ({ app, page, capture }) => {
+  await app.holdRequests(ordersRequest);
+  await app.openSignedIn('/orders', demoUsers.manager);
+  await expect(page.getByRole('heading', { name: 'Harbour House' })).toBeVisible();
+  await capture('extras/orders-loading');
+});
+
+test('no orders', async ({ app, page, capture }) => {
+  await page.route('**/extras?*', (route) => route.fulfill({ json: { items: [] } }));
+  await app.openSignedIn('/orders', demoUsers.manager);
+  await expect(page.getByText('No orders for this day')).toBeVisible();
+  await capture('extras/orders-empty');
+});
+
 test('orders failed', async ({ app, page, capture }) => {
-  await app.failRequests(/^GET \/buildings\/.+\/extras/);
+  await app.failRequests(ordersRequest);
   await app.openSignedIn('/orders', demoUsers.manager);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('extras/orders-error');

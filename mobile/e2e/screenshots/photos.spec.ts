@@ -63,3 +63,30 @@ test('photo review', async ({ app, page, capture }) => {
   await page.getByRole('alert').click();
   await capture('photos/review');
 });
+
+test('photo review loading', async ({ app, page, capture }) => {
+  await app.holdRequests('GET /photos');
+  await app.openSignedIn('/photos', demoUsers.manager);
+  await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
+  await capture('photos/review-loading');
+});
+
+test('photo review failed', async ({ app, page, capture, server }) => {
+  await app.failRequests('GET /photos');
+  await app.openSignedIn('/photos', demoUsers.manager);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('photos/review-error');
+
+  await page.route(`${server.url}/photos*`, (route) => route.fulfill({ json: { items: [] } }));
+  await clickButton(page, 'Retry');
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await capture('photos/review-empty');
+});
+
+test('photo review offline', async ({ app, page, capture }) => {
+  await app.openSignedIn('/photos', demoUsers.manager);
+  await expect(page.getByRole('button', { name: /^Hide photo/ }).first()).toBeVisible();
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only').last()).toBeVisible();
+  await capture('photos/review-offline');
+});

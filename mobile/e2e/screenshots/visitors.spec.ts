@@ -3,6 +3,7 @@ import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 
 const visitorsPath = '/people?segment=visitors';
+const receptionRequest = /^GET \/buildings\/.+\/visitors/;
 
 test('adding visitors to a new booking', async ({ app, page, capture }) => {
   await app.openSignedIn('/map');
@@ -47,6 +48,18 @@ test('a host’s visitors', async ({ app, page, capture }) => {
   await capture('visitors/booking-detail');
 });
 
+test('visitors offline', async ({ app, page, capture }) => {
+  await app.openSignedIn(visitorsPath, demoUsers.manager);
+  await expect(page.getByText('Leila Haddad')).toBeVisible();
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only').last()).toBeVisible();
+  await capture('visitors/reception-offline');
+
+  await clickButton(page, /^Leila Haddad/);
+  await expect(page.getByRole('heading', { name: 'Leila Haddad' })).toBeVisible();
+  await capture('visitors/detail-offline');
+});
+
 test('reception', async ({ app, page, capture }) => {
   await app.openSignedIn(visitorsPath, demoUsers.manager);
   await expect(page.getByText('Leila Haddad')).toBeVisible();
@@ -87,4 +100,30 @@ test('visitors failing', async ({ app, page, capture }) => {
   await app.openSignedIn(visitorsPath);
   await expect(page.getByText('This didn’t load')).toBeVisible();
   await capture('visitors/error');
+});
+
+test('reception loading', async ({ app, page, capture }) => {
+  await app.holdRequests(receptionRequest);
+  await app.openSignedIn(visitorsPath, demoUsers.manager);
+  await expect(page.getByRole('button', { name: 'Whole building' })).toBeVisible();
+  await capture('visitors/reception-loading');
+});
+
+test('reception failing', async ({ app, page, capture }) => {
+  await app.failRequests(receptionRequest);
+  await app.openSignedIn(visitorsPath, demoUsers.manager);
+  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await capture('visitors/reception-error');
+
+  await page.route('**/buildings/*/visitors', (route) => route.fulfill({ json: { items: [] } }));
+  await clickButton(page, 'Retry');
+  await expect(page.getByText('No visitors today')).toBeVisible();
+  await capture('visitors/reception-empty');
+});
+
+test('unknown visitor', async ({ app, page, capture }) => {
+  await app.failRequests('GET /visitors/unknown');
+  await app.openSignedIn('/visitors/unknown');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('visitors/detail-error');
 });
