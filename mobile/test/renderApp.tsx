@@ -72,8 +72,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: [...realTimerApis], advanceTimers: true });
   resetNetwork();
   services = createFakeServices();
-  server = await DevServer.start(officeDirectories.flatMap((directory) => ['--office', directory]));
-  await setClock(toOfficeTime('09:00'));
+  await startServer();
 });
 
 afterEach(async () => {
@@ -82,6 +81,18 @@ afterEach(async () => {
   await server.stop();
   jest.useRealTimers();
 });
+
+async function startServer(flags: string[] = []): Promise<void> {
+  const officeFlags = officeDirectories.flatMap((directory) => ['--office', directory]);
+  server = await DevServer.start([...officeFlags, ...flags]);
+  await setClock(toOfficeTime('09:00'));
+}
+
+/** Replaces the current test's server with a fresh one that has further `flags` of server/dev. */
+export async function restartServer(flags: string[]): Promise<void> {
+  await server.stop();
+  await startServer(flags);
+}
 
 /** Sets the server's clock, which runs its due jobs, and the app's. */
 export async function setClock(now: string): Promise<void> {

@@ -27,6 +27,11 @@ export interface VisitFormValues extends ContactFormValues {
   time: LocalTime;
 }
 
+export interface WalkInFormValues extends ContactFormValues {
+  host?: Schemas['VisitorHost'];
+  hostSearchText: string;
+}
+
 export function createContactSchema(t: TFunction): ObjectSchema<Pick<Contact, 'name' | 'email'>> {
   return object({
     name: string().trim().required(t('visitors.form.nameRequired')),
@@ -34,6 +39,17 @@ export function createContactSchema(t: TFunction): ObjectSchema<Pick<Contact, 'n
       .trim()
       .email(t('visitors.form.emailInvalid'))
       .matches(/@.+\../, { message: t('visitors.form.emailInvalid'), excludeEmptyString: true }),
+  });
+}
+
+/** Without a host the manager becomes the host, which a typed name shows not to be the intent. */
+export function createWalkInSchema(t: TFunction): ObjectSchema<Pick<Contact, 'name' | 'email'>> {
+  return createContactSchema(t).shape({
+    hostSearchText: string()
+      .trim()
+      .when('host', ([host], schema) =>
+        host ? schema : schema.max(0, t('visitors.walkIn.hostNotSelected')),
+      ),
   });
 }
 

@@ -4,7 +4,7 @@ import { pressButton } from '../booking/bookingSteps';
 import { injectFault, setFlightMode } from '../network';
 import { users } from '../office';
 import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, server } from '../renderApp';
+import { renderSignedInApp, restartServer, server } from '../renderApp';
 import { shortenRequestTimeout } from '../requestTimeouts';
 import { arrangeVisitor, enterContact, jonas, listEmployeeVisitors, markArrived } from './visitorSteps';
 
@@ -124,5 +124,37 @@ describe('a host', () => {
     await pressButton(user, 'Retry');
 
     expect(await screen.findByText('Jonas Berg')).toBeOnTheScreen();
+  });
+});
+
+describe('a host on a server without SMTP', () => {
+  beforeEach(() => restartServer(['--no-mail']));
+
+  it('is told on inviting that no invitation was sent', async () => {
+    const { user } = await renderSignedInApp(visitorsPath);
+    await pressButton(user, 'Invite visitor');
+    await enterContact(user, jonas);
+
+    await pressButton(user, 'Invite');
+
+    expect(await screen.findByText(/No invitation was sent, because e-mail isn’t set up/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Nordlys · no invitation sent$/)).toBeOnTheScreen();
+  });
+
+  it('is asked to tell the visitor themselves', async () => {
+    const { id } = await arrangeVisitor();
+
+    await renderSignedInApp(`/visitors/${id}`);
+
+    expect(await screen.findByText('No invitation was sent. Let them know yourself.')).toBeOnTheScreen();
+  });
+
+  it('is promised no cancellation mail', async () => {
+    const { id } = await arrangeVisitor();
+    const { user } = await renderSignedInApp(`/visitors/${id}`);
+
+    await pressButton(user, 'Cancel visit');
+
+    expect(await screen.findByText('Reception will no longer expect Jonas Berg.')).toBeOnTheScreen();
   });
 });

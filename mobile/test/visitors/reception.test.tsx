@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { arrangeBooking, createRoomRequest, pressButton } from '../booking/bookingSteps';
+import { injectFault } from '../network';
 import { toOfficeTime, users } from '../office';
 import { renderSignedInApp, setClock } from '../renderApp';
 import { arrangeVisitor, enterContact, jonas, listEmployeeVisitors, markArrived } from './visitorSteps';
@@ -108,5 +109,27 @@ describe('a manager', () => {
 
     expect(await screen.findByText('On site since 09:00')).toBeOnTheScreen();
     expect(await listEmployeeVisitors()).toMatchObject([{ name: 'Piet Vos', status: 'arrived' }]);
+  });
+
+  it('is asked to choose a host whose name is typed but not selected', async () => {
+    const { user } = await renderSignedInApp('/visitors/walk-in', users.manager);
+    await enterContact(user, { name: 'Piet Vos' });
+    await user.paste(screen.getByLabelText('Who are they here for?'), 'emma');
+
+    await pressButton(user, 'Register as arrived');
+
+    expect(await screen.findByText('Choose the host from the list, or clear the search.')).toBeOnTheScreen();
+  });
+
+  it('can retry when the buildings failed to load', async () => {
+    await arrangeVisitor();
+    const removeFault = injectFault('GET /buildings', { status: 500, code: 'internal_error' });
+    const { user } = await renderReception();
+    await screen.findByText('This didn’t load');
+    removeFault();
+
+    await pressButton(user, 'Retry');
+
+    expect(await screen.findByText('Jonas Berg')).toBeOnTheScreen();
   });
 });

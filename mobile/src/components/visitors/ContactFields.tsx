@@ -32,6 +32,7 @@ export function ContactFields({ hasEmail = true }: { hasEmail?: boolean }): Reac
         label={t('visitors.form.company')}
         autoCapitalize="words"
         returnKeyType={hasEmail ? 'next' : 'done'}
+        submitBehavior={hasEmail ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => emailRef.current?.focus()}
       />
       {hasEmail && (

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -10,6 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useHostSearch } from '@/hooks/useVisitors';
+import type { WalkInFormValues } from '@/lib/visitorForm';
 import type { Schemas } from '@/types/api';
 
 import { ContactRow } from './ContactRow';
@@ -45,15 +48,13 @@ function HostResults({
   );
 }
 
-interface HostFieldProps {
-  host: Host | undefined;
-  onChange: (host: Host | undefined) => void;
-}
-
-export function HostField({ host, onChange }: HostFieldProps): ReactElement {
+/** The `host` and `hostSearchText` fields of `WalkInFormValues`. */
+export function HostField(): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const trimmedText = searchText.trim();
+  const { values, errors, submitCount, setFieldValue } = useFormikContext<WalkInFormValues>();
+  const { host, hostSearchText } = values;
+  const trimmedText = hostSearchText.trim();
+  const setHost = (selectedHost?: Host): void => void setFieldValue('host', selectedHost);
 
   return (
     <View>
@@ -67,7 +68,7 @@ export function HostField({ host, onChange }: HostFieldProps): ReactElement {
                 label={t('visitors.walkIn.changeHost')}
                 variant="tinted"
                 size="small"
-                onPress={() => onChange(undefined)}
+                onPress={() => setHost(undefined)}
               />
             }
           />
@@ -76,11 +77,12 @@ export function HostField({ host, onChange }: HostFieldProps): ReactElement {
         <View className="gap-3">
           <SearchField
             label={t('visitors.walkIn.searchHost')}
-            value={searchText}
-            onChangeText={setSearchText}
+            value={hostSearchText}
+            onChangeText={(text) => void setFieldValue('hostSearchText', text)}
           />
+          {submitCount > 0 && <FieldError message={errors.hostSearchText} />}
           {trimmedText ? (
-            <HostResults searchText={trimmedText} onSelect={onChange} />
+            <HostResults searchText={trimmedText} onSelect={setHost} />
           ) : (
             <Notice message={t('visitors.walkIn.hostHint')} />
           )}

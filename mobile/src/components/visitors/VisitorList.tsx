@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { ListGroupItem } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useBuildings } from '@/hooks/useBuildings';
 import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
 import { useIsManager } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -33,6 +35,7 @@ export function VisitorList(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isManager = useIsManager();
+  const buildingsQuery = useBuildings();
   const building = useCurrentBuilding();
   const deviceTimeZone = useDeviceTimeZone();
   const { formatDay, formatZone } = useTimeFormatter(building?.timezone ?? deviceTimeZone);
@@ -44,7 +47,9 @@ export function VisitorList(): ReactElement {
   const ownQuery = useOwnVisitors();
   const buildingQuery = useBuildingVisitors(isReception ? building?.id : undefined);
   const query = isReception ? buildingQuery : ownQuery;
-  const refreshControl = useRefreshControl(query.refetch);
+  // The reception list cannot load before its building has.
+  const blockingQuery: UseQueryResult = isReception && !building ? buildingsQuery : query;
+  const refreshControl = useRefreshControl(blockingQuery.refetch);
   const bottomInset = useContentBottomInset();
   const visitors = query.data ?? [];
   const walkInAction = { label: t('visitors.walkIn.title'), onPress: openWalkInRegistration };
@@ -76,7 +81,7 @@ export function VisitorList(): ReactElement {
               onFiltersChange={setFilters}
             />
           )}
-          <QueryView query={query} />
+          <QueryView query={blockingQuery} />
         </View>
       }
       ListEmptyComponent={

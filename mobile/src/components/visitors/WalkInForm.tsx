@@ -1,5 +1,5 @@
 import { FormikProvider, useFormik } from 'formik';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/navigation/Screen';
@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useRegisterWalkIn } from '@/hooks/useVisitorMutations';
-import { createContactSchema, toContactFormValues, type ContactFormValues } from '@/lib/visitorForm';
+import { createWalkInSchema, toContactFormValues, type WalkInFormValues } from '@/lib/visitorForm';
 import type { Schemas } from '@/types/api';
 
 import { ContactFields } from './ContactFields';
@@ -18,15 +18,14 @@ import { HostField } from './HostField';
 export function WalkInForm({ building }: { building: Schemas['Building'] }): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useRegisterWalkIn(building.id);
-  const [host, setHost] = useState<Schemas['VisitorHost']>();
-  const form = useFormik({
-    initialValues: toContactFormValues({}),
-    validationSchema: createContactSchema(t),
+  const form = useFormik<WalkInFormValues>({
+    initialValues: { ...toContactFormValues({}), hostSearchText: '' },
+    validationSchema: createWalkInSchema(t),
     onSubmit: registerWalkIn,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty);
 
-  function registerWalkIn({ name, company }: ContactFormValues): void {
+  function registerWalkIn({ name, company, host }: WalkInFormValues): void {
     mutate({ name, company, hostId: host?.id }, { onSuccess: leaveScreen });
   }
 
@@ -51,8 +50,8 @@ export function WalkInForm({ building }: { building: Schemas['Building'] }): Rea
         <Card className="gap-3 p-4">
           <ContactFields hasEmail={false} />
         </Card>
+        <HostField />
       </FormikProvider>
-      <HostField host={host} onChange={setHost} />
       {discardSheet}
     </Screen>
   );

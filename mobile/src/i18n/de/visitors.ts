@@ -104,6 +104,7 @@ export const visitors: Translations['visitors'] = {
     searchHost: 'Für wen ist der Besuch?',
     hostHint: 'Die Kontaktperson wird sofort benachrichtigt. Wählst du niemanden, bist du es.',
     noHost: 'Niemand mit diesem Namen gefunden.',
+    hostNotSelected: 'Wähle die Kontaktperson aus der Liste oder lösche den Suchtext.',
     changeHost: 'Ändern',
   },
   scope: {

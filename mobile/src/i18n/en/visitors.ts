@@ -101,6 +101,7 @@ export const visitors = {
     searchHost: 'Who are they here for?',
     hostHint: 'The host is told straight away. If you choose nobody, you are the host.',
     noHost: 'No colleague has that name.',
+    hostNotSelected: 'Choose the host from the list, or clear the search.',
     changeHost: 'Change',
   },
   scope: {

@@ -104,6 +104,7 @@ export const visitors: Translations['visitors'] = {
     searchHost: 'Voor wie is het bezoek?',
     hostHint: 'De contactpersoon krijgt meteen bericht. Kies je niemand, dan ben jij het.',
     noHost: 'Geen collega met die naam.',
+    hostNotSelected: 'Kies de contactpersoon uit de lijst, of wis de zoektekst.',
     changeHost: 'Wijzigen',
   },
   scope: {
