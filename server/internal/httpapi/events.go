@@ -36,7 +36,7 @@ var upgrader = websocket.Upgrader{
 
 // streamEvents handles GET /events.
 func (server *Server) streamEvents(c *echo.Context) error {
-	socket, err := upgrader.Upgrade(c.Response(), c.Request(), nil)
+	socket, err := upgrader.Upgrade(batchingHijacker{c.Response()}, c.Request(), nil)
 	if err != nil {
 		return apperror.InvalidRequest.Errorf("%s", err)
 	}
@@ -99,12 +99,23 @@ func writeEvents(ctx context.Context, socket *websocket.Conn, subscription *real
 		case <-pingTicker.C:
 			err = socket.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
 		case event := <-subscription.Events():
-			err = errors.Join(socket.SetWriteDeadline(time.Now().Add(socketWriteTimeout)), socket.WriteJSON(event))
+			err = writeQueuedEvents(socket, event, subscription.Events())
 		}
 		if err != nil {
 			return err
 		}
 	}
+}
+
+// writeQueuedEvents sends first together with the events that are queued behind it.
+func writeQueuedEvents(socket *websocket.Conn, first *realtime.Event, queue <-chan *realtime.Event) error {
+	return socket.NetConn().(*batchingConn).batchWrites(func() error {
+		err := errors.Join(socket.SetWriteDeadline(time.Now().Add(socketWriteTimeout)), socket.WriteJSON(first))
+		for range len(queue) {
+			err = errors.Join(err, socket.WriteJSON(<-queue))
+		}
+		return err
+	})
 }
 
 func getCloseCode(cause error) int {

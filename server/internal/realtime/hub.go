@@ -4,17 +4,9 @@ package realtime
 import (
 	"context"
 	"sync"
-	"time"
 
 	"alcove/server/internal/model"
 )
-
-const coalescingInterval = time.Second
-
-type broadcast struct {
-	organisationID string
-	event          Event
-}
 
 // Hub holds the subscriptions of this process.
 type Hub struct {
@@ -23,17 +15,16 @@ type Hub struct {
 	byUser         subscriptionIndex
 
 	broadcastMutex sync.Mutex
-	// recentBroadcasts has a key for each broadcast sent within coalescingInterval.
-	// The value is true when the broadcast was repeated since and must be sent again.
-	recentBroadcasts map[broadcast]bool
+	// pendingBroadcasts has a key for each organisation for which sendBroadcasts is running.
+	pendingBroadcasts map[string][]Event
 }
 
 // NewHub returns a hub without subscriptions.
 func NewHub() *Hub {
 	return &Hub{
-		byOrganisation:   subscriptionIndex{},
-		byUser:           subscriptionIndex{},
-		recentBroadcasts: map[broadcast]bool{},
+		byOrganisation:    subscriptionIndex{},
+		byUser:            subscriptionIndex{},
+		pendingBroadcasts: map[string][]Event{},
 	}
 }
 
@@ -75,44 +66,6 @@ func (hub *Hub) PublishToManagers(organisationID string, event Event) {
 			subscription.enqueue(&event)
 		}
 	}
-}
-
-// PublishToOrganisation sends event to every connection of an organisation. Equal events are
-// coalesced to one a second, and the last of them is never dropped.
-func (hub *Hub) PublishToOrganisation(organisationID string, event Event) {
-	key := broadcast{organisationID: organisationID, event: event}
-
-	hub.broadcastMutex.Lock()
-	defer hub.broadcastMutex.Unlock()
-	_, isRecent := hub.recentBroadcasts[key]
-	hub.recentBroadcasts[key] = true
-	if !isRecent {
-		go hub.sendBroadcasts(key)
-	}
-}
-
-// sendBroadcasts sends key once per interval, until an interval passes without a repeat.
-func (hub *Hub) sendBroadcasts(key broadcast) {
-	for hub.takePendingBroadcast(key) {
-		hub.mutex.RLock()
-		for subscription := range hub.byOrganisation[key.organisationID] {
-			subscription.enqueue(&key.event)
-		}
-		hub.mutex.RUnlock()
-		time.Sleep(coalescingInterval)
-	}
-}
-
-func (hub *Hub) takePendingBroadcast(key broadcast) bool {
-	hub.broadcastMutex.Lock()
-	defer hub.broadcastMutex.Unlock()
-	isPending := hub.recentBroadcasts[key]
-	if isPending {
-		hub.recentBroadcasts[key] = false
-	} else {
-		delete(hub.recentBroadcasts, key)
-	}
-	return isPending
 }
 
 // CloseSession ends the subscriptions of a revoked session.

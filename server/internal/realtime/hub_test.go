@@ -42,6 +42,20 @@ func TestPublishToOrganisation_CoalescesRepeatsIntoOneLaterEvent(t *testing.T) {
 	})
 }
 
+func TestPublishToOrganisation_SendsEventOfEachFloor(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		_, hub, events := subscribe(t)
+
+		for _, floorID := range []string{"first", "second", "third"} {
+			hub.PublishToOrganisation(actor.OrganisationID, realtime.Event{Type: realtime.EventFloorChanged, FloorID: floorID})
+			time.Sleep(100 * time.Millisecond)
+		}
+
+		time.Sleep(time.Minute)
+		assert.Len(t, events, 3)
+	})
+}
+
 func TestPublishToOrganisation_SkipsOtherOrganisations(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		_, hub, events := subscribe(t)

@@ -7,7 +7,7 @@ import (
 	"alcove/server/internal/model"
 )
 
-const subscriptionBufferSize = 256
+const subscriptionBufferSize = 512
 
 // The causes with which the hub ends a subscription.
 var (
