@@ -38,27 +38,27 @@ type Fixture struct {
 
 // NewFixture returns a fixture that is closed when the test ends. Each of environments holds
 // ALCOVE_* variables.
-func NewFixture(t testing.TB, environments ...map[string]string) *Fixture {
-	t.Helper()
-	variables := map[string]string{"ALCOVE_DATA_DIR": t.TempDir()}
+func NewFixture(tb testing.TB, environments ...map[string]string) *Fixture {
+	tb.Helper()
+	variables := map[string]string{"ALCOVE_DATA_DIR": tb.TempDir()}
 	for _, environment := range environments {
 		maps.Copy(variables, environment)
 	}
 	settings, err := config.Load(variables)
-	require.NoError(t, err)
+	require.NoError(tb, err)
 
-	fixture := &Fixture{t: t, Clock: &fake.Clock{}, MailSender: &fake.MailSender{}, PushSender: &fake.PushSender{}, log: &logBuffer{}}
-	fixture.App, err = app.New(t.Context(), settings, app.Dependencies{
+	fixture := &Fixture{t: tb, Clock: &fake.Clock{}, MailSender: &fake.MailSender{}, PushSender: &fake.PushSender{}, log: &logBuffer{}}
+	fixture.App, err = app.New(tb.Context(), settings, app.Dependencies{
 		Clock:      fixture.Clock,
 		MailSender: fixture.MailSender,
 		PushSender: fixture.PushSender,
 		Logger:     slog.New(slog.NewTextHandler(fixture.log, nil)),
 	})
-	require.NoError(t, err)
-	t.Cleanup(func() {
-		require.NoError(t, fixture.Close())
-		if t.Failed() {
-			t.Log(fixture.GetLog())
+	require.NoError(tb, err)
+	tb.Cleanup(func() {
+		require.NoError(tb, fixture.Close())
+		if tb.Failed() {
+			tb.Log(fixture.GetLog())
 		}
 	})
 

@@ -35,8 +35,7 @@ export const calendar: Translations['calendar'] = {
     },
     apple: {
       name: 'Apple Kalender',
-      steps:
-        'Tippe am iPhone auf „Hier abonnieren“. Wähle am Mac „Ablage“, dann „Neues Kalenderabonnement“.',
+      steps: 'Tippe am iPhone auf „Hier abonnieren“. Wähle am Mac „Ablage“, dann „Neues Kalenderabonnement“.',
     },
     delay: 'Es kann einige Stunden dauern, bis dein Kalender eine Änderung zeigt.',
   },
