@@ -12,7 +12,7 @@ import {
   setClock,
   storeSession,
 } from './renderApp';
-import { shortenRequestTimeout } from './requestTimeouts';
+import { restoreRequestTimeout, shortenRequestTimeout } from './requestTimeouts';
 import { findDashboard } from './signInSteps';
 import { waitForStoredText } from './storage';
 
@@ -151,6 +151,7 @@ it('offers a retry when a read times out', async () => {
   const { user } = await renderApp();
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   removeFault();
+  restoreRequestTimeout();
 
   await user.press(retryButton);
 

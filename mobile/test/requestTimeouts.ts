@@ -1,8 +1,10 @@
 const realSetTimeout = globalThis.setTimeout;
 
-afterEach(() => {
+export function restoreRequestTimeout(): void {
   globalThis.setTimeout = realSetTimeout;
-});
+}
+
+afterEach(restoreRequestTimeout);
 
 /** Makes the 15-second request timeout elapse after `delayMs`, for the rest of the test. */
 export function shortenRequestTimeout(delayMs = 1500): void {

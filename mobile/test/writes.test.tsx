@@ -6,7 +6,7 @@ import { queryClient } from '@/services/queryClient';
 
 import { injectFault, listRequests, setServerAvailable } from './network';
 import { renderSignedInApp } from './renderApp';
-import { shortenRequestTimeout } from './requestTimeouts';
+import { restoreRequestTimeout, shortenRequestTimeout } from './requestTimeouts';
 import { findDashboard } from './signInSteps';
 
 /** Stands for any write of the app: they all share the client and the mutation defaults. */
@@ -36,6 +36,7 @@ it('completes a timed-out write through the Retry toast', async () => {
   const removeFault = injectFault('PATCH /me', 'pending');
   await shareLocation(onSuccess);
   removeFault();
+  restoreRequestTimeout();
 
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 

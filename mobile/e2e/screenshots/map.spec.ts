@@ -77,3 +77,24 @@ test('search', async ({ app, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Book now' })).toBeVisible();
   await capture('map/desk-sheet');
 });
+
+test('search states', async ({ app, page, capture }) => {
+  await app.openSignedIn('/search');
+  await page.getByRole('searchbox').fill('Atlantis');
+  await expect(page.getByText('No spaces found')).toBeVisible();
+  await capture('map/search-no-results');
+
+  await app.failRequests(/GET \/spaces/);
+  await page.getByRole('searchbox').fill('Fjord');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('map/search-error');
+
+  await app.holdRequests(/GET \/spaces/);
+  await page.getByRole('searchbox').fill('Dune');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
+  await capture('map/search-loading');
+
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only')).toBeVisible();
+  await capture('map/search-offline');
+});

@@ -102,3 +102,19 @@ test('blocked extension', async ({ app, page, server, capture }) => {
   await expect(page.getByRole('button', { name: /^Book: / }).first()).toBeVisible();
   await capture('quick-booking/extension-blocked');
 });
+
+test('week plan states', async ({ app, page, capture }) => {
+  await app.holdRequests(/suggestions/);
+  await app.openSignedIn('/book/week');
+  await expect(page.getByText('Plan my week')).toBeVisible();
+  await capture('week-plan/loading');
+
+  await app.failRequests(/suggestions/);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('week-plan/error');
+
+  await app.goOffline();
+  await expect(page.getByText('Offline, read only')).toBeVisible();
+  await capture('week-plan/offline');
+});

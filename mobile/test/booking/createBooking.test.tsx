@@ -5,7 +5,7 @@ import { injectFault } from '../network';
 import { today, toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
 import { renderSignedInApp } from '../renderApp';
-import { shortenRequestTimeout } from '../requestTimeouts';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
 import { findDashboard } from '../signInSteps';
 import { arrangeBooking, createRoomRequest, pressButton, renderSpaceSheet } from './bookingSteps';
 
@@ -91,6 +91,7 @@ it('books once when the user retries after a lost reply', async () => {
   await pressButton(user, 'Confirm');
   await screen.findByRole('button', { name: 'Retry' });
   removeFault();
+  restoreRequestTimeout();
 
   await pressButton(user, 'Retry');
 

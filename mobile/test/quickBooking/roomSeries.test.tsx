@@ -5,7 +5,7 @@ import { injectFault, listRequests, setFlightMode } from '../network';
 import { toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
 import { renderSignedInApp, server } from '../renderApp';
-import { shortenRequestTimeout } from '../requestTimeouts';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
 import { arrangeTakenSpaces, chooseOption, listBookedDates, pressEnabledButton } from './quickBookingSteps';
 
 /** Repeats Cedar on Tuesdays at 14:00. */
@@ -63,6 +63,7 @@ it('reports the saved dates when the user confirms again after a lost reply and 
   await pressButton(user, 'Book 3 dates');
   await screen.findByRole('button', { name: 'Retry' });
   removeFault();
+  restoreRequestTimeout();
   setFlightMode(true);
   const requestCount = listRequests().length;
   setFlightMode(false);

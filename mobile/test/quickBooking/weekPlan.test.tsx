@@ -5,7 +5,7 @@ import { injectFault } from '../network';
 import { users } from '../office';
 import { pickValue } from '../pickerSteps';
 import { renderSignedInApp, type RenderedApp } from '../renderApp';
-import { shortenRequestTimeout } from '../requestTimeouts';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
 import {
   arrangeFavourite,
   arrangeTakenSpaces,
@@ -143,6 +143,7 @@ it('books once when the user retries after a lost reply', async () => {
   await pressButton(user, 'Book 1 day');
   await screen.findByRole('button', { name: 'Retry' });
   removeFault();
+  restoreRequestTimeout();
 
   await pressButton(user, 'Retry');
 

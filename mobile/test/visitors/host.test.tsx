@@ -5,7 +5,7 @@ import { injectFault, setFlightMode } from '../network';
 import { users } from '../office';
 import { pickValue } from '../pickerSteps';
 import { renderSignedInApp, restartServer, server } from '../renderApp';
-import { shortenRequestTimeout } from '../requestTimeouts';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
 import { arrangeVisitor, enterContact, jonas, listEmployeeVisitors, markArrived } from './visitorSteps';
 
 const visitorsPath = '/people?segment=visitors';
@@ -60,6 +60,7 @@ describe('a host', () => {
     await pressButton(user, 'Invite');
     await screen.findByText('The server is taking too long to answer.');
     removeFault();
+    restoreRequestTimeout();
 
     await pressButton(user, 'Retry');
 
