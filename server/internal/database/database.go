@@ -21,8 +21,12 @@ const (
 	readerOptions = sharedOptions + "&mode=ro"
 	writerOptions = sharedOptions +
 		"&_txlock=immediate&_pragma=journal_mode(WAL)&_pragma=synchronous(FULL)&_pragma=foreign_keys(1)" +
+		// A checkpoint holds up the writer, and a longer log has more repeated pages to skip.
+		"&_pragma=wal_autocheckpoint(8000)&_pragma=journal_size_limit(67108864)" +
 		"&_pragma=secure_delete(1)" // Deleted personal data must not stay in the file.
 
+	// Each reader has its own page cache, so more readers than processors only cost memory.
+	minReaderCount            = 4
 	maxPreparedStatementCount = 256
 )
 
@@ -48,7 +52,7 @@ func Open(dataDirectory string) (*DB, error) {
 	if db.writePool, err = openPool(path, writerOptions, 1); err != nil {
 		return nil, err
 	}
-	if db.readPool, err = openPool(path, readerOptions, 2*runtime.GOMAXPROCS(0)); err != nil {
+	if db.readPool, err = openPool(path, readerOptions, max(minReaderCount, runtime.GOMAXPROCS(0))); err != nil {
 		return nil, err
 	}
 	if err := db.connect(); err != nil {
