@@ -4,7 +4,7 @@ import { callApi } from '@/services/apiClient';
 import { meQueryKey } from '@/services/queryClient';
 import type { Schemas } from '@/types/api';
 
-export interface Licences {
+interface Licences {
   canBookRooms: boolean;
   /** Also covers lockers. */
   canBookDesks: boolean;

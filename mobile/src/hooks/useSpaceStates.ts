@@ -9,7 +9,7 @@ import { useLicences } from './useMe';
 import { useNow } from './useNow';
 import { useOccupiedSpaceIds } from './useOccupancy';
 
-export interface FloorSpaceStates {
+interface FloorSpaceStates {
   states: SpaceState[];
   spacesQuery: UseQueryResult<Schemas['Space'][]>;
   availabilityQuery: UseQueryResult<Schemas['BusyInterval'][]>;

@@ -16,7 +16,7 @@ export interface SuggestionCriteria extends Omit<
   end: Instant;
 }
 
-export interface SuggestionList {
+interface SuggestionList {
   items: Schemas['Suggestion'][];
   freeCount: number;
 }

@@ -5,7 +5,7 @@ import { getLocalDate, getLocalTime, type Instant, type LocalDate } from './buil
 
 type Booking = Schemas['Booking'];
 
-export interface DaySection {
+interface DaySection {
   date: LocalDate;
   data: Booking[];
 }

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-export const countedSpaceTypes = ['desk', 'room'] as const;
+const countedSpaceTypes = ['desk', 'room'] as const;
 export const countedStatuses = ['occupied', 'booked', 'free'] as const;
 
 export interface OccupancyTotals extends Record<(typeof countedStatuses)[number], number> {

@@ -10,7 +10,7 @@ import {
 } from './buildingTime';
 import { clamp } from './viewport';
 
-export interface TimelineScale extends TimeRange {
+interface TimelineScale extends TimeRange {
   /** The labelled hours, from `start` to `end`. */
   ticks: Date[];
 }

@@ -14,7 +14,7 @@ export interface VisitorFilters {
   searchText: string;
 }
 
-export interface VisitorSection {
+interface VisitorSection {
   date: LocalDate;
   data: Visitor[];
 }

@@ -15,7 +15,7 @@ export interface PlannedDay {
   isSelected: boolean;
 }
 
-export interface WeekChanges {
+interface WeekChanges {
   items: Schemas['BookingRequest'][];
   cancellations: Booking[];
   /** The selected dates that cannot be booked. */

@@ -15,7 +15,7 @@ function isWorkingDay(date: LocalDate): boolean {
 }
 
 /** The Monday of the week of `date`. */
-export function getWeekStart(date: LocalDate): LocalDate {
+function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, -getWeekdayIndex(date));
 }
 

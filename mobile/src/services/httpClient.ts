@@ -4,7 +4,7 @@ import type { Schemas } from '@/types/api';
 
 import { ApiError } from './apiError';
 
-export const requestTimeoutMs = 15_000;
+const requestTimeoutMs = 15_000;
 
 /** What a reverse proxy answers while the server behind it is down. */
 const gatewayStatuses = [502, 503, 504];

@@ -13,7 +13,7 @@ import { getSession, subscribeToSession, type Session } from '@/stores/sessionSt
 import { chunkedStorage } from './chunkedStorage';
 import { cacheMaxAgeMs, queryClient } from './queryClient';
 
-export const queryCacheStorageKey = 'queryCache';
+const queryCacheStorageKey = 'queryCache';
 
 function createPersister(): Persister {
   return createAsyncStoragePersister({

@@ -22,7 +22,7 @@ import {
 } from '@/lib/viewport';
 import { durationsMs } from '@/theme/tokens';
 
-export interface PlanViewport {
+interface PlanViewport {
   /** The viewport to draw. It changes only when a gesture or an animation ends. */
   viewport: Viewport;
   gesture: ComposedGesture;
