@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { testPassword } from '../../test/server/DevServer';
 import { AppPage } from '../support/AppPage';
-import { clickButton } from '../support/bookingSteps';
+import { clickButton, fillSheetField } from '../support/bookingSteps';
 import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 
@@ -55,12 +55,13 @@ test('passkeys', async ({ app, page, capture }) => {
   await capture('account/passkeys-empty');
 
   await clickButton(page, 'Add a passkey');
-  await page.getByLabel('Passkey name').fill('Work phone');
+  await fillSheetField(page, 'Passkey name', 'Work phone');
   await page.getByLabel('Password', { exact: true }).fill(testPassword);
   await capture('account/add-passkey');
 
   await clickButton(page, 'Create passkey');
   await expect(page.getByText('Passkey added')).toBeVisible();
+  await page.getByText('Passkey added').waitFor({ state: 'hidden' });
   await capture('account/passkeys');
 
   await clickButton(page, 'Remove Work phone');

@@ -12,6 +12,7 @@ test('lockers near a desk', async ({ app, page, capture }) => {
 
   await page.getByRole('button', { name: 'Book locker', exact: true }).click();
   await expect(page.getByText('Locker 22 is yours')).toBeVisible();
+  await page.getByText('Locker 22 is booked').waitFor({ state: 'hidden' });
   await capture('lockers/own');
 });
 
