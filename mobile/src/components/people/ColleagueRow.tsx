@@ -50,25 +50,27 @@ function LocatedColleagueRow({ name, location }: LocatedColleagueRowProps): Reac
         endedAt && t('people.leftAt', { time: formatTime(endedAt) }),
         shownTime && formatZone(shownTime),
       )}
+      trailing={
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('common.showOnMap')}
+          accessibilityLabel={t('people.showOnMap', { name })}
+          onPress={showLocationOnMap}
+        />
+      }
       footer={
-        <>
+        canBookDesks &&
+        !endedAt && (
           <Button
-            variant="tinted"
+            variant="neutral"
+            className="max-w-full"
             size="small"
-            label={t('common.showOnMap')}
-            accessibilityLabel={t('people.showOnMap', { name })}
-            onPress={showLocationOnMap}
+            label={t('suggestions.desk.bookNearby')}
+            accessibilityLabel={`${t('suggestions.desk.bookNearby')}: ${name}`}
+            onPress={bookDeskNearby}
           />
-          {canBookDesks && !endedAt && (
-            <Button
-              variant="neutral"
-              size="small"
-              label={t('suggestions.desk.bookNearby')}
-              accessibilityLabel={`${t('suggestions.desk.bookNearby')}: ${name}`}
-              onPress={bookDeskNearby}
-            />
-          )}
-        </>
+        )
       }
     />
   );

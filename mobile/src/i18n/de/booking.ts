@@ -56,7 +56,7 @@ export const booking: Translations['booking'] = {
     done: 'Du bist ausgecheckt',
   },
   returnLocker: {
-    action: 'Schließfach zurückgeben',
+    action: 'Fach zurückgeben',
     title: '{{name}} zurückgeben?',
     message: 'Leere es vorher. Du kannst heute kein weiteres Schließfach buchen.',
     confirm: 'Jetzt zurückgeben',

@@ -11,7 +11,7 @@ export const errors: Translations['errors'] = {
   invalid_credentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   invalid_passkey: 'Dieser Passkey wurde nicht akzeptiert. Verwende dein Passwort.',
-  mail_unavailable: 'Dieser Server kann keine E-Mails senden. Frag dein Office-Management nach einem Code.',
+  mail_unavailable: 'Dieser Server versendet keine E-Mails. Frag dein Office-Management nach einem Code.',
   passkeys_unavailable: 'Passkeys sind auf diesem Server nicht eingerichtet.',
   passkey_limit: 'Du kannst bis zu 20 Passkeys haben. Entferne zuerst einen.',
   password_too_short: 'Verwende mindestens 10 Zeichen.',

@@ -15,6 +15,6 @@ export const lockers: Translations['lockers'] = {
   justTaken: 'Gerade vergeben, wähle ein anderes Schließfach',
   own: '{{name}} gehört dir',
   returned: 'Du hast {{name}} zurückgegeben. Morgen kannst du wieder ein Schließfach buchen.',
-  emptyTitle: 'Hier gibt es keine Schließfächer',
+  emptyTitle: 'Keine Schließfächer',
   emptyMessage: 'Versuch es auf einer anderen Etage.',
 };

@@ -3,8 +3,8 @@ import type { Translations } from '../translations';
 export const password: Translations['password'] = {
   forgot: 'Neu hier oder Passwort vergessen?',
   title: 'Passwort festlegen',
-  requestTitle: 'Fordere zuerst einen Code an',
-  requestMessage: 'Wir senden dir einen Einmalcode per E-Mail, damit nur du dein Passwort festlegen kannst.',
+  requestTitle: 'Code anfordern',
+  requestMessage: 'Per E-Mail erhältst du einen Einmalcode, damit nur du dein Passwort festlegen kannst.',
   sendCode: 'Code senden',
   haveCode: 'Ich habe einen Code',
   resetTitle: 'Wähle ein Passwort',

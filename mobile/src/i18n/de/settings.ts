@@ -7,8 +7,7 @@ export const settings: Translations['settings'] = {
     title: 'Mitteilungen',
     granted: 'An',
     requestable: 'Aus. Erinnerungen erscheinen nur in der App.',
-    denied:
-      'Aus, daher erscheinen Erinnerungen nur in der App. Aktiviere sie in den Einstellungen deines Handys.',
+    denied: 'Aus. Erinnerungen gibt es nur in der App. Ändere das in den Handy-Einstellungen.',
   },
   leadTime: {
     title: 'Meeting-Erinnerung',
@@ -16,7 +15,7 @@ export const settings: Translations['settings'] = {
     option: '{{value}} Min. vor dem Ende',
   },
   exactAlarms: {
-    title: 'Pünktliche Erinnerungen',
+    title: 'Pünktlich erinnern',
     description: 'Erlaube „Wecker und Erinnerungen“ für Alcove, sonst zeigt Android sie eventuell verspätet.',
   },
   privacy: 'Privatsphäre',
