@@ -92,9 +92,10 @@ test('search states', async ({ app, page, capture }) => {
   await app.holdRequests(/GET \/spaces/);
   await page.getByRole('searchbox').fill('Dune');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
+  await expect(page.getByText('No spaces found')).toBeHidden();
   await capture('map/search-loading');
 
   await app.goOffline();
-  await expect(page.getByText('Offline, read only')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Offline, read only')).toBeVisible();
   await capture('map/search-offline');
 });

@@ -36,6 +36,8 @@ test('quick booking states', async ({ app, page, capture }) => {
   await capture('quick-booking/loading');
 
   await app.failRequests(/suggestions/);
+  // The reload aborts the held request, which would otherwise time out during the offline state.
+  await page.reload();
   await clickButton(page, 'Tomorrow');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('quick-booking/error');
@@ -115,6 +117,7 @@ test('week plan states', async ({ app, page, capture }) => {
   await capture('week-plan/error');
 
   await app.goOffline();
-  await expect(page.getByText('Offline, read only')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Offline, read only')).toBeVisible();
+  await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('week-plan/offline');
 });

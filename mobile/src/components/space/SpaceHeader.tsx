@@ -21,7 +21,7 @@ export function SpaceHeader({ space, state }: SpaceHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatStatus } = useStatusFormatter(space.timezone);
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-start gap-2">
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="title" role="heading" className="shrink">
@@ -40,7 +40,9 @@ export function SpaceHeader({ space, state }: SpaceHeaderProps): ReactElement {
           )}
         </Text>
       </View>
-      <FavouriteButton spaceId={space.id} />
+      <View className="-mt-1.5">
+        <FavouriteButton spaceId={space.id} />
+      </View>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useSpaceSearch } from '@/hooks/useSpaces';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
@@ -43,6 +44,8 @@ export function SpaceSearchResults({ text }: { text: string }): ReactElement {
       />
     );
   }
+  // An empty placeholder is the result for the previous `text`.
+  if (searchQuery.isPlaceholderData && searchQuery.data.length === 0) return <ListSkeleton />;
   return (
     <QueryView query={searchQuery}>
       {(spaces) =>

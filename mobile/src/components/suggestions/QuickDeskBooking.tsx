@@ -1,7 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
 import { useBookings } from '@/hooks/useBookings';
@@ -13,6 +12,7 @@ import { listWorkingDays } from '@/lib/workingDays';
 import type { Schemas } from '@/types/api';
 
 import { ArrivalChip } from './ArrivalChip';
+import { DayChips } from './DayChips';
 import { QuickBookingScreen, type Proposal } from './QuickBookingScreen';
 import { useArrivalTime } from './useArrivalTime';
 
@@ -67,16 +67,12 @@ export function QuickDeskBooking({
       criteria={{ buildingId: building.id, type: 'desk', ...range, nearSpaceId }}
       createProposal={createProposal}
     >
-      <ChipRow>
-        {[...new Set([today, ...listWorkingDays(today)])].map((option) => (
-          <Chip
-            key={option}
-            label={formatter.formatDay(option, now, { weekday: 'short', day: 'numeric' })}
-            isSelected={option === date}
-            onPress={() => setChosenDate(option)}
-          />
-        ))}
-      </ChipRow>
+      <DayChips
+        dates={[...new Set([today, ...listWorkingDays(today)])]}
+        value={date}
+        formatDate={(option) => formatter.formatDay(option, now, { weekday: 'short', day: 'numeric' })}
+        onChange={setChosenDate}
+      />
       <ChipRow isWrapping>
         <DateField
           variant="chip"

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import type { BookingPeriod } from '@/lib/bookingRequest';
@@ -17,6 +18,13 @@ interface RoomAlternativesProps extends PropsWithChildren {
   onEditTime: () => void;
 }
 
+const chipSkeletons = (
+  <>
+    <Skeleton className="my-1 h-9 w-28 rounded-full" />
+    <Skeleton className="my-1 h-9 w-28 rounded-full" />
+  </>
+);
+
 /** The room's free times nearest to `period`, then `children`, then the button that books the chosen time. */
 export function RoomAlternatives({
   period,
@@ -27,7 +35,14 @@ export function RoomAlternatives({
   const { space, start, end } = period;
   const { name, buildingId, timezone } = space;
   const { t, formatter, now } = useBookingTextContext(space);
-  const { data } = useSuggestions({ buildingId, type: 'room', start, end, spaceId: space.id, limit: 3 });
+  const { data, isLoading } = useSuggestions({
+    buildingId,
+    type: 'room',
+    start,
+    end,
+    spaceId: space.id,
+    limit: 3,
+  });
   const [chosenStart, setChosenStart] = useState<string>();
   const times = data?.items ?? [];
   const selected = times.find((time) => time.start === chosenStart) ?? times[0];
@@ -46,6 +61,7 @@ export function RoomAlternatives({
           action={{ label: t('suggestions.conflict.otherTime'), onPress: onEditTime }}
         />
         <ChipRow>
+          {isLoading && chipSkeletons}
           {times.map((time) => (
             <Chip
               key={time.start}
@@ -57,6 +73,7 @@ export function RoomAlternatives({
         </ChipRow>
         {children}
       </View>
+      {isLoading && <Skeleton className="h-[52px] rounded-full" />}
       {selected && (
         <Button
           label={t('suggestions.conflict.submit', { name, time: formatter.formatTime(selected.start) })}

@@ -32,6 +32,7 @@ export function SuggestionRow({ suggestion, actionLabel, ...buttonProps }: Sugge
         reason === 'favourite' && t('suggestions.favourite.label'),
         formatSpaceDetails(space, t),
       )}
+      hasShortText={reason !== 'otherTime'}
       trailing={
         <Button
           {...buttonProps}

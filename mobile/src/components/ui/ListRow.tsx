@@ -18,6 +18,8 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Moves below the text when the row is too narrow. Defaults to a chevron if the row is pressable. */
   trailing?: ReactNode;
+  /** Keeps `trailing` beside the text in a narrower row. */
+  hasShortText?: boolean;
   /** Controls below a pressable row. Screen readers cannot reach a control inside of one. */
   footer?: ReactNode;
   onPress?: () => void;
@@ -33,6 +35,7 @@ export function ListRow({
   leading = icon && <IconTile icon={icon} />,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} tone="secondary" size={18} />,
+  hasShortText,
   footer,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
@@ -40,7 +43,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-        <View className="grow basis-32">
+        <View className={hasShortText ? 'grow basis-24' : 'grow basis-32'}>
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>

@@ -4,6 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
+
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
@@ -22,9 +24,10 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
 
   if (query.data !== undefined) return <>{children?.(query.data)}</>;
-  if (query.isPaused) {
+  if (query.isPaused || (query.isError && !isOnline)) {
     return (
       <EmptyState icon={WifiOff} title={t('common.offlineTitle')} message={t('common.offlineMessage')} />
     );

@@ -77,7 +77,7 @@ function WeekForm({ building, isSaving, onSave }: WeekFormProps): ReactElement {
     >
       <View>
         <WeekSwitcher weekStart={weekStart} timezone={building.timezone} onChange={changeWeek} />
-        <ChipRow>
+        <ChipRow isWrapping>
           <DeskChip
             buildingId={building.id}
             days={days}

@@ -41,7 +41,7 @@ export const map: Translations['map'] = {
   },
   types: {
     title: 'Was suchst du?',
-    all: 'Alle Arten',
+    all: 'Alle',
     room: 'Räume',
     desk: 'Arbeitsplätze',
     locker: 'Schließfächer',

@@ -24,7 +24,7 @@ export const suggestions: Translations['suggestions'] = {
   },
   desk: {
     bookNearby: 'Platz in der Nähe buchen',
-    arrival: 'Ankunft {{time}}',
+    arrival: 'Ab {{time}}',
     emptyTitle: 'An diesem Tag ist kein Platz frei',
     emptyMessage: 'Wähle einen anderen Tag oder sieh auf der Karte nach.',
   },
