@@ -81,9 +81,7 @@ test('passkeys error and offline', async ({ app, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('account/passkeys-error');
 
-  await page.unrouteAll();
   await app.goOffline();
-  await clickButton(page, 'Retry');
   await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('account/passkeys-offline');
 });

@@ -32,9 +32,7 @@ test('calendar feed error and offline', async ({ app, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('calendar-feed/error');
 
-  await page.unrouteAll();
   await app.goOffline();
-  await clickButton(page, 'Retry');
   await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('calendar-feed/offline');
 });
