@@ -118,5 +118,6 @@ test('manager actions on a space', async ({ app, page, capture }) => {
 
   await clickButton(page, 'Yes, close it');
   await expect(page.getByRole('button', { name: 'Reopen this space' })).toBeVisible();
+  await page.getByRole('alert').click();
   await capture('extras/space-closed');
 });

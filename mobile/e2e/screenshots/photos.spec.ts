@@ -51,6 +51,7 @@ test('adding a photo to a department', async ({ app, page, capture }) => {
   await chooseSampleFile(page);
   await clickButton(page, 'Upload photo');
   await expect(page.getByText(/^Upload failed/)).toBeVisible();
+  await page.getByRole('alert').click();
   await capture('photos/upload-failed');
 });
 

@@ -77,6 +77,7 @@ test('reception', async ({ app, page, capture }) => {
 
   await clickButton(page, /Maya Chen/);
   await clickButton(page, 'Register as arrived');
+  await page.getByRole('alert').click();
   await clickButton(page, 'Search');
   await page.getByLabel('Name, company or host').fill('nobody');
   await capture('visitors/no-match');

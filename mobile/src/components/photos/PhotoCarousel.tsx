@@ -37,7 +37,7 @@ export function PhotoCarousel({ subjectName, photos }: PhotoCarouselProps): Reac
       <PressableScale
         aria-label={t('photos.label', { name: subjectName, number: index + 1, total: photos.length })}
         onPress={() => setViewedIndex(index)}
-        containerClassName={clsx('h-28', !onlyPhoto && 'w-[172px]')}
+        containerClassName={clsx('h-28', !onlyPhoto && 'w-[152px]')}
         className="overflow-hidden rounded-input bg-input"
       >
         <PhotoImage key={photo.id} photo={photo} />

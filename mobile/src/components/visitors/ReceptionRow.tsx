@@ -20,14 +20,15 @@ export function ReceptionRow({ visitor }: { visitor: Schemas['Visitor'] }): Reac
     !visitor.arrivedAt && t('visitors.hostedBy', { name: visitor.hostName }),
   );
 
+  // The padding aligns a wrapped button with the text; the negative margins cancel it for the row.
   return (
-    <View className="flex-row flex-wrap items-center justify-end">
-      <View className="grow basis-48">
+    <View className="flex-row flex-wrap items-center pb-3 pl-[76px]">
+      <View className="-mb-3 -ml-[76px] grow basis-48">
         <VisitorRow visitor={visitor} details={details} hasBadge={!nextStatus} />
       </View>
       {nextStatus && (
         <MarkVisitorButton
-          className="-ml-2.5 mr-3.5 py-2"
+          className="-ml-2.5 mr-3.5 mt-3"
           visitor={visitor}
           status={nextStatus}
           size="small"

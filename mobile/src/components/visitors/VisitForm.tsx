@@ -57,6 +57,7 @@ export function VisitForm({
   const form = useFormik({ initialValues, validationSchema: createContactSchema(t), onSubmit: saveVisit });
   const { values, errors, setFieldValue } = form;
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty);
+  const timeErrorKey = hasBooking ? 'visitors.form.timeOutsideBooking' : 'visitors.form.timeInPast';
 
   function saveVisit(submittedValues: VisitFormValues): void {
     mutation.mutate(toVisitorRequest(submittedValues, timeZone), {
@@ -65,11 +66,7 @@ export function VisitForm({
         navigateBack();
       },
       onError: (error) => {
-        if (!hasErrorCode(error, 'visit_time_invalid')) return;
-        form.setFieldError(
-          'time',
-          t(hasBooking ? 'visitors.form.timeOutsideBooking' : 'visitors.form.timeInPast'),
-        );
+        if (hasErrorCode(error, 'visit_time_invalid')) form.setFieldError('time', timeErrorKey);
       },
     });
   }
@@ -99,7 +96,7 @@ export function VisitForm({
               onChange={(time) => void setFieldValue('time', time)}
             />
           </View>
-          <FieldError message={errors.time} />
+          <FieldError message={errors.time && t(timeErrorKey)} />
           {zoneName ? <Notice message={zoneName} /> : null}
         </Card>
       </FormikProvider>

@@ -52,8 +52,9 @@ export const extras: Translations['extras'] = {
     done: 'Bestellung storniert',
   },
   locked: {
-    title: 'Wende dich an das Facility-Team',
-    message: 'Ab 2 Stunden vor der Lieferung lässt sich {{order}} nicht mehr in der App ändern.',
+    title: 'Frag das Facility-Team',
+    message:
+      'Ab 2 Stunden vor der Lieferung lässt sich die Bestellung ({{order}}) nicht mehr in der App ändern.',
     sendMail: 'E-Mail senden',
   },
   orders: {

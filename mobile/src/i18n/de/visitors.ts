@@ -32,7 +32,7 @@ export const visitors: Translations['visitors'] = {
   },
   invitation: {
     pending: 'Einladung wird gesendet',
-    sent: 'Einladung gesendet',
+    sent: 'eingeladen',
     failed: 'Einladung nicht zugestellt',
     notSent: 'keine Einladung gesendet',
   },
@@ -108,11 +108,11 @@ export const visitors: Translations['visitors'] = {
     changeHost: 'Ändern',
   },
   scope: {
-    building: 'Ganzes Gebäude',
+    building: 'Alle Gäste',
     own: 'Meine Gäste',
   },
   scopeHint: {
-    building: 'Alle, die heute kommen',
+    building: 'Heute im ganzen Gebäude',
     own: 'Heute und später',
   },
   filter: {
@@ -122,7 +122,7 @@ export const visitors: Translations['visitors'] = {
     search: 'Suchen',
     searchLabel: 'Name, Firma oder Kontakt',
     noMatch: 'Keine passenden Gäste',
-    clear: 'Alle Gäste anzeigen',
+    clear: 'Filter zurücksetzen',
   },
   empty: {
     own: {
@@ -133,7 +133,7 @@ export const visitors: Translations['visitors'] = {
     building: {
       title: 'Heute keine Gäste',
       message: 'Eingeladene Gäste erscheinen hier. Du kannst auch spontanen Besuch eintragen.',
-      action: 'Spontanen Besuch eintragen',
+      action: 'Besuch eintragen',
     },
   },
 };

@@ -32,7 +32,7 @@ export const visitors: Translations['visitors'] = {
   },
   invitation: {
     pending: 'uitnodiging wordt verstuurd',
-    sent: 'uitnodiging verstuurd',
+    sent: 'uitgenodigd',
     failed: 'uitnodiging niet bezorgd',
     notSent: 'geen uitnodiging verstuurd',
   },
@@ -133,7 +133,7 @@ export const visitors: Translations['visitors'] = {
     building: {
       title: 'Vandaag geen bezoekers',
       message: 'Uitgenodigde bezoekers verschijnen hier. Je kunt ook onverwacht bezoek aanmelden.',
-      action: 'Onverwacht bezoek aanmelden',
+      action: 'Bezoek aanmelden',
     },
   },
 };
