@@ -40,23 +40,27 @@ func (server *Server) streamEvents(c *echo.Context) error {
 	if err != nil {
 		return apperror.InvalidRequest.Errorf("%s", err)
 	}
-	defer socket.Close()
-
-	cause := server.serveSocket(c.Request().Context(), socket)
-	closeMessage := websocket.FormatCloseMessage(getCloseCode(cause), "")
-	// A failed write means that the client has disconnected.
-	_ = socket.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(socketWriteTimeout))
+	socket.SetReadLimit(socketBufferBytes)
+	ctx := context.WithoutCancel(c.Request().Context())
+	actor, err := server.authenticateSocket(ctx, socket)
+	if err != nil {
+		closeSocket(socket, err)
+		return nil
+	}
+	// Returning frees the request's buffers and its stack, which the database query has grown.
+	go func() { closeSocket(socket, server.serveSocket(ctx, socket, actor)) }()
 	return nil
 }
 
-// serveSocket returns the cause for closing socket.
-func (server *Server) serveSocket(ctx context.Context, socket *websocket.Conn) error {
-	socket.SetReadLimit(socketBufferBytes)
-	actor, err := server.authenticateSocket(ctx, socket)
-	if err != nil {
-		return err
-	}
+func closeSocket(socket *websocket.Conn, cause error) {
+	closeMessage := websocket.FormatCloseMessage(getCloseCode(cause), "")
+	// A failure means that the client has disconnected.
+	_ = socket.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(socketWriteTimeout))
+	_ = socket.Close()
+}
 
+// serveSocket returns the cause for closing socket.
+func (server *Server) serveSocket(ctx context.Context, socket *websocket.Conn, actor model.Actor) error {
 	ctx, cancel := context.WithCancelCause(ctx)
 	defer cancel(nil)
 	go func() { cancel(readUntilDisconnected(socket)) }()

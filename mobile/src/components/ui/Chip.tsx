@@ -41,7 +41,7 @@ export function Chip({
       onPress={handlePress}
       containerClassName="max-w-full py-1"
       className={clsx(
-        'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
+        'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 py-1',
         isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-card',
       )}
     >
