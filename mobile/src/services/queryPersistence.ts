@@ -15,9 +15,9 @@ import { cacheMaxAgeMs, queryClient } from './queryClient';
 
 const queryCacheStorageKey = 'queryCache';
 
-function createPersister(): Persister {
+function createPersister(storage = chunkedStorage): Persister {
   return createAsyncStoragePersister({
-    storage: chunkedStorage,
+    storage,
     key: queryCacheStorageKey,
     retry: removeOldestQuery,
   });
@@ -50,28 +50,34 @@ export async function restoreQueryCache(): Promise<void> {
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
+/** Saves the cache as that of `session`. Returns the stop function. */
+function startSaving(session: Session): () => void {
+  let isStopped = false;
+  // The persister delays a save by up to a second, and unsubscribing does not cancel that save.
+  const setItem = async (key: string, value: string): Promise<void> => {
+    if (!isStopped) await chunkedStorage.setItem(key, value);
+  };
+  const unsubscribe = persistQueryClientSubscribe({
+    queryClient,
+    persister: createPersister({ ...chunkedStorage, setItem }),
+    buster: getCacheOwner(session),
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  });
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}
+
 /** Saves the cache during a session and erases it when the session ends. Returns the stop function. */
 export function persistQueryCache(): () => void {
-  const persister = createPersister();
-
-  function startSaving(session: Session | null): (() => void) | null {
-    return (
-      session &&
-      persistQueryClientSubscribe({
-        queryClient,
-        persister,
-        buster: getCacheOwner(session),
-        dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-      })
-    );
-  }
-
-  let stopSaving = startSaving(getSession());
+  const initialSession = getSession();
+  let stopSaving = initialSession && startSaving(initialSession);
   const unsubscribe = subscribeToSession((session) => {
     stopSaving?.();
     queryClient.removeQueries();
-    void persister.removeClient();
-    stopSaving = startSaving(session);
+    void chunkedStorage.removeItem(queryCacheStorageKey);
+    stopSaving = session && startSaving(session);
   });
 
   return () => {
