@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"alcove/server/internal/apperror"
+	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
@@ -46,6 +47,7 @@ func (service *Service) AddBookingVisitors(tx *gorm.DB, booking model.Booking, i
 
 // MoveBookingVisitors makes the visitors of previous follow current, which is either the same
 // booking with other times or its replacement. Expected visits move by as much as the start.
+// One that then lies at or after the end moves to the start, or to now if that is later.
 func (service *Service) MoveBookingVisitors(tx *gorm.DB, previous, current model.Booking, now time.Time) error {
 	visitors, err := findVisitors(tx, now, "booking_id = ? AND status <> 'cancelled'", previous.ID)
 	if err != nil || len(visitors) == 0 {
@@ -63,6 +65,9 @@ func (service *Service) MoveBookingVisitors(tx *gorm.DB, previous, current model
 		if after.Status == model.VisitorExpected {
 			after.BuildingID, after.Building = template.BuildingID, template.Building
 			after.ExpectedAt = after.ExpectedAt.Add(current.StartsAt.Sub(previous.StartsAt))
+			if !after.ExpectedAt.Before(current.EndsAt) {
+				after.ExpectedAt = localtime.GetLater(current.StartsAt, now.Truncate(time.Minute))
+			}
 		}
 		changes[index] = change{before: before, after: after}
 	}

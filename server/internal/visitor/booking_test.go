@@ -114,6 +114,20 @@ func TestUpdateBooking_MovesVisitBySameAmount(t *testing.T) {
 	assert.Equal(t, fixture.ParseTime("13:45"), moved.Visitors[0].ExpectedAt)
 }
 
+func TestUpdateBooking_KeepsVisitBeforeShortenedEnd(t *testing.T) {
+	for now, expected := range map[string]string{"08:00": "10:00", "10:05": "10:05"} {
+		fixture := apptest.NewFixture(t)
+		input := fixture.NewRoomInput(fixture.CreateRoom(), "10:00", "12:00")
+		input.Visitors = []visitor.Input{{Contact: apptest.VisitorContact, ExpectedAt: new(fixture.ParseTime("11:00"))}}
+		created := fixture.CreateBooking(fixture.Employee, input)
+		fixture.SetTime(now)
+
+		shortened := moveBooking(t, fixture, created, "10:00", "11:00")
+
+		assert.Equal(t, fixture.ParseTime(expected), shortened.Visitors[0].ExpectedAt, now)
+	}
+}
+
 func TestCancelBooking_CancelsExpectedVisitor(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 
