@@ -57,7 +57,8 @@ func (service *Service) enqueueFacilitiesMail(tx *gorm.DB, changes []change) err
 			{Label: formatter.Translate(roomLabel), Value: fmt.Sprintf("%s, %s, %s", room.Name, room.FloorName, room.BuildingName)},
 			{Label: formatter.Translate(hostLabel), Value: order.Host.DisplayName},
 		},
-		Footnote: formatter.Translate(replyFootnote),
+		Footnote:       formatter.Translate(replyFootnote),
+		IsCancellation: order.Status == model.ExtraCancelled,
 	})
 }
 

@@ -39,6 +39,8 @@ type Message struct {
 	// Footnote is small print below the details.
 	Footnote string
 	Calendar *CalendarPart
+	// IsCancellation exempts the message from DeleteByAddress.
+	IsCancellation bool
 
 	// Key makes the status readable. A message replaces the earlier one with the same key, sent or not.
 	Key string

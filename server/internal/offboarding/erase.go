@@ -21,7 +21,7 @@ var erasureStatements = []string{
 }
 
 // EraseUser ends the access of the user with email, then deletes them with their bookings and
-// visitors. The cancellations for their visitors name them until the outbox has sent those.
+// visitors. The cancellations of their visits and orders name them until the outbox has sent those.
 func (service *Service) EraseUser(ctx context.Context, email string) error {
 	err := service.db.Write(ctx, func(tx *gorm.DB) error {
 		user, err := account.GetUserByEmail(tx, email)

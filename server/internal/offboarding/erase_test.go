@@ -89,6 +89,18 @@ func TestEraseUser_TellsExpectedVisitorAndThenKeepsNoMail(t *testing.T) {
 	assert.Empty(t, findInDatabase(t, fixture, "Maya Chen", apptest.VisitorContact.Name))
 }
 
+func TestEraseUser_MailsCancelledOrderToFacilities(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	fixture.BookRoomWithExtra("14:00", "15:00", "14:00")
+	fixture.DeliverMail()
+
+	require.NoError(t, eraseEmployee(t, fixture))
+
+	sent := fixture.DeliverMail()
+	require.Len(t, sent, 2)
+	assert.Equal(t, "Cancelled order", sent[1].Heading)
+}
+
 func TestEraseUser_KeepsDataOfColleagues(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	booking := fixture.BookRoom(fixture.Manager, fixture.CreateRoom(), "14:00", "15:00")

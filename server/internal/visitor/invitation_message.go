@@ -38,9 +38,10 @@ func buildInvitation(visitor model.Visitor, organisationName string, wording wor
 			{Label: formatter.Translate(addressLabel), Value: visitor.Building.Address},
 			{Label: formatter.Translate(hostLabel), Value: visitor.Host.DisplayName},
 		},
-		Footnote:  formatter.Translate(footnoteText, visitor.Host.DisplayName),
-		Calendar:  buildCalendarPart(visitor, wording.method, summary, body, now),
-		ExpiresAt: end,
+		Footnote:       formatter.Translate(footnoteText, visitor.Host.DisplayName),
+		Calendar:       buildCalendarPart(visitor, wording.method, summary, body, now),
+		IsCancellation: wording.method == ics.MethodCancel,
+		ExpiresAt:      end,
 	}
 }
 
