@@ -79,7 +79,7 @@ func (service *Service) createVisitor(
 			return "", err
 		}
 		visitor.RequestChecksum = checksum
-		return visitor.ID, service.saveChanges(tx, change{after: visitor})
+		return visitor.ID, service.saveChangeBy(tx, actor, change{after: visitor})
 	})
 }
 

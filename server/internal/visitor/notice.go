@@ -7,12 +7,7 @@ import (
 	"alcove/server/internal/notice"
 )
 
-// sendArrivalNotice tells the host if change is an arrival. Undoing a departure is not one.
-func sendArrivalNotice(tx *gorm.DB, change change) error {
-	visitor := change.after
-	if visitor.ArrivedAt == nil || change.before.ArrivedAt != nil {
-		return nil
-	}
+func sendArrivalNotice(tx *gorm.DB, visitor model.Visitor) error {
 	return notice.Send(tx, visitor.HostID, func(language model.Language) notice.Content {
 		return notice.Content{
 			Title: arrivalTitle.Translate(language),

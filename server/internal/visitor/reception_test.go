@@ -34,6 +34,15 @@ func TestSetStatus_NotifiesHostOnceOfArrival(t *testing.T) {
 	assert.Equal(t, "Jonas Berg is waiting for you at Harbour House.", pushes[0].Body)
 }
 
+func TestSetStatus_SendsNoNoticeToHostWhoMarksArrival(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	invited := fixture.InviteVisitor(fixture.Manager, "10:00")
+
+	fixture.SetVisitorStatus(invited.ID, model.VisitorArrived)
+
+	assert.Zero(t, fixture.CountRows("pending_notices"))
+}
+
 func TestSetStatus_KeepsArrivalTimeWhenDepartureIsUndone(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	invited := fixture.InviteVisitor(fixture.Employee, "10:00")
@@ -76,6 +85,16 @@ func TestRegisterWalkIn_MarksArrivalAndNotifiesHost(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, model.VisitorArrived, created.Status)
 	assert.Len(t, fixture.DeliverNotices(), 1)
+}
+
+func TestRegisterWalkIn_SendsNoNoticeWhenActorIsHost(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	input := visitor.WalkInInput{Contact: model.Contact{Name: "Piet Vos"}}
+
+	_, err := fixture.Visitors.RegisterWalkIn(t.Context(), fixture.Manager, fixture.Building.ID, input)
+
+	require.NoError(t, err)
+	assert.Zero(t, fixture.CountRows("pending_notices"))
 }
 
 func TestRegisterWalkIn_HidesHostOfOtherOrganisation(t *testing.T) {

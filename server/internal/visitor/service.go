@@ -49,7 +49,14 @@ type change struct {
 	after  model.Visitor
 }
 
-// saveChanges stores changes to visitors of one host, with the mail, notices and events that follow from them.
+func (change change) isNew() bool { return change.before.ID == "" }
+
+// isArrival is false for an undone departure.
+func (change change) isArrival() bool {
+	return change.before.ArrivedAt == nil && change.after.ArrivedAt != nil
+}
+
+// saveChanges stores changes to visitors of one host, with the mail and events that follow from them.
 func (service *Service) saveChanges(tx *gorm.DB, changes ...change) error {
 	for _, change := range changes {
 		if err := service.updateInvitation(tx, change.before, &change.after); err != nil {
@@ -58,15 +65,23 @@ func (service *Service) saveChanges(tx *gorm.DB, changes ...change) error {
 		if err := tx.Omit(clause.Associations).Save(&change.after).Error; err != nil {
 			return err
 		}
-		if err := webhook.EnqueueVisitor(tx, change.after, change.before.ID == "", service.clock.Now()); err != nil {
-			return err
-		}
-		if err := sendArrivalNotice(tx, change); err != nil {
+		if err := webhook.EnqueueVisitor(tx, change.after, change.isNew(), service.clock.Now()); err != nil {
 			return err
 		}
 	}
 	if len(changes) > 0 {
 		service.publishChange(tx, changes[0].after)
+	}
+	return nil
+}
+
+// saveChangeBy stores a change that actor made to one visitor, and notifies another host of an arrival.
+func (service *Service) saveChangeBy(tx *gorm.DB, actor model.Actor, change change) error {
+	if err := service.saveChanges(tx, change); err != nil {
+		return err
+	}
+	if change.isArrival() && !actor.IsUser(change.after.HostID) {
+		return sendArrivalNotice(tx, change.after)
 	}
 	return nil
 }
@@ -116,6 +131,6 @@ func (service *Service) changeVisitor(
 		if after.Status == before.Status && after.Contact == before.Contact && after.ExpectedAt.Equal(before.ExpectedAt) {
 			return visitorID, nil
 		}
-		return visitorID, service.saveChanges(tx, change{before: before, after: after})
+		return visitorID, service.saveChangeBy(tx, actor, change{before: before, after: after})
 	})
 }
