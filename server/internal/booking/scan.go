@@ -161,12 +161,13 @@ func (resolver scanResolver) resolveAvailability() ScanResult {
 }
 
 // findFreeInstant returns the first instant from start on that none of the sorted bookings blocks.
+// Events from the calendar of a room can overlap other bookings.
 func findFreeInstant(bookings []model.Booking, start time.Time) time.Time {
 	for _, booking := range bookings {
 		if booking.StartsAt.After(start) {
 			break
 		}
-		start = booking.EndsAt
+		start = localtime.GetLater(start, booking.EndsAt)
 	}
 	return start
 }

@@ -131,3 +131,14 @@ func TestSyncDueRooms_LeavesOverlappedBookingExtendable(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, fixture.ParseTime("11:45"), extended.EndsAt)
 }
+
+func TestResolveScan_IsTakenUntilEndOfEventThatEnclosesAnother(t *testing.T) {
+	fixture := newRoomFixture(t)
+	fixture.syncContent(buildCalendar(tenToEleven, "DTSTART:20270209T101500|DTEND:20270209T103000"))
+	fixture.SetTime("10:05")
+
+	result, err := fixture.Bookings.ResolveScan(t.Context(), fixture.Employee, fixture.room.TagCode)
+
+	require.NoError(t, err)
+	assert.Equal(t, fixture.ParseTime("11:00"), result.BusyUntil)
+}
