@@ -25,8 +25,8 @@ type deliveryResult struct {
 	err    error
 }
 
-// SendDueMail sends messages until none is due. While a delivery stalls, it keeps starting
-// others, including messages that were queued meanwhile. Calls must not overlap.
+// SendDueMail sends messages until none is due or ctx ends. While a delivery stalls, it keeps
+// starting others, including messages that were queued meanwhile. Calls must not overlap.
 func (outbox *Outbox) SendDueMail(ctx context.Context) (err error) {
 	if !outbox.IsConfigured() {
 		return nil
@@ -34,7 +34,7 @@ func (outbox *Outbox) SendDueMail(ctx context.Context) (err error) {
 	runningIDs := map[string]bool{}
 	results := make(chan deliveryResult)
 	for {
-		if err == nil {
+		if err == nil && ctx.Err() == nil {
 			err = outbox.startDeliveries(ctx, runningIDs, results)
 		}
 		if len(runningIDs) == 0 {
@@ -69,7 +69,7 @@ func (outbox *Outbox) deliverMail(ctx context.Context, row outboxMail) error {
 		sendErr = outbox.sender.Send(ctx, *row.Message)
 	}
 	if sendErr != nil {
-		outbox.logger.WarnContext(ctx, "mail not sent", "mailId", row.ID, "attempt", row.AttemptCount+1, "error", sendErr)
+		outbox.logger.WarnContext(ctx, "mail not sent", "mail_id", row.ID, "attempt", row.AttemptCount+1, "error", sendErr)
 	}
 	// A shutdown must not lose the outcome, or the message would be sent twice.
 	return outbox.db.Write(context.WithoutCancel(ctx), func(tx *gorm.DB) error {

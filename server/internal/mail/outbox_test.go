@@ -129,6 +129,22 @@ func TestSendDueMail_SendsLaterMessageWhileOneStalls(t *testing.T) {
 	assert.Equal(t, mail.StatusPending, getStatus(t, fixture, "stalled"))
 }
 
+func TestSendDueMail_StartsNoDeliveryAfterContextEnds(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	for range 10 {
+		enqueueMail(t, fixture, newMessage(""))
+	}
+	ctx, cancel := context.WithCancel(t.Context())
+	outbox := mail.NewOutbox(fixture.DB, fixture.Clock, senderFunc(func(mail.Message) error {
+		cancel()
+		return nil
+	}), fixture.Logger)
+
+	require.NoError(t, outbox.SendDueMail(ctx))
+
+	assert.Equal(t, 7, fixture.CountRows("outbox_mails"), "one message for each of the 3 connections is sent")
+}
+
 func TestEnqueue_ReplacesUnsentMessageWithSameKey(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	enqueueMail(t, fixture, newMessage("visit"))
