@@ -17,7 +17,7 @@ type ranking struct {
 }
 
 // sortSlots is the one ranking behind every suggestion. It orders by the time difference from
-// the request, then by preference, floor distance, room size, and distance on the floor.
+// the request, then by preference, floor distance, room size, favourite, and distance on the floor.
 func (ranking ranking) sortSlots(slots []slot) {
 	slices.SortFunc(slots, func(first, second slot) int {
 		a, b := first.space, second.space
@@ -27,6 +27,7 @@ func (ranking ranking) sortSlots(slots []slot) {
 			cmp.Compare(ranking.getPreferenceRank(a), ranking.getPreferenceRank(b)),
 			cmp.Compare(ranking.getFloorDistance(a), ranking.getFloorDistance(b)),
 			cmp.Compare(a.Capacity, b.Capacity),
+			cmp.Compare(ranking.getFavouriteRank(a), ranking.getFavouriteRank(b)),
 			cmp.Compare(ranking.getPlanDistance(a), ranking.getPlanDistance(b)),
 			cmp.Compare(a.Name, b.Name),
 		)
@@ -44,6 +45,14 @@ func (ranking ranking) getPreferenceRank(space candidate) int {
 	default:
 		return ranking.habits.getPreferenceRank(space.ID)
 	}
+}
+
+// getFavouriteRank is 0 for a starred space and otherwise 1. A query near another space ignores stars.
+func (ranking ranking) getFavouriteRank(space candidate) int {
+	if ranking.query.NearSpaceID == "" && slices.Contains(ranking.habits.favouriteIDs, space.ID) {
+		return 0
+	}
+	return 1
 }
 
 func (ranking ranking) getFloorDistance(space candidate) float64 {
