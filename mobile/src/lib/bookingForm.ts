@@ -1,6 +1,6 @@
-import type { TFunction } from 'i18next';
 import * as yup from 'yup';
 
+import type { MessageKey } from '@/i18n/translations';
 import type { Schemas } from '@/types/api';
 
 import {
@@ -148,19 +148,14 @@ export function getChangedFields(
   );
 }
 
-function getRoomTimeError(
-  space: Space,
-  values: BookingFormValues,
-  now: Instant,
-  t: TFunction,
-): string | undefined {
+function getRoomTimeError(space: Space, values: BookingFormValues, now: Instant): MessageKey | undefined {
   const { start, end } = getFormPeriod(space, values);
   const lengthMinutes = getMinutesBetween(start, end);
   if (lengthMinutes > maxRoomMinutes) {
-    return t(isEndOnNextDay(values) ? 'booking.form.endBeforeStart' : 'errors.booking_too_long');
+    return isEndOnNextDay(values) ? 'booking.form.endBeforeStart' : 'errors.booking_too_long';
   }
-  if (lengthMinutes < minRoomMinutes) return t('errors.booking_too_short');
-  return isBefore(now, end) ? undefined : t('errors.booking_in_past');
+  if (lengthMinutes < minRoomMinutes) return 'errors.booking_too_short';
+  return isBefore(now, end) ? undefined : 'errors.booking_in_past';
 }
 
 /** Unchanged times are not validated: a booking whose start had passed may have been saved under the minimum length. */
@@ -168,14 +163,13 @@ export function createBookingFormSchema(
   space: Space,
   initialValues: BookingFormValues,
   now: Instant,
-  t: TFunction,
 ): yup.AnyObjectSchema {
   return yup.object({
     endTime: yup.string().test((_endTime, { parent: values, createError }) => {
       const isChanged = (['date', 'startTime', 'endTime'] as const).some(
         (name) => values[name] !== initialValues[name],
       );
-      const message = space.type === 'room' && isChanged && getRoomTimeError(space, values, now, t);
+      const message = space.type === 'room' && isChanged && getRoomTimeError(space, values, now);
       return message ? createError({ message }) : true;
     }),
   });

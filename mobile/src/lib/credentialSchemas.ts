@@ -1,20 +1,15 @@
-import type { TFunction } from 'i18next';
-import { string, type StringSchema } from 'yup';
+import { string } from 'yup';
+
+import type { MessageKey } from '@/i18n/translations';
 
 const minPasswordLength = 10;
 
-export function createEmailSchema(t: TFunction): StringSchema<string> {
-  return string()
-    .trim()
-    .required(t('auth.emailRequired'))
-    .matches(/^$|^\S+@\S+$/, t('auth.emailInvalid'));
-}
+export const emailSchema = string()
+  .trim()
+  .required('auth.emailRequired' satisfies MessageKey)
+  .matches(/^$|^\S+@\S+$/, 'auth.emailInvalid' satisfies MessageKey);
 
-export function createPasswordSchema(t: TFunction): StringSchema<string> {
-  return string().required(t('auth.passwordRequired'));
-}
+export const passwordSchema = string().required('auth.passwordRequired' satisfies MessageKey);
 
-export function createNewPasswordSchema(t: TFunction): StringSchema<string> {
-  const message = t('errors.password_too_short');
-  return string().required(message).min(minPasswordLength, message);
-}
+const tooShortKey: MessageKey = 'errors.password_too_short';
+export const newPasswordSchema = string().required(tooShortKey).min(minPasswordLength, tooShortKey);

@@ -1,6 +1,6 @@
-import type { TFunction } from 'i18next';
-import { object, string, type ObjectSchema } from 'yup';
+import { object, string } from 'yup';
 
+import type { MessageKey } from '@/i18n/translations';
 import type { Schemas } from '@/types/api';
 
 import {
@@ -32,26 +32,26 @@ export interface WalkInFormValues extends ContactFormValues {
   hostSearchText: string;
 }
 
-export function createContactSchema(t: TFunction): ObjectSchema<Pick<Contact, 'name' | 'email'>> {
-  return object({
-    name: string().trim().required(t('visitors.form.nameRequired')),
-    email: string()
-      .trim()
-      .email(t('visitors.form.emailInvalid'))
-      .matches(/@.+\../, { message: t('visitors.form.emailInvalid'), excludeEmptyString: true }),
-  });
-}
+const emailInvalidKey: MessageKey = 'visitors.form.emailInvalid';
+
+export const contactSchema = object({
+  name: string()
+    .trim()
+    .required('visitors.form.nameRequired' satisfies MessageKey),
+  email: string()
+    .trim()
+    .email(emailInvalidKey)
+    .matches(/@.+\../, { message: emailInvalidKey, excludeEmptyString: true }),
+});
 
 /** Without a host the manager becomes the host, which a typed name shows not to be the intent. */
-export function createWalkInSchema(t: TFunction): ObjectSchema<Pick<Contact, 'name' | 'email'>> {
-  return createContactSchema(t).shape({
-    hostSearchText: string()
-      .trim()
-      .when('host', ([host], schema) =>
-        host ? schema : schema.max(0, t('visitors.walkIn.hostNotSelected')),
-      ),
-  });
-}
+export const walkInSchema = contactSchema.shape({
+  hostSearchText: string()
+    .trim()
+    .when('host', ([host], schema) =>
+      host ? schema : schema.max(0, 'visitors.walkIn.hostNotSelected' satisfies MessageKey),
+    ),
+});
 
 export function toContactFormValues({
   name = '',

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useRequestCode } from '@/hooks/usePassword';
-import { createEmailSchema } from '@/lib/credentialSchemas';
+import { emailSchema } from '@/lib/credentialSchemas';
 import { hasErrorCode } from '@/services/apiError';
 
 import { EmailField } from './CredentialFields';
@@ -27,7 +27,7 @@ export function RequestCodeForm({ serverUrl, initialEmail, onContinue }: Request
 
   const form = useFormik({
     initialValues: { email: initialEmail },
-    validationSchema: object({ email: createEmailSchema(t) }),
+    validationSchema: object({ email: emailSchema }),
     onSubmit: ({ email }) => requestCode.mutate(email.trim()),
   });
 

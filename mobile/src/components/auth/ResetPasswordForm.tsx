@@ -9,8 +9,9 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { codeErrorCodes, newPasswordErrorCodes, useRequestCode, useResetPassword } from '@/hooks/usePassword';
-import { createNewPasswordSchema } from '@/lib/credentialSchemas';
-import { getErrorMessage } from '@/lib/errorMessage';
+import type { MessageKey } from '@/i18n/translations';
+import { newPasswordSchema } from '@/lib/credentialSchemas';
+import { getErrorMessageKey } from '@/lib/errorMessage';
 import { hasErrorCode } from '@/services/apiError';
 import { showToast } from '@/stores/toastStore';
 
@@ -31,17 +32,19 @@ export function ResetPasswordForm({ serverUrl, email, isCodeMailed }: ResetPassw
   const form = useFormik({
     initialValues: { code: '', newPassword: '' },
     validationSchema: object({
-      code: string().trim().required(t('password.codeRequired')),
-      newPassword: createNewPasswordSchema(t),
+      code: string()
+        .trim()
+        .required('password.codeRequired' satisfies MessageKey),
+      newPassword: newPasswordSchema,
     }),
     onSubmit: (values, { setFieldError }) =>
       resetPassword.mutate(
         { email, ...values },
         {
           onError: (error) => {
-            const message = getErrorMessage(error);
-            if (hasErrorCode(error, ...codeErrorCodes)) setFieldError('code', message);
-            if (hasErrorCode(error, ...newPasswordErrorCodes)) setFieldError('newPassword', message);
+            const messageKey = getErrorMessageKey(error);
+            if (hasErrorCode(error, ...codeErrorCodes)) setFieldError('code', messageKey);
+            if (hasErrorCode(error, ...newPasswordErrorCodes)) setFieldError('newPassword', messageKey);
           },
         },
       ),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useServerConfig } from '@/hooks/useServerConfig';
+import type { MessageKey } from '@/i18n/translations';
 import { parseServerUrl } from '@/lib/serverUrl';
 import { isServerUp } from '@/services/connectivity';
 import { selectServerUrl } from '@/stores/sessionStore';
@@ -23,8 +24,10 @@ export function ServerForm({ initialAddress = '', onConnected }: ServerFormProps
     validateOnBlur: false,
     onSubmit: async ({ address }, { setFieldError }) => {
       const serverUrl = parseServerUrl(address, allowedProtocols);
-      if (!serverUrl) return setFieldError('address', t('auth.serverInvalid'));
-      if (!(await isServerUp(serverUrl))) return setFieldError('address', t('auth.serverNotFound'));
+      if (!serverUrl) return setFieldError('address', 'auth.serverInvalid' satisfies MessageKey);
+      if (!(await isServerUp(serverUrl))) {
+        return setFieldError('address', 'auth.serverNotFound' satisfies MessageKey);
+      }
       selectServerUrl(serverUrl);
       onConnected?.();
     },

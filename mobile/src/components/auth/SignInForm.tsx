@@ -8,8 +8,8 @@ import { object } from 'yup';
 import { Button } from '@/components/ui/Button';
 import { signInErrorCodes, usePasswordSignIn } from '@/hooks/useAuth';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
-import { createEmailSchema, createPasswordSchema } from '@/lib/credentialSchemas';
-import { getErrorMessage } from '@/lib/errorMessage';
+import { emailSchema, passwordSchema } from '@/lib/credentialSchemas';
+import { getErrorMessageKey } from '@/lib/errorMessage';
 import { hasErrorCode } from '@/services/apiError';
 
 import { EmailField, PasswordField } from './CredentialFields';
@@ -23,13 +23,14 @@ export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
 
   const form = useFormik({
     initialValues: { email: '', password: '' },
-    validationSchema: object({ email: createEmailSchema(t), password: createPasswordSchema(t) }),
+    validationSchema: object({ email: emailSchema, password: passwordSchema }),
     onSubmit: ({ email, password }, { setFieldError }) =>
       signIn.mutate(
         { email: email.trim(), password },
         {
           onError: (error) => {
-            if (hasErrorCode(error, ...signInErrorCodes)) setFieldError('password', getErrorMessage(error));
+            if (hasErrorCode(error, ...signInErrorCodes))
+              setFieldError('password', getErrorMessageKey(error));
           },
         },
       ),

@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TimeField } from '@/components/ui/TimeField';
+import { useFieldError } from '@/components/ui/useFieldError';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { getFormPeriod, isEndOnNextDay, moveStartTime, type BookingFormValues } from '@/lib/bookingForm';
 import { maxTextLength } from '@/lib/text';
@@ -24,7 +25,8 @@ interface BookingFieldsProps {
 /** The fields that the type of `space` takes. Render inside a `BookingFormProvider`. */
 export function BookingFields({ space, isStartLocked }: BookingFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { values, errors, setValues, setFieldValue } = useFormikContext<BookingFormValues>();
+  const { values, setValues, setFieldValue } = useFormikContext<BookingFormValues>();
+  const endError = useFieldError('endTime');
   const zone = useTimeFormatter(space.timezone).formatZone(getFormPeriod(space, values).start);
   const isRoom = space.type === 'room';
 
@@ -60,15 +62,13 @@ export function BookingFields({ space, isStartLocked }: BookingFieldsProps): Rea
           <TimeField
             label={t('time.end')}
             value={values.endTime}
-            isInvalid={Boolean(errors.endTime)}
+            isInvalid={Boolean(endError)}
             onChange={(endTime) => void setFieldValue('endTime', endTime)}
           />
         )}
       </View>
-      <FieldError message={errors.endTime} />
-      {isRoom && !errors.endTime && isEndOnNextDay(values) && (
-        <Notice message={t('booking.form.endsNextDay')} />
-      )}
+      <FieldError message={endError} />
+      {isRoom && !endError && isEndOnNextDay(values) && <Notice message={t('booking.form.endsNextDay')} />}
       {zone ? <Notice icon={Globe} message={t('booking.form.zone', { zone })} /> : null}
       {isRoom && (
         <FormTextField

@@ -1,6 +1,5 @@
 import { Formik, type FormikConfig } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/hooks/useNow';
 import { createBookingFormSchema, type BookingFormValues } from '@/lib/bookingForm';
@@ -16,12 +15,11 @@ interface BookingFormProviderProps extends Pick<
 
 /** A Formik form that validates the rules for `space`. */
 export function BookingFormProvider({ space, ...formikProps }: BookingFormProviderProps): ReactElement {
-  const { t } = useTranslation();
   const now = useNow();
   return (
     <Formik
       {...formikProps}
-      validationSchema={createBookingFormSchema(space, formikProps.initialValues, now, t)}
+      validationSchema={createBookingFormSchema(space, formikProps.initialValues, now)}
     />
   );
 }

@@ -9,10 +9,11 @@ import { PasswordField } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useAddPasskey } from '@/hooks/usePasskeys';
-import { createPasswordSchema } from '@/lib/credentialSchemas';
+import type { MessageKey } from '@/i18n/translations';
+import { passwordSchema } from '@/lib/credentialSchemas';
 import type { Authenticator } from '@/services/device/passkeys';
 
-import { getPasswordErrorMessage } from './getPasswordErrorMessage';
+import { getPasswordErrorKey } from './getPasswordErrorKey';
 
 interface AddPasskeyFormProps {
   authenticator: Authenticator;
@@ -27,12 +28,14 @@ export function AddPasskeyForm({ authenticator, onAdded }: AddPasskeyFormProps):
   const form = useFormik({
     initialValues: { name: Constants.deviceName ?? '', password: '' },
     validationSchema: object({
-      name: string().trim().required(t('passkeys.nameRequired')),
-      password: createPasswordSchema(t),
+      name: string()
+        .trim()
+        .required('passkeys.nameRequired' satisfies MessageKey),
+      password: passwordSchema,
     }),
     onSubmit: (values, { setFieldError }) =>
       addPasskey.mutate(values, {
-        onError: (error) => setFieldError('password', getPasswordErrorMessage(error)),
+        onError: (error) => setFieldError('password', getPasswordErrorKey(error)),
       }),
   });
 

@@ -7,11 +7,11 @@ import { object } from 'yup';
 import { NewPasswordField, PasswordField } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
 import { newPasswordErrorCodes, useChangePassword } from '@/hooks/usePassword';
-import { createNewPasswordSchema, createPasswordSchema } from '@/lib/credentialSchemas';
-import { getErrorMessage } from '@/lib/errorMessage';
+import { newPasswordSchema, passwordSchema } from '@/lib/credentialSchemas';
+import { getErrorMessageKey } from '@/lib/errorMessage';
 import { hasErrorCode } from '@/services/apiError';
 
-import { getPasswordErrorMessage } from './getPasswordErrorMessage';
+import { getPasswordErrorKey } from './getPasswordErrorKey';
 
 export function ChangePasswordForm({ onChanged }: { onChanged: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -21,15 +21,17 @@ export function ChangePasswordForm({ onChanged }: { onChanged: () => void }): Re
   const form = useFormik({
     initialValues: { currentPassword: '', newPassword: '' },
     validationSchema: object({
-      currentPassword: createPasswordSchema(t),
-      newPassword: createNewPasswordSchema(t),
+      currentPassword: passwordSchema,
+      newPassword: newPasswordSchema,
     }),
     onSubmit: (values, { setErrors }) =>
       changePassword.mutate(values, {
         onError: (error) =>
           setErrors({
-            currentPassword: getPasswordErrorMessage(error),
-            newPassword: hasErrorCode(error, ...newPasswordErrorCodes) ? getErrorMessage(error) : undefined,
+            currentPassword: getPasswordErrorKey(error),
+            newPassword: hasErrorCode(error, ...newPasswordErrorCodes)
+              ? getErrorMessageKey(error)
+              : undefined,
           }),
       }),
   });

@@ -2,10 +2,12 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
 import { TextField, type TextFieldProps } from './TextField';
+import { useFieldError } from './useFieldError';
 
 /** A `TextField` bound to the field `name` of the enclosing Formik form. */
 export function FormTextField({ name, ...props }: TextFieldProps & { name: string }): ReactElement {
-  const [{ value }, { touched, error }, { setValue, setTouched }] = useField<string>(name);
+  const [{ value }, { touched }, { setValue, setTouched }] = useField<string>(name);
+  const error = useFieldError(name);
   return (
     <TextField
       value={value}

@@ -16,7 +16,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { getRequestPeriod, type BookingDraft } from '@/lib/bookingRequest';
 import {
-  createContactSchema,
+  contactSchema,
   getContactKey,
   maxBookingVisitorCount,
   toContact,
@@ -37,7 +37,7 @@ export function DraftVisitorsForm({ draft }: { draft: BookingDraft }): ReactElem
   const visitors = draft.request.visitors ?? [];
   const form = useFormik({
     initialValues: toContactFormValues({}),
-    validationSchema: createContactSchema(t),
+    validationSchema: contactSchema,
     onSubmit: (values, { resetForm }) => {
       addVisitor(toContact(values));
       resetForm();

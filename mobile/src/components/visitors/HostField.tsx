@@ -11,6 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useFieldError } from '@/components/ui/useFieldError';
 import { useHostSearch } from '@/hooks/useVisitors';
 import type { WalkInFormValues } from '@/lib/visitorForm';
 import type { Schemas } from '@/types/api';
@@ -51,8 +52,9 @@ function HostResults({
 /** The `host` and `hostSearchText` fields of `WalkInFormValues`. */
 export function HostField(): ReactElement {
   const { t } = useTranslation();
-  const { values, errors, submitCount, setFieldValue } = useFormikContext<WalkInFormValues>();
+  const { values, submitCount, setFieldValue } = useFormikContext<WalkInFormValues>();
   const { host, hostSearchText } = values;
+  const error = useFieldError('hostSearchText');
   const trimmedText = hostSearchText.trim();
   const setHost = (selectedHost?: Host): void => void setFieldValue('host', selectedHost);
 
@@ -80,7 +82,7 @@ export function HostField(): ReactElement {
             value={hostSearchText}
             onChangeText={(text) => void setFieldValue('hostSearchText', text)}
           />
-          {submitCount > 0 && <FieldError message={errors.hostSearchText} />}
+          {submitCount > 0 && <FieldError message={error} />}
           {trimmedText ? (
             <HostResults searchText={trimmedText} onSelect={setHost} />
           ) : (

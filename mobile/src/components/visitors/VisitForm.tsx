@@ -16,7 +16,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import type { VisitorMutation } from '@/hooks/useVisitorMutations';
 import {
-  createContactSchema,
+  contactSchema,
   toContact,
   toContactFormValues,
   toVisitorRequest,
@@ -54,7 +54,7 @@ export function VisitForm({
 }: VisitFormProps): ReactElement {
   const { t } = useTranslation();
   const zoneName = useTimeFormatter(timeZone).formatZone(useNow());
-  const form = useFormik({ initialValues, validationSchema: createContactSchema(t), onSubmit: saveVisit });
+  const form = useFormik({ initialValues, validationSchema: contactSchema, onSubmit: saveVisit });
   const { values, errors, setFieldValue } = form;
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty);
   const timeErrorKey = hasBooking ? 'visitors.form.timeOutsideBooking' : 'visitors.form.timeInPast';

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useRegisterWalkIn } from '@/hooks/useVisitorMutations';
-import { createWalkInSchema, toContactFormValues, type WalkInFormValues } from '@/lib/visitorForm';
+import { walkInSchema, toContactFormValues, type WalkInFormValues } from '@/lib/visitorForm';
 import type { Schemas } from '@/types/api';
 
 import { ContactFields } from './ContactFields';
@@ -20,7 +20,7 @@ export function WalkInForm({ building }: { building: Schemas['Building'] }): Rea
   const { mutate, isPending } = useRegisterWalkIn(building.id);
   const form = useFormik<WalkInFormValues>({
     initialValues: { ...toContactFormValues({}), hostSearchText: '' },
-    validationSchema: createWalkInSchema(t),
+    validationSchema: walkInSchema,
     onSubmit: registerWalkIn,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty);
