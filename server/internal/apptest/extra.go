@@ -9,7 +9,7 @@ import (
 func (fixture *Fixture) CreateServiceItem(building model.Building) model.ServiceItem {
 	fixture.t.Helper()
 	item := model.ServiceItem{
-		ID: model.NewID(), BuildingID: building.ID, Key: model.NewID(), Kind: model.ServiceCatering, Name: "Coffee", Unit: "cup",
+		ID: model.NewID(), BuildingID: building.ID, Key: model.NewID(), Kind: model.ServiceCatering, Name: "Coffee", Unit: "cup", Active: true,
 	}
 	fixture.InsertRows(&item)
 	return item

@@ -3,6 +3,7 @@ package importer
 import (
 	"crypto/sha256"
 	"fmt"
+	"maps"
 	"slices"
 
 	"alcove/server/internal/model"
@@ -55,8 +56,10 @@ func (run *importRun) importServiceItems(building buildingEntry) error {
 			item.Kind = entry.Kind
 			item.Name = entry.Name
 			item.Unit = entry.Unit
+			item.Active = entry.Active
 		})
 	}
+	maps.DeleteFunc(items.unmatched, func(_ string, item model.ServiceItem) bool { return !item.Active })
 	return items.save()
 }
 

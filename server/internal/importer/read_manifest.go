@@ -30,7 +30,7 @@ var (
 		nestedFields: []string{"departments"},
 	}
 	departmentSchema  = mappingSchema{scalarFields: []string{"key", "name", "area"}}
-	serviceItemSchema = mappingSchema{scalarFields: []string{"key", "kind", "name", "unit"}}
+	serviceItemSchema = mappingSchema{scalarFields: []string{"key", "kind", "name", "unit", "active"}}
 )
 
 func (source *source) readManifest() (organisation model.Organisation, buildings []buildingEntry) {
@@ -115,10 +115,11 @@ func readServiceItems(building mapping) (serviceItems []model.ServiceItem) {
 	keys := uniqueIndex{}
 	for _, item := range building.getMappings("serviceItems", serviceItemSchema) {
 		serviceItems = append(serviceItems, model.ServiceItem{
-			Key:  keys.addKey(item.record),
-			Kind: getRequired(item.record, "kind", newEnumParser(model.ServiceCatering, model.ServiceAV)),
-			Name: getRequired(item.record, "name", parseText),
-			Unit: getRequired(item.record, "unit", parseText),
+			Key:    keys.addKey(item.record),
+			Kind:   getRequired(item.record, "kind", newEnumParser(model.ServiceCatering, model.ServiceAV)),
+			Name:   getRequired(item.record, "name", parseText),
+			Unit:   getRequired(item.record, "unit", parseText),
+			Active: getOptional(item.record, "active", parseBoolean, true),
 		})
 	}
 	return serviceItems

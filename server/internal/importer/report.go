@@ -23,7 +23,7 @@ const (
 
 var (
 	actions = []Action{ActionCreated, ActionChanged, ActionReactivated, ActionDeactivated, ActionMissing}
-	// activationFields are the model fields that retire a user or a space.
+	// activationFields are the model fields that retire a user, a space or a service item.
 	activationFields = []string{"Active", "Bookable"}
 )
 

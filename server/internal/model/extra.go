@@ -2,6 +2,27 @@ package model
 
 import "time"
 
+// ServiceKind groups the service items of a building.
+type ServiceKind string
+
+// The kinds of service item.
+const (
+	ServiceCatering ServiceKind = "catering"
+	ServiceAV       ServiceKind = "av"
+)
+
+// ServiceItem is something that can be ordered with a room booking.
+type ServiceItem struct {
+	ID         string
+	BuildingID string
+	Key        string
+	Kind       ServiceKind
+	Name       string
+	Unit       string
+	// Active is false once an import has retired the item. Its existing orders stay.
+	Active bool
+}
+
 // ExtraStatus is the state of an order.
 type ExtraStatus string
 
