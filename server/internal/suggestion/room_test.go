@@ -106,21 +106,31 @@ func TestListSuggestions_KeepsRequestedLengthAtOtherTimeOnceStartHasPassed(t *te
 	assert.WithinDuration(t, fixture.ParseTime("11:15"), actual.End, 0)
 }
 
-func TestListSuggestions_OmitsOccupiedRoomOnlyForNow(t *testing.T) {
+func TestListSuggestions_PostponesOccupiedRoomOnlyForNow(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	room := fixture.CreateRoom()
 
 	fixture.InsertRows(&model.OccupancyReading{SpaceID: room.ID, Occupied: true, MeasuredAt: fixture.Clock.Now()})
 
-	assert.Empty(t, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:00", "08:30")))
+	assert.Equal(t, []string{"Fjord 08:30"}, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:00", "08:30")))
 	assert.Equal(t, []string{"Fjord 09:00"}, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "09:00", "09:30")))
 }
 
-func TestListSuggestions_OmitsOccupiedRoomForClientClockOneMinuteAhead(t *testing.T) {
+func TestListSuggestions_PostponesOccupiedRoomForClientClockOneMinuteAhead(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	room := fixture.CreateRoom()
 
 	fixture.InsertRows(&model.OccupancyReading{SpaceID: room.ID, Occupied: true, MeasuredAt: fixture.Clock.Now()})
 
-	assert.Empty(t, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:01", "08:31")))
+	assert.Equal(t, []string{"Fjord 08:30"}, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:01", "08:31")))
+}
+
+func TestListSuggestions_ProposesOccupiedRoomFromEndOfItsBooking(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	room := fixture.CreateRoom()
+	fixture.BookRoom(fixture.Manager, room, "08:00", "08:20")
+
+	fixture.InsertRows(&model.OccupancyReading{SpaceID: room.ID, Occupied: true, MeasuredAt: fixture.Clock.Now()})
+
+	assert.Equal(t, []string{"Fjord 08:20"}, listStarts(t, fixture, newQuery(fixture, model.SpaceRoom, "08:00", "08:30")))
 }

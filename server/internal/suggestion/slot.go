@@ -15,6 +15,10 @@ const (
 	// maxAdvance and maxDelay bound the search for other times around the requested start.
 	maxAdvance = 4 * time.Hour
 	maxDelay   = 3 * 24 * time.Hour
+	// An occupied room without a booking is proposed from the last quarter hour within
+	// assumedOccupancy, because a sensor cannot tell when it will be vacant.
+	assumedOccupancy = 30 * time.Minute
+	quarterHour      = 15 * time.Minute
 )
 
 // slot is a space that is free from start to end.
@@ -65,12 +69,15 @@ func findSlotsFrom(db *gorm.DB, query Query, earliestStart, now time.Time) ([]sl
 		return nil, err
 	}
 
+	vacantWindow := interval{StartsAt: now.Add(assumedOccupancy).Truncate(quarterHour), EndsAt: window.EndsAt}
 	var slots []slot
 	for _, room := range rooms {
-		for _, start := range findGapStarts(busyBySpaceID[room.ID], window, query) {
-			if !isImmediateStart(start, now) || !slices.Contains(occupiedIDs, room.ID) {
-				slots = append(slots, slot{space: room, start: start, end: start.Add(query.length)})
-			}
+		starts := findGapStarts(busyBySpaceID[room.ID], window, query)
+		if len(starts) > 0 && isImmediateStart(starts[0], now) && slices.Contains(occupiedIDs, room.ID) {
+			starts = findGapStarts(busyBySpaceID[room.ID], vacantWindow, query)
+		}
+		for _, start := range starts {
+			slots = append(slots, slot{space: room, start: start, end: start.Add(query.length)})
 		}
 	}
 	return slots, nil
