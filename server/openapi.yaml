@@ -1240,6 +1240,8 @@ paths:
       summary: Add a photo of a space
       tags: [echoRoute]
       x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody: { $ref: '#/components/requestBodies/PhotoUpload' }
       responses:
         '201': { $ref: '#/components/responses/Photo' }
@@ -1259,6 +1261,8 @@ paths:
       summary: Add a photo of a department
       tags: [echoRoute]
       x-access: licensed
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody: { $ref: '#/components/requestBodies/PhotoUpload' }
       responses:
         '201': { $ref: '#/components/responses/Photo' }
@@ -2108,6 +2112,7 @@ components:
         - ready # The token was accepted.
         - floorChanged # The availability on `floorId` changed; at most one a second per floor.
         - spacesChanged # A space on `floorId` was closed or reopened.
+        - photosChanged # A photo was added, hidden, shown again or deleted.
         - extrasChanged # For managers: an order changed.
         - visitorsChanged # An own visitor changed or, for a manager, any visitor.
         - occupancyChanged # A space on `floorId` became occupied or vacant; coalesced likewise.

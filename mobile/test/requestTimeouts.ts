@@ -6,11 +6,11 @@ export function restoreRequestTimeout(): void {
 
 afterEach(restoreRequestTimeout);
 
-/** Makes the 15-second request timeout elapse after `delayMs`, for the rest of the test. */
-export function shortenRequestTimeout(delayMs = 1500): void {
+/** Makes the request timeout of `originalMs` elapse after `delayMs`, for the rest of the test. */
+export function shortenRequestTimeout(delayMs = 1500, originalMs = 15_000): void {
   globalThis.setTimeout = Object.assign(
     (callback: (...args: unknown[]) => void, timeoutMs?: number, ...args: unknown[]) =>
-      realSetTimeout(callback, timeoutMs === 15_000 ? delayMs : timeoutMs, ...args),
+      realSetTimeout(callback, timeoutMs === originalMs ? delayMs : timeoutMs, ...args),
     realSetTimeout,
   );
 }

@@ -9,9 +9,12 @@ import {
 
 import { i18n } from '@/i18n/i18n';
 import { callApi } from '@/services/apiClient';
+import type { PickedPhoto } from '@/services/device/photoPicker';
 import { queryClient } from '@/services/queryClient';
 import { showToast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
+
+import { useIdempotencyKey } from './useIdempotencyKey';
 
 /** What a photo shows. */
 export type PhotoSubject = { spaceId: string } | { departmentId: string };
@@ -35,9 +38,7 @@ export function usePhotos(subject: PhotoSubject): UseQueryResult<Schemas['Photo'
       );
       return items;
     },
-    // No event announces that a manager has hidden a photo.
-    staleTime: 0,
-    meta: { persist: true },
+    meta: { persist: true, refetchOn: [{ type: 'photosChanged' }] },
   });
 }
 
@@ -50,12 +51,17 @@ export function useRecentPhotos(): UseInfiniteQueryResult<Schemas['RecentPhoto']
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ items }) => items.at(-1)?.photo.id,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
+    meta: { refetchOn: [{ type: 'photosChanged' }] },
   });
 }
 
-export function useUploadPhoto(subject: PhotoSubject): UseMutationResult<Schemas['Photo'], Error, Blob> {
+export function useUploadPhoto(
+  subject: PhotoSubject,
+): UseMutationResult<Schemas['Photo'], Error, PickedPhoto> {
+  const { getKey } = useIdempotencyKey();
   return useMutation({
-    mutationFn: (file) => {
+    mutationFn: ({ uri, file }) => {
+      const header = { 'Idempotency-Key': getKey({ uri }) };
       const form = new FormData();
       form.append('photo', file);
       // The generated types describe a file as a string, so the serializer supplies the real body.
@@ -63,8 +69,11 @@ export function useUploadPhoto(subject: PhotoSubject): UseMutationResult<Schemas
       return callApi(
         (api) =>
           'spaceId' in subject
-            ? api.POST('/spaces/{spaceId}/photos', { params: { path: subject }, ...options })
-            : api.POST('/departments/{departmentId}/photos', { params: { path: subject }, ...options }),
+            ? api.POST('/spaces/{spaceId}/photos', { params: { path: subject, header }, ...options })
+            : api.POST('/departments/{departmentId}/photos', {
+                params: { path: subject, header },
+                ...options,
+              }),
         uploadTimeoutMs,
       );
     },

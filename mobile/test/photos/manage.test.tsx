@@ -33,6 +33,20 @@ it('deletes an own photo after confirmation', async () => {
   expect(await listPhotos(apiUser, 'Aspen')).toEqual([]);
 });
 
+it('removes a photo from an open sheet when a manager hides it', async () => {
+  await arrangePhoto('Aspen', users.colleague);
+  const { id: photoId } = (await listPhotos(await server.signIn(users.colleague), 'Aspen'))[0]!;
+  const manager = await server.signIn(users.manager);
+  await renderSpaceSheet('Aspen');
+  await screen.findByRole('button', { name: 'Photo 1 of 1: Aspen' });
+
+  await manager.callApi((api) =>
+    api.PATCH('/photos/{photoId}', { params: { path: { photoId } }, body: { hidden: true } }),
+  );
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Photo 1/ })).not.toBeOnTheScreen());
+});
+
 it('reloads photos that failed to load', async () => {
   await arrangePhoto('Aspen', users.colleague);
   const removeFault = injectFault(/^GET .*\/photos$/, { status: 500, code: 'internal_error' });

@@ -10,6 +10,7 @@ import { arrangePickedFile, createJpeg, nativePicker, readJpegSize } from './nat
 import { choosePhoto, downloadShownPhoto, listPhotos } from './photoSteps';
 
 const uploadRequest = /^POST .*\/photos$/;
+const uploadTimeoutMs = 120_000;
 
 it('acceptance check 12: stores a 4000 px photo of a desk within the limits and shows it', async () => {
   arrangePickedFile(createJpeg({ width: 4000, height: 3000 }));
@@ -34,6 +35,21 @@ it('keeps the preview after a failed upload, and uploads it on retry', async () 
   await pressButton(user, 'Retry upload');
 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1: Aspen' })).toBeOnTheScreen();
+  expect(await listPhotos(apiUser, 'Aspen')).toHaveLength(1);
+});
+
+it('stores one photo when an upload is retried after a lost reply', async () => {
+  const { user, apiUser } = await renderSpaceSheet('Aspen');
+  await choosePhoto(user);
+  const removeFault = injectFault(uploadRequest, 'lostReply');
+  shortenRequestTimeout(1500, uploadTimeoutMs);
+  await pressButton(user, 'Upload photo');
+  await screen.findByText(/^Upload failed/);
+
+  removeFault();
+  await pressButton(user, 'Retry upload');
+
+  await screen.findByText('Photo added');
   expect(await listPhotos(apiUser, 'Aspen')).toHaveLength(1);
 });
 

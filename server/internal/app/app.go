@@ -82,7 +82,7 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Notices = notice.NewService(app.DB, app.Hub, app.Push, app.Outbox)
 	app.Reminders = reminder.NewService(app.DB, app.Clock, app.Push)
 	app.Suggestions = suggestion.NewService(app.DB, app.Clock)
-	app.Photos = photo.NewService(app.DB, app.Clock, app.Config.DataDirectory)
+	app.Photos = photo.NewService(app.DB, app.Clock, app.Hub, app.Config.DataDirectory)
 	app.Buildings = building.NewService(app.DB)
 	app.Visitors = visitor.NewService(app.DB, app.Clock, app.Hub, app.Outbox, int(app.Config.VisitorRetentionDays))
 	app.Outbox.AddStatusListener(app.Visitors.PublishInvitationStatus)

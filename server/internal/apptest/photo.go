@@ -23,7 +23,7 @@ func (fixture *Fixture) EncodeJPEG(picture image.Image) []byte {
 func (fixture *Fixture) AddPhoto(actor model.Actor, space model.Space) model.Photo {
 	fixture.t.Helper()
 	file := bytes.NewReader(fixture.EncodeJPEG(image.NewGray(image.Rect(0, 0, 8, 6))))
-	added, err := fixture.Photos.AddPhoto(fixture.t.Context(), actor, photo.Subject{SpaceID: &space.ID}, file)
+	added, err := fixture.Photos.AddPhoto(fixture.t.Context(), actor, photo.Upload{Subject: photo.Subject{SpaceID: &space.ID}}, file)
 	require.NoError(fixture.t, err)
 	return added
 }

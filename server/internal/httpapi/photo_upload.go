@@ -30,7 +30,8 @@ func (server *Server) uploadDepartmentPhoto(c *echo.Context) error {
 func (server *Server) uploadPhoto(c *echo.Context, subject photo.Subject) error {
 	request := c.Request()
 	ctx, actor := request.Context(), getActor(request.Context())
-	if err := server.Photos.CheckUpload(ctx, actor, subject); err != nil {
+	upload := photo.Upload{Subject: subject, IdempotencyKey: request.Header.Get("Idempotency-Key")}
+	if err := server.Photos.CheckUpload(ctx, actor, upload); err != nil {
 		return err
 	}
 	request.Body = http.MaxBytesReader(c.Response(), request.Body, photo.MaxUploadBytes+multipartOverhead)
@@ -48,7 +49,7 @@ func (server *Server) uploadPhoto(c *echo.Context, subject photo.Subject) error 
 		return err
 	}
 	defer file.Close()
-	created, err := server.Photos.AddPhoto(ctx, actor, subject, file)
+	created, err := server.Photos.AddPhoto(ctx, actor, upload, file)
 	if err != nil {
 		return err
 	}

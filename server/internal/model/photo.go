@@ -14,4 +14,6 @@ type Photo struct {
 	Height     int
 	CreatedAt  time.Time
 	Hidden     bool
+	// RequestChecksum identifies the upload, so that its retry stores no second photo.
+	RequestChecksum string
 }

@@ -16,6 +16,7 @@ import (
 	"alcove/server/internal/clock"
 	"alcove/server/internal/database"
 	"alcove/server/internal/model"
+	"alcove/server/internal/realtime"
 )
 
 // DirectoryName is the directory, within the data directory, that holds the files.
@@ -32,15 +33,17 @@ var (
 type Service struct {
 	db        *database.DB
 	clock     clock.Clock
+	hub       *realtime.Hub
 	directory string
 	// decodedPixels bounds the memory of concurrent uploads.
 	decodedPixels *semaphore.Weighted
 }
 
 // NewService returns the service.
-func NewService(db *database.DB, clock clock.Clock, dataDirectory string) *Service {
+func NewService(db *database.DB, clock clock.Clock, hub *realtime.Hub, dataDirectory string) *Service {
 	return &Service{
-		db: db, clock: clock, directory: filepath.Join(dataDirectory, DirectoryName), decodedPixels: semaphore.NewWeighted(maxPixelCount),
+		db: db, clock: clock, hub: hub, directory: filepath.Join(dataDirectory, DirectoryName),
+		decodedPixels: semaphore.NewWeighted(maxPixelCount),
 	}
 }
 
@@ -59,7 +62,7 @@ func (service *Service) OpenImage(ctx context.Context, actor model.Actor, photoI
 
 // SetHidden hides a photo from employees, or shows it again.
 func (service *Service) SetHidden(ctx context.Context, actor model.Actor, photoID string, isHidden bool) (photo model.Photo, err error) {
-	err = service.db.Write(ctx, func(tx *gorm.DB) error {
+	err = service.writeAndPublish(ctx, actor, func(tx *gorm.DB) error {
 		if photo, err = getPhoto(tx, actor, photoID); err != nil {
 			return err
 		}
@@ -70,7 +73,7 @@ func (service *Service) SetHidden(ctx context.Context, actor model.Actor, photoI
 
 // DeletePhoto deletes a photo that actor has uploaded, with its file.
 func (service *Service) DeletePhoto(ctx context.Context, actor model.Actor, photoID string) error {
-	err := service.db.Write(ctx, func(tx *gorm.DB) error {
+	err := service.writeAndPublish(ctx, actor, func(tx *gorm.DB) error {
 		photo, err := getPhoto(tx, actor, photoID)
 		if err != nil {
 			return err
@@ -84,6 +87,15 @@ func (service *Service) DeletePhoto(ctx context.Context, actor model.Actor, phot
 		return err
 	}
 	return os.RemoveAll(service.getPath(photoID))
+}
+
+// writeAndPublish runs write in a transaction, and tells the organisation's open apps after the commit.
+func (service *Service) writeAndPublish(ctx context.Context, actor model.Actor, write func(tx *gorm.DB) error) error {
+	if err := service.db.Write(ctx, write); err != nil {
+		return err
+	}
+	service.hub.PublishToOrganisation(actor.OrganisationID, realtime.Event{Type: realtime.EventPhotosChanged})
+	return nil
 }
 
 func getPhoto(db *gorm.DB, actor model.Actor, photoID string) (model.Photo, error) {

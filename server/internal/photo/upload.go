@@ -8,6 +8,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/idempotency"
 	"alcove/server/internal/model"
 )
 
@@ -17,47 +18,71 @@ const (
 	maxPhotosPerSubject = 30
 )
 
+// Upload describes a request to add a photo.
+type Upload struct {
+	Subject Subject
+	// IdempotencyKey makes a repeated upload for the same subject return the first photo.
+	IdempotencyKey string
+}
+
 // CheckUpload returns the error that AddPhoto would return for any file, so that a caller can
 // refuse an upload before receiving it.
-func (service *Service) CheckUpload(ctx context.Context, actor model.Actor, subject Subject) error {
-	return checkUpload(service.db.Read(ctx), actor, subject)
+func (service *Service) CheckUpload(ctx context.Context, actor model.Actor, upload Upload) error {
+	checksum, err := idempotency.GetChecksum(actor.UserID, upload.IdempotencyKey, upload.Subject)
+	if err != nil {
+		return err
+	}
+	_, err = checkUpload(service.db.Read(ctx), actor, upload.Subject, checksum)
+	return err
 }
 
 // AddPhoto stores a JPEG file upright, without metadata and within the size limits.
-func (service *Service) AddPhoto(ctx context.Context, actor model.Actor, subject Subject, file io.ReadSeeker) (model.Photo, error) {
+func (service *Service) AddPhoto(ctx context.Context, actor model.Actor, upload Upload, file io.ReadSeeker) (model.Photo, error) {
+	subject := upload.Subject
+	checksum, err := idempotency.GetChecksum(actor.UserID, upload.IdempotencyKey, subject)
+	if err != nil {
+		return model.Photo{}, err
+	}
 	encoded, size, err := service.reencodeImage(ctx, file)
 	if err != nil {
 		return model.Photo{}, err
 	}
 	photo := model.Photo{
 		ID: model.NewID(), OrganisationID: actor.OrganisationID, SpaceID: subject.SpaceID, DepartmentID: subject.DepartmentID,
-		UploaderID: actor.UserID, Width: size.X, Height: size.Y, CreatedAt: service.clock.Now(),
+		UploaderID: actor.UserID, Width: size.X, Height: size.Y, CreatedAt: service.clock.Now(), RequestChecksum: checksum,
 	}
 
 	// The file comes first, so that every row has one, also in a backup.
+	var previous model.Photo
 	if err = service.writeFile(photo.ID, encoded); err == nil {
-		err = service.db.Write(ctx, func(tx *gorm.DB) error {
-			if err := checkUpload(tx, actor, subject); err != nil {
+		err = service.writeAndPublish(ctx, actor, func(tx *gorm.DB) (err error) {
+			if previous, err = checkUpload(tx, actor, subject, checksum); err != nil || previous.ID != "" {
 				return err
 			}
 			return tx.Create(&photo).Error
 		})
 	}
-	if err != nil {
-		return model.Photo{}, errors.Join(err, os.RemoveAll(service.getPath(photo.ID)))
+	if err != nil || previous.ID != "" {
+		return previous, errors.Join(err, os.RemoveAll(service.getPath(photo.ID)))
 	}
 	return photo, nil
 }
 
-func checkUpload(db *gorm.DB, actor model.Actor, subject Subject) error {
+// checkUpload returns the photo that a request with checksum has stored, if any. The photo limit
+// does not apply to such a retry.
+func checkUpload(db *gorm.DB, actor model.Actor, subject Subject, checksum string) (previous model.Photo, err error) {
 	if err := requireSubject(db, actor, subject); err != nil {
-		return err
+		return previous, err
+	}
+	// SQLite uses the partial index only when the query repeats its condition.
+	if err := db.Where("request_checksum = ? AND request_checksum <> ''", checksum).Find(&previous).Error; err != nil || previous.ID != "" {
+		return previous, err
 	}
 	var photoCount int64
 	if err := selectVisiblePhotos(db, subject).Count(&photoCount).Error; err != nil || photoCount < maxPhotosPerSubject {
-		return err
+		return previous, err
 	}
-	return ErrLimit.Errorf("a space or department can show at most %d photos", maxPhotosPerSubject)
+	return previous, ErrLimit.Errorf("a space or department can show at most %d photos", maxPhotosPerSubject)
 }
 
 func (service *Service) writeFile(photoID string, content []byte) error {

@@ -33,6 +33,7 @@ func uploadFile(t *testing.T, fixture *apptest.Fixture, path string, content []b
 	require.NoError(t, form.Close())
 	client := fixture.SignIn(fixture.Employee)
 	client.Header.Set("Content-Type", form.FormDataContentType())
+	client.Header.Set("Idempotency-Key", "upload-1")
 	return client.Post(path, &body)
 }
 
@@ -134,4 +135,19 @@ func TestUpload_RefusesPhoto31OfOneSpace(t *testing.T) {
 	response := uploadFile(t, fixture, "/spaces/"+desk.ID+"/photos", createBlankJPEG(fixture, 40, 30))
 
 	assert.Equal(t, api.ErrorCodePhotoLimit, response.GetErrorCode(http.StatusConflict))
+}
+
+func TestUpload_ReturnsFirstPhotoOnRetryAtPhotoLimit(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	desk := fixture.CreateDesk()
+	for range 29 {
+		fixture.AddPhoto(fixture.Employee, desk)
+	}
+	path, content := "/spaces/"+desk.ID+"/photos", createBlankJPEG(fixture, 40, 30)
+	expected := apptest.DecodeBody[api.Photo](uploadFile(t, fixture, path, content), http.StatusCreated)
+
+	actual := apptest.DecodeBody[api.Photo](uploadFile(t, fixture, path, content), http.StatusCreated)
+
+	assert.Equal(t, expected.ID, actual.ID)
+	assert.Len(t, listFiles(t, fixture.Config.DataDirectory, "photos", "*"), 30)
 }

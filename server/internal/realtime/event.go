@@ -12,6 +12,7 @@ const (
 	EventVisitorsChanged  EventType = "visitorsChanged"
 	EventExtrasChanged    EventType = "extrasChanged"
 	EventSpacesChanged    EventType = "spacesChanged"
+	EventPhotosChanged    EventType = "photosChanged"
 	EventNotice           EventType = "notice"
 )
 

@@ -48,7 +48,7 @@ export function PhotoUploadForm({
       <Button
         label={isPending ? t('photos.add.uploading') : idleLabel}
         isLoading={isPending}
-        onPress={() => mutate(photo.file, { onSuccess: onUploaded })}
+        onPress={() => mutate(photo, { onSuccess: onUploaded })}
       />
       <Button variant="secondary" label={t('photos.add.discard')} disabled={isPending} onPress={onDiscard} />
     </>
