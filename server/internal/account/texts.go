@@ -17,7 +17,7 @@ var (
 
 	invitationSubject      = i18n.Text{EN: "Welcome to Alcove", NL: "Welkom bij Alcove", DE: "Willkommen bei Alcove"}
 	invitationIntroduction = i18n.Text{
-		EN: "Hi %s, %s uses the Alcove app to book places at the office, and your account is ready.",
+		EN: "Hi %s, %s uses the Alcove app for bookings at the office. Your account is ready.",
 		NL: "Hoi %s, %s gebruikt de Alcove-app om plekken op kantoor te boeken. Je account staat klaar.",
 		DE: "Hallo %s, %s nutzt die Alcove-App, um Plätze im Büro zu buchen. Dein Konto ist bereit.",
 	}

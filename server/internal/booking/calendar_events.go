@@ -20,8 +20,9 @@ var (
 	// The arguments are the room and the time of the booking.
 	calendarClashText = i18n.Text{
 		EN: "A meeting in the calendar of %s overlaps your booking on %s. Your booking stays, but others may turn up.",
-		NL: "Een vergadering in de agenda van %s overlapt met je boeking op %s. Je boeking blijft staan, maar er kunnen anderen komen.",
-		DE: "Ein Termin im Kalender von %s überschneidet sich mit deiner Buchung am %s. Deine Buchung bleibt, aber es könnten andere kommen.",
+		NL: "Een vergadering in de agenda van %s overlapt met je boeking op %s. Je boeking blijft staan, maar er kunnen ook anderen komen.",
+		DE: "Ein Meeting im Kalender von %s überschneidet sich mit deiner Buchung am %s. " +
+			"Deine Buchung bleibt bestehen, aber es könnten auch andere kommen.",
 	}
 )
 

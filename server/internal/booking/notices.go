@@ -9,7 +9,8 @@ import (
 )
 
 var (
-	cancelledTitle = i18n.Text{EN: "Booking cancelled", NL: "Boeking geannuleerd", DE: "Buchung storniert"}
+	cancelledTitle       = i18n.Text{EN: "Booking cancelled", NL: "Boeking geannuleerd", DE: "Buchung storniert"}
+	cancelledPluralTitle = i18n.Text{EN: "Bookings cancelled", NL: "Boekingen geannuleerd", DE: "Buchungen storniert"}
 	// The arguments are the space and the time of the booking.
 	cancelledByManagerText = i18n.Text{
 		EN: "An office manager cancelled your booking of %s on %s.",
@@ -42,11 +43,12 @@ func sendSpaceUnavailableNotice(tx *gorm.DB, bookings []model.Booking) error {
 	first := bookings[0]
 	return notice.Send(tx, first.UserID, func(language model.Language) notice.Content {
 		firstTime := formatBookingTime(first, language)
-		body := spaceUnavailableText.Translate(language, first.Space.Name, firstTime)
-		if len(bookings) > 1 {
-			body = spaceUnavailablePluralText.Translate(language, first.Space.Name, len(bookings), firstTime)
+		if len(bookings) == 1 {
+			body := spaceUnavailableText.Translate(language, first.Space.Name, firstTime)
+			return notice.Content{Title: cancelledTitle.Translate(language), Body: body}
 		}
-		return notice.Content{Title: cancelledTitle.Translate(language), Body: body}
+		body := spaceUnavailablePluralText.Translate(language, first.Space.Name, len(bookings), firstTime)
+		return notice.Content{Title: cancelledPluralTitle.Translate(language), Body: body}
 	})
 }
 

@@ -23,7 +23,7 @@ func TestCancelBooking_NotifiesOwnerOnceWhenManagerCancels(t *testing.T) {
 
 	pushes := fixture.DeliverNotices()
 	require.Len(t, pushes, 1)
-	assert.Equal(t, "An office manager cancelled your booking of Fjord on Tuesday 9 February 2027, 10:00.", pushes[0].Body)
+	assert.Equal(t, "An office manager cancelled your booking of Fjord on Tuesday 9 February 2027 at 10:00.", pushes[0].Body)
 }
 
 func TestCancelBooking_SendsNoNoticeForOwnBooking(t *testing.T) {
@@ -63,6 +63,7 @@ func TestCancelSpaceBookings_SendsOneNoticePerHolder(t *testing.T) {
 
 	pushes := fixture.DeliverNotices()
 	require.Len(t, pushes, 1)
+	assert.Equal(t, "Bookings cancelled", pushes[0].Title)
 	assert.Equal(t, "Desk 2.11 is no longer available. Your 2 bookings have been cancelled, "+
 		"the first on Wednesday 10 February 2027.", pushes[0].Body)
 }

@@ -10,7 +10,7 @@ import (
 	"alcove/server/internal/extra"
 )
 
-const coffeeText = "6 × Coffee (cup), Fjord, Tuesday 9 February 2027, 14:00"
+const coffeeText = "6 × Coffee (cup), Fjord, Tuesday 9 February 2027 at 14:00"
 
 // arrangeMailedOrder returns a fixture whose one order has been mailed, and the ids of the order and its booking.
 func arrangeMailedOrder(t *testing.T) (fixture *apptest.Fixture, orderID, bookingID string) {

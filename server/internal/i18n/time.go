@@ -10,6 +10,9 @@ import (
 // The arguments are weekday, day of the month, month and year.
 var dateText = Text{EN: "%s %d %s %d", NL: "%s %d %s %d", DE: "%s, %d. %s %d"}
 
+// The arguments are the date and the time of day.
+var dateTimeText = Text{EN: "%s at %s", NL: "%s om %s", DE: "%s um %s"}
+
 var weekdayNames = map[time.Weekday]Text{
 	time.Monday:    {EN: "Monday", NL: "maandag", DE: "Montag"},
 	time.Tuesday:   {EN: "Tuesday", NL: "dinsdag", DE: "Dienstag"},
@@ -63,7 +66,7 @@ func (formatter Formatter) FormatTimeRange(start, end time.Time) string {
 	return formatter.FormatTime(start) + "–" + formatter.FormatTime(end)
 }
 
-// FormatDateTime returns a date and time such as "Tuesday 9 February 2027, 09:30".
+// FormatDateTime returns a date and time such as "Tuesday 9 February 2027 at 09:30".
 func (formatter Formatter) FormatDateTime(instant time.Time) string {
-	return formatter.FormatDate(instant) + ", " + formatter.FormatTime(instant)
+	return formatter.Translate(dateTimeText, formatter.FormatDate(instant), formatter.FormatTime(instant))
 }

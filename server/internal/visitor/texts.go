@@ -22,8 +22,8 @@ var invitationWording = wording{
 	heading: i18n.Text{EN: "You’re invited", NL: "Je bent uitgenodigd", DE: "Sie sind eingeladen"},
 	body: i18n.Text{
 		EN: "%s has invited you to %s. Please give your name at reception when you arrive.",
-		NL: "%s heeft je uitgenodigd bij %s. Meld je bij aankomst bij de receptie.",
-		DE: "%s hat Sie zu %s eingeladen. Bitte melden Sie sich bei Ihrer Ankunft am Empfang.",
+		NL: "%s heeft je uitgenodigd bij %s. Meld je na aankomst bij de receptie.",
+		DE: "%s hat Sie zu einem Besuch bei %s eingeladen. Bitte melden Sie sich bei Ihrer Ankunft am Empfang.",
 	},
 }
 
@@ -35,7 +35,7 @@ var updateWording = wording{
 	heading: i18n.Text{EN: "Your visit has changed", NL: "Je bezoek is gewijzigd", DE: "Ihr Besuch wurde geändert"},
 	body: i18n.Text{
 		EN: "Your visit to %s at %s has changed. Please give your name at reception when you arrive.",
-		NL: "Je bezoek aan %s bij %s is gewijzigd. Meld je bij aankomst bij de receptie.",
+		NL: "Je bezoek aan %s bij %s is gewijzigd. Meld je na aankomst bij de receptie.",
 		DE: "Ihr Termin mit %s bei %s wurde geändert. Bitte melden Sie sich bei Ihrer Ankunft am Empfang.",
 	},
 }
