@@ -2,17 +2,16 @@ package calendar
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"net/http"
-	"net/url"
 	"time"
 
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"alcove/server/internal/booking"
+	"alcove/server/internal/httpurl"
 	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
@@ -104,12 +103,8 @@ func readRoomCalendar(ctx context.Context, room calendarRoom, today localtime.Da
 		return nil, nil
 	}
 	content, err := fetchCalendar(ctx, room.CalendarURL)
-	// The URL is a secret, so it stays out of the error.
-	if urlError, hasURL := errors.AsType[*url.Error](err); hasURL {
-		err = urlError.Err
-	}
 	if err != nil {
-		return nil, fmt.Errorf("fetch calendar: %w", err)
+		return nil, fmt.Errorf("fetch calendar: %w", httpurl.StripFromError(err))
 	}
 	window := booking.Interval{Start: today.Start(), End: today.AddDays(booking.MaxDaysAhead + 1).End()}
 	return ParseBusyIntervals(content, window, room.Location())

@@ -8,9 +8,11 @@ import (
 	"fmt"
 	"io"
 	"net/http"
-	"net/url"
 	"slices"
+	"strings"
 	"time"
+
+	"alcove/server/internal/httpurl"
 )
 
 const (
@@ -43,12 +45,11 @@ func NewGorushSender(config GorushConfig) (Sender, error) {
 	if config.URL == "" {
 		return nil, nil
 	}
-	baseURL, err := url.Parse(config.URL)
-	if err != nil || baseURL.Host == "" || (baseURL.Scheme != "http" && baseURL.Scheme != "https") {
+	if !httpurl.IsValid(config.URL) {
 		return nil, errors.New("ALCOVE_GORUSH_URL must be an http or https URL, such as http://127.0.0.1:8088")
 	}
 	return &gorushSender{
-		endpoint:    baseURL.JoinPath("api", "push").String(),
+		endpoint:    strings.TrimRight(config.URL, "/") + "/api/push",
 		iosBundleID: config.IOSBundleID,
 		client:      &http.Client{Timeout: gorushTimeout},
 	}, nil

@@ -6,10 +6,11 @@ import (
 	"fmt"
 	"io"
 	"net/http"
-	"net/url"
 	"strconv"
 	"strings"
 	"time"
+
+	"alcove/server/internal/httpurl"
 
 	standardwebhooks "github.com/standard-webhooks/standard-webhooks/libraries/go"
 	"golang.org/x/sync/errgroup"
@@ -105,9 +106,8 @@ func sendDelivery(ctx context.Context, endpoint Endpoint, delivery webhookDelive
 		return err
 	}
 	response, err := httpClient.Do(request)
-	// The URL can hold a credential, so it stays out of the error.
-	if urlError, hasURL := errors.AsType[*url.Error](err); hasURL {
-		return urlError.Err
+	if err != nil {
+		return httpurl.StripFromError(err)
 	}
 	defer response.Body.Close()
 	_, _ = io.CopyN(io.Discard, response.Body, maxResponseBytes) // Reading the body keeps the connection reusable.

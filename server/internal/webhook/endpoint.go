@@ -6,16 +6,16 @@ import (
 	"context"
 	"crypto/rand"
 	"encoding/base64"
+	"fmt"
 	"log/slog"
-	"net/url"
 	"regexp"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"alcove/server/internal/apperror"
 	"alcove/server/internal/clock"
 	"alcove/server/internal/database"
+	"alcove/server/internal/httpurl"
 	"alcove/server/internal/model"
 )
 
@@ -52,13 +52,13 @@ func NewService(db *database.DB, clock clock.Clock, logger *slog.Logger) *Servic
 // CreateEndpoint registers endpointURL under name and returns its signing secret.
 func (service *Service) CreateEndpoint(ctx context.Context, organisationID, name, endpointURL string) (string, error) {
 	if !namePattern.MatchString(name) {
-		return "", apperror.InvalidRequest.Errorf(`name %q must have 1 to 64 characters from A-Z, a-z, 0-9, ".", "-" and "_"`, name)
+		return "", fmt.Errorf(`name %q must have 1 to 64 characters from A-Z, a-z, 0-9, ".", "-" and "_"`, name)
 	}
-	if parsed, err := url.Parse(endpointURL); err != nil || parsed.Host == "" || (parsed.Scheme != "https" && parsed.Scheme != "http") {
-		return "", apperror.InvalidRequest.Errorf("URL %q must be an absolute https or http URL", endpointURL)
+	if !httpurl.IsValid(endpointURL) {
+		return "", fmt.Errorf("URL %q must be an absolute https or http URL", endpointURL)
 	}
 	secret := make([]byte, secretBytes)
-	_, _ = rand.Read(secret) // It never returns an error.
+	rand.Read(secret)
 	endpoint := Endpoint{
 		ID: model.NewID(), OrganisationID: organisationID, Name: name, URL: endpointURL,
 		Secret: "whsec_" + base64.StdEncoding.EncodeToString(secret),
@@ -66,7 +66,7 @@ func (service *Service) CreateEndpoint(ctx context.Context, organisationID, name
 	return endpoint.Secret, service.db.Write(ctx, func(tx *gorm.DB) error {
 		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&endpoint)
 		if result.Error == nil && result.RowsAffected == 0 {
-			return apperror.InvalidRequest.Errorf("webhook %q already exists", name)
+			return fmt.Errorf("webhook %q already exists", name)
 		}
 		return result.Error
 	})
@@ -86,7 +86,7 @@ func (service *Service) DeleteEndpoint(ctx context.Context, organisationID, name
 	return service.db.Write(ctx, func(tx *gorm.DB) error {
 		result := tx.Where("organisation_id = ? AND name = ?", organisationID, name).Delete(&Endpoint{})
 		if result.Error == nil && result.RowsAffected == 0 {
-			return apperror.NotFound.Errorf("webhook %q not found", name)
+			return fmt.Errorf("webhook %q not found", name)
 		}
 		return result.Error
 	})

@@ -141,6 +141,20 @@ func TestDeliverDueEvents_DropsEventAfterEleventhAttempt(t *testing.T) {
 	assert.Zero(t, fixture.CountRows("webhook_deliveries"))
 }
 
+func TestDeliverDueEvents_LogsFailedRequestWithoutURL(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	server := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }))
+	t.Cleanup(server.Close)
+	_, err := fixture.Webhooks.CreateEndpoint(t.Context(), fixture.Organisation.ID, "facilities", server.URL+"/secret-path")
+	require.NoError(t, err)
+	fixture.BookDay(fixture.Employee, fixture.CreateDesk(), "2027-03-09")
+
+	require.NoError(t, fixture.Webhooks.DeliverDueEvents(t.Context()))
+
+	assert.Contains(t, fixture.GetLog(), "webhook not delivered")
+	assert.NotContains(t, fixture.GetLog(), "secret-path")
+}
+
 func TestDeliverDueEvents_SkipsOtherOrganisations(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	receiver := registerReceiver(t, fixture, fixture.CreateOffice().Organisation.ID)
