@@ -1,9 +1,7 @@
 package booking
 
 import (
-	"cmp"
 	"slices"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -25,25 +23,6 @@ var (
 			"Deine Buchung bleibt bestehen, aber es könnten auch andere kommen.",
 	}
 )
-
-// Interval is the half-open interval [Start, End), in UTC.
-type Interval struct {
-	Start time.Time
-	End   time.Time
-}
-
-// Compare orders intervals by start, then by end.
-func (interval Interval) Compare(other Interval) int {
-	return cmp.Or(interval.Start.Compare(other.Start), interval.End.Compare(other.End))
-}
-
-func (interval Interval) overlaps(other Interval) bool {
-	return interval.Start.Before(other.End) && interval.End.After(other.Start)
-}
-
-func getInterval(booking model.Booking) Interval {
-	return Interval{Start: booking.StartsAt.UTC(), End: booking.EndsAt.UTC()}
-}
 
 // ReplaceCalendarEvents makes intervals, each within one day, the calendar events of room from
 // firstDay on. A user's booking that they newly overlap stays, and its owner gets a notice.

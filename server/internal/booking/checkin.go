@@ -33,8 +33,7 @@ func (service *Service) CheckOut(ctx context.Context, actor model.Actor, booking
 		if booking.Status != model.BookingCheckedIn {
 			return ErrNotCheckedIn.Errorf("status is %s, not %s", booking.Status, model.BookingCheckedIn)
 		}
-		nextMinute := truncateToMinute(now.Add(time.Minute - time.Nanosecond))
-		booking.EndsAt = localtime.GetLater(nextMinute, booking.StartsAt)
+		booking.EndsAt = localtime.GetLater(localtime.RoundUpToMinute(now), booking.StartsAt)
 		booking.Status = model.BookingCheckedOut
 		if err := service.extras.CancelBookingOrders(tx, booking.ID, now); err != nil {
 			return err

@@ -90,8 +90,8 @@ func parseEvents(content string, location *time.Location) ([]event, error) {
 }
 
 func splitAtMidnight(start, end time.Time, window booking.Interval, location *time.Location) []booking.Interval {
-	start = localtime.GetLater(start, window.Start).UTC().Truncate(time.Minute)
-	end = localtime.GetEarlier(end, window.End).UTC().Add(time.Minute - time.Second).Truncate(time.Minute)
+	start = localtime.TruncateToMinute(localtime.GetLater(start, window.Start))
+	end = localtime.RoundUpToMinute(localtime.GetEarlier(end, window.End))
 	var intervals []booking.Interval
 	for start.Before(end) {
 		dayEnd := localtime.GetDayOf(start, location).End()

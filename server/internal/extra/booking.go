@@ -9,6 +9,7 @@ import (
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/database"
 	"alcove/server/internal/idempotency"
+	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
@@ -140,7 +141,7 @@ func buildOrder(template model.ExtraOrder, catalogue []model.ServiceItem, input 
 	order.ServiceItemID, order.ServiceItem = input.ServiceItemID, catalogue[itemIndex]
 	order.DeliverAt = clampDelivery(order.Booking.StartsAt, order.Booking, now)
 	if input.DeliverAt != nil {
-		order.DeliverAt = truncateToMinute(*input.DeliverAt)
+		order.DeliverAt = localtime.TruncateToMinute(*input.DeliverAt)
 	}
 	return order, validateDelivery(order.DeliverAt, order.Booking, now)
 }

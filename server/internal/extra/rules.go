@@ -16,7 +16,7 @@ const (
 
 // getEarliestDelivery returns the first time for which an order for booking can be placed at now.
 func getEarliestDelivery(booking model.Booking, now time.Time) time.Time {
-	return localtime.GetLater(booking.StartsAt.Add(-maxEarlyDelivery), now.Truncate(time.Minute))
+	return localtime.GetLater(booking.StartsAt.Add(-maxEarlyDelivery), localtime.TruncateToMinute(now))
 }
 
 func isWithinBooking(deliverAt time.Time, booking model.Booking) bool {
@@ -31,8 +31,8 @@ func validateDelivery(deliverAt time.Time, booking model.Booking, now time.Time)
 	if clampDelivery(deliverAt, booking, now).Equal(deliverAt) {
 		return nil
 	}
-	return ErrTimeInvalid.Errorf("deliverAt %s must be from %s to %s",
-		formatTime(deliverAt), formatTime(getEarliestDelivery(booking, now)), formatTime(booking.EndsAt))
+	return ErrTimeInvalid.Errorf("deliverAt %s must be from %s to %s", localtime.FormatInstant(deliverAt),
+		localtime.FormatInstant(getEarliestDelivery(booking, now)), localtime.FormatInstant(booking.EndsAt))
 }
 
 func markCancelled(order *model.ExtraOrder, now time.Time) {
@@ -49,11 +49,7 @@ func requireNotCancelled(order model.ExtraOrder) error {
 func newLockedError(order model.ExtraOrder) error {
 	return &apperror.Error{
 		Code:         ErrLocked,
-		Detail:       fmt.Sprintf("order %s could be changed until %s; contact facilities", order.ID, formatTime(order.GetChangeDeadline())),
+		Detail:       fmt.Sprintf("order %s could be changed until %s; contact facilities", order.ID, localtime.FormatInstant(order.GetChangeDeadline())),
 		ContactEmail: order.Building.FacilitiesEmail,
 	}
 }
-
-func truncateToMinute(instant time.Time) time.Time { return instant.UTC().Truncate(time.Minute) }
-
-func formatTime(instant time.Time) string { return instant.UTC().Format(time.RFC3339) }

@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
@@ -26,7 +27,7 @@ func (service *Service) UpdateOrder(ctx context.Context, actor model.Actor, orde
 			order.Quantity = *input.Quantity
 		}
 		if input.DeliverAt != nil {
-			order.DeliverAt = truncateToMinute(*input.DeliverAt)
+			order.DeliverAt = localtime.TruncateToMinute(*input.DeliverAt)
 		}
 		switch {
 		case (change{before: before, after: *order}).isEmpty():

@@ -86,19 +86,3 @@ func (day Day) LastMinute() time.Time { return day.End().Add(-time.Minute) }
 func (day Day) Contains(instant time.Time) bool {
 	return !instant.Before(day.Start()) && instant.Before(day.End())
 }
-
-// GetEarlier returns the earlier of two instants.
-func GetEarlier(first, second time.Time) time.Time {
-	if second.Before(first) {
-		return second
-	}
-	return first
-}
-
-// GetLater returns the later of two instants.
-func GetLater(first, second time.Time) time.Time {
-	if second.After(first) {
-		return second
-	}
-	return first
-}

@@ -66,7 +66,7 @@ func (service *Service) MoveBookingVisitors(tx *gorm.DB, previous, current model
 			after.BuildingID, after.Building = template.BuildingID, template.Building
 			after.ExpectedAt = after.ExpectedAt.Add(current.StartsAt.Sub(previous.StartsAt))
 			if !after.ExpectedAt.Before(current.EndsAt) {
-				after.ExpectedAt = localtime.GetLater(current.StartsAt, now.Truncate(time.Minute))
+				after.ExpectedAt = localtime.GetLater(current.StartsAt, localtime.TruncateToMinute(now))
 			}
 		}
 		changes[index] = change{before: before, after: after}

@@ -45,7 +45,7 @@ func isMailAddress(email string) bool {
 
 // setExpectedAt sets the time of a visitor whose Building and Booking are loaded.
 func setExpectedAt(visitor *model.Visitor, expectedAt, now time.Time) error {
-	visitor.ExpectedAt = expectedAt.UTC().Truncate(time.Minute)
+	visitor.ExpectedAt = localtime.TruncateToMinute(expectedAt)
 	earliest := now.Add(-defaultVisitLength)
 	end := localtime.GetDayOf(now, visitor.Building.Location()).AddDays(maxDaysAhead).End()
 	if visitor.Booking != nil {
@@ -53,7 +53,7 @@ func setExpectedAt(visitor *model.Visitor, expectedAt, now time.Time) error {
 	}
 	if visitor.ExpectedAt.Before(earliest) || !visitor.ExpectedAt.Before(end) {
 		return ErrTimeInvalid.Errorf("expectedAt %s must be from %s and before %s",
-			visitor.ExpectedAt.Format(time.RFC3339), earliest.Format(time.RFC3339), end.Format(time.RFC3339))
+			localtime.FormatInstant(visitor.ExpectedAt), localtime.FormatInstant(earliest), localtime.FormatInstant(end))
 	}
 	return nil
 }
