@@ -28,15 +28,20 @@ function requireSession(): Session {
   return session;
 }
 
+/** A request can outlive its session. Its result, or an offer to retry it, must not reach the next user. */
+function requireCurrentSession(session: Session): void {
+  if (session !== getSession()) throw new ApiError('unauthenticated');
+}
+
 async function sendSessionRequest(session: Session, request: Request, timeoutMs?: number): Promise<Response> {
   if (request.method !== 'GET' && !isOnline()) throw new ApiError('offline');
   try {
-    const response = await sendRequest(request, timeoutMs);
+    const response = await sendRequest(request, timeoutMs).finally(() => requireCurrentSession(session));
     setServerReachable(true);
     return response;
   } catch (error) {
     if (hasErrorCode(error, 'unauthenticated')) expireSession(session);
-    if (hasErrorCode(error, 'unreachable') && session === getSession()) setServerReachable(false);
+    if (hasErrorCode(error, 'unreachable')) setServerReachable(false);
     throw error;
   }
 }
