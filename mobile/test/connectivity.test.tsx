@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { injectFault, setFlightMode, setServerAvailable } from './network';
 import { toOfficeTime, users } from './office';
@@ -156,4 +157,14 @@ it('offers a retry when a read times out', async () => {
   await user.press(retryButton);
 
   expect(await findDashboard()).toBeOnTheScreen();
+});
+
+it('stops the spinner of a pull to refresh in flight mode', async () => {
+  await renderSignedInApp();
+  await screen.findByText('No bookings yet');
+  setFlightMode(true);
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });
