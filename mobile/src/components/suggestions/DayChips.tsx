@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type LayoutRectangle, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import type { ScrollView } from 'react-native-gesture-handler';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';

@@ -1,12 +1,16 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 interface ChipRowProps extends PropsWithChildren {
   isWrapping?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
-/** Scrolls sideways across the page padding, or wraps onto further lines. */
+/**
+ * Scrolls sideways across the page padding, or wraps onto further lines. On Android, a sheet's
+ * pan gesture would take the drag from React Native's own ScrollView.
+ */
 export function ChipRow({ children, isWrapping, scrollRef }: ChipRowProps): ReactElement {
   if (isWrapping) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
 
@@ -17,7 +21,7 @@ export function ChipRow({ children, isWrapping, scrollRef }: ChipRowProps): Reac
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-5"
+        contentContainerStyle={{ gap: 8, paddingHorizontal: 20 }}
       >
         {children}
       </ScrollView>
