@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectRoomColor, findSpace, tapRoom } from '../mapSteps';
+import { expectRoomColor, findSpace, openSpaceFromList, tapRoom } from '../mapSteps';
 import { injectFault } from '../network';
 import { today, toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
+import { pressEnabledButton } from '../quickBooking/quickBookingSteps';
 import { renderSignedInApp } from '../renderApp';
 import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
 import { findDashboard } from '../signInSteps';
@@ -106,6 +107,21 @@ it('keeps the input when the user goes back from the confirmation', async () => 
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Design review');
   expect(screen.getByRole('button', { name: 'Start, 13:30' })).toBeOnTheScreen();
+});
+
+it('does not resume a quick booking that was abandoned at its confirmation', async () => {
+  const { user } = await renderSignedInApp();
+  await pressButton(user, 'Book room');
+  await pickValue(user, 'Start', '14:00');
+  await pressEnabledButton(user, 'Add details');
+  await screen.findByRole('heading', { name: 'Confirm booking' });
+  await pressButton(user, 'Back');
+  await pressButton(user, 'Back');
+
+  await user.press(screen.getByRole('tab', { name: 'Map' }));
+  await openSpaceFromList(user, 'Cedar');
+
+  expect(await screen.findByRole('button', { name: 'Start, 09:00' })).toBeOnTheScreen();
 });
 
 it.each([

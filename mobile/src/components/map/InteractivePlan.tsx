@@ -24,6 +24,7 @@ import { useThemeColors } from '@/theme/useTheme';
 import type { Schemas } from '@/types/api';
 
 import { Legend } from './Legend';
+import { openSpaceSheet } from './mapNavigation';
 import { parsePlan, PlanDrawing } from './PlanDrawing';
 import { PlanOverview } from './PlanOverview';
 import { SpaceOverlay } from './SpaceOverlay';
@@ -80,7 +81,7 @@ export function InteractivePlan({
       if (department) updateMap({ selectedDepartmentId: department.id });
     } else if (getArea(space) || zoom >= frame.maxZoom || isTappableSpacing(spacing[space.type] * scale)) {
       playSelectionHaptic();
-      updateMap({ selectedSpaceId: space.id });
+      openSpaceSheet(space.id);
     } else {
       zoomBy(zoomStep, screenPoint);
     }

@@ -14,10 +14,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { sortSpaceStates, type SpaceState } from '@/lib/spaceStatus';
 import { joinDetails } from '@/lib/text';
-import { updateMap } from '@/stores/mapStore';
 import type { Schemas } from '@/types/api';
 
 import { DepartmentList } from './DepartmentList';
+import { openSpaceSheet } from './mapNavigation';
 
 interface SpaceListProps {
   floor: Schemas['Floor'];
@@ -49,7 +49,7 @@ export function SpaceList({ floor, states, timeZone, onRefresh }: SpaceListProps
           title={space.name}
           subtitle={details}
           trailing={<Badge label={statusText} tone={statusStyles[status].tone} />}
-          onPress={() => updateMap({ selectedSpaceId: space.id })}
+          onPress={() => openSpaceSheet(space.id)}
         />
       </ListGroupItem>
     );

@@ -11,6 +11,7 @@ import type { ThemeColors } from '@/theme/colors';
 import type { Schemas } from '@/types/api';
 
 import { DepartmentLabel } from './DepartmentLabel';
+import { openSpaceSheet } from './mapNavigation';
 import { RoomLabel } from './RoomLabel';
 import { SpaceShapes } from './SpaceShapes';
 
@@ -67,7 +68,7 @@ export function SpaceOverlay(props: SpaceOverlayProps): ReactElement {
               bounds={labelBounds}
               colors={colors}
               formatter={formatter}
-              onActivate={() => updateMap({ selectedSpaceId: state.space.id })}
+              onActivate={() => openSpaceSheet(state.space.id)}
             />
           ),
       )}

@@ -1,6 +1,7 @@
 import { navigateToTab } from '@/components/navigation/navigateToTab';
 import { emptySpaceFilters } from '@/lib/spaceFilters';
 import { getBookingTimeWindow } from '@/lib/timeWindow';
+import { clearBookingDraft } from '@/stores/bookingDraftStore';
 import { useClockStore } from '@/stores/clockStore';
 import { updateMap, useMapStore, type MapState } from '@/stores/mapStore';
 import { updatePreferences } from '@/stores/preferencesStore';
@@ -13,6 +14,12 @@ const emptySelection = { highlight: null, selectedSpaceId: null, selectedDepartm
 function moveMapToSpace(space: SpaceLocation, changes: Partial<MapState>): void {
   updatePreferences({ buildingId: space.buildingId });
   updateMap({ floorId: space.floorId, ...emptySelection, ...changes });
+}
+
+/** Opens the Space sheet with a new form. A draft that is still stored was abandoned. */
+export function openSpaceSheet(spaceId: string): void {
+  clearBookingDraft();
+  updateMap({ selectedSpaceId: spaceId });
 }
 
 /** Opens the Map with only the spaces of `type`, for `timeWindow` or else the next hour. */
@@ -35,23 +42,19 @@ export function showFloorOnMap(floorId: string): void {
   navigateToTab('/map');
 }
 
-/** Opens the Map with `space` highlighted and centred, for the next hour unless `changes` has a window. */
-export function showSpaceOnMap(
-  space: SpaceLocation,
-  changes: Partial<Pick<MapState, 'timeWindow' | 'selectedSpaceId'>> = {},
-): void {
+/** Opens the Map with `space` highlighted and centred, for `timeWindow` or else the next hour. */
+export function showSpaceOnMap(space: SpaceLocation, timeWindow: MapState['timeWindow'] = null): void {
   moveMapToSpace(space, {
     filters: emptySpaceFilters,
     isListView: false,
-    timeWindow: null,
+    timeWindow,
     highlight: { spaceId: space.id },
-    ...changes,
   });
   navigateToTab('/map');
 }
 
 export function showBookingOnMap(booking: Schemas['Booking']): void {
-  showSpaceOnMap(booking.space, { timeWindow: getBookingTimeWindow(booking, useClockStore.getState().now) });
+  showSpaceOnMap(booking.space, getBookingTimeWindow(booking, useClockStore.getState().now));
 }
 
 /** Prepares the Map to show a saved booking as the user's own, without navigating. */

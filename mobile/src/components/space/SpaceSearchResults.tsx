@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
-import { showSpaceOnMap } from '@/components/map/mapNavigation';
+import { openSpaceSheet, showSpaceOnMap } from '@/components/map/mapNavigation';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,6 +13,11 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useSpaceSearch } from '@/hooks/useSpaces';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
+
+function openResult(space: Schemas['SpaceSummary']): void {
+  showSpaceOnMap(space);
+  openSpaceSheet(space.id);
+}
 
 export function SpaceSearchResults({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +35,7 @@ export function SpaceSearchResults({ text }: { text: string }): ReactElement {
           space.type === 'room' && t('space.seats', { count: space.capacity }),
           !space.bookable && t('space.status.unbookable'),
         )}
-        onPress={() => showSpaceOnMap(space, { selectedSpaceId: space.id })}
+        onPress={() => openResult(space)}
       />
     );
   }
