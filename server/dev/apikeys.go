@@ -8,7 +8,7 @@ import (
 	"alcove/server/internal/model"
 )
 
-// createAPIKey stands in for `alcove api-key create`, which cannot reach the throwaway database.
+// createAPIKey replaces `alcove api-key create`, which cannot reach the throwaway database.
 // It replies with the key as plain text.
 func (server *devServer) createAPIKey(response http.ResponseWriter, request *http.Request) {
 	var body struct {

@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	// minProgressRowCount rows take long enough to deserve a progress bar.
+	// minProgressRowCount is the row count from which an import shows a progress bar.
 	minProgressRowCount = 1000
 	progressInterval    = 200 * time.Millisecond
 )

@@ -76,7 +76,7 @@ func callAPI[Reply any](installation *installation, method, path string, body ob
 	return reply
 }
 
-func TestBinary_GoesFromEmptyDirectoryToFirstBooking(t *testing.T) {
+func TestBinary_AcceptsFirstBookingAfterSetup(t *testing.T) {
 	installation := newInstallation(t)
 	installation.setFirstPassword("cleo@example.com", "three plain words")
 	credentials := object{"email": "cleo@example.com", "password": "three plain words"}
@@ -91,7 +91,7 @@ func TestBinary_GoesFromEmptyDirectoryToFirstBooking(t *testing.T) {
 	assert.Equal(t, []api.Booking{booking}, callAPI[struct{ Items []api.Booking }](installation, http.MethodGet, "/bookings", nil, http.StatusOK).Items)
 }
 
-func TestBinary_SaysThatItCannotMailCodeWithoutSMTP(t *testing.T) {
+func TestBinary_RefusesCodeRequestWithoutSMTP(t *testing.T) {
 	body := object{"email": "cleo@example.com", "language": "en"}
 
 	problem := callAPI[api.Problem](newInstallation(t), http.MethodPost, "/auth/code", body, http.StatusConflict)

@@ -29,7 +29,7 @@ const (
 var ErrInvalidCode = apperror.NewCode("invalid_code", http.StatusUnauthorized)
 
 // codeChannel is how a code reaches its user. A user has one code per channel, so that an
-// anonymous request for a mailed code cannot void the one from the operator.
+// anonymous request for a mailed code cannot invalidate the one from the operator.
 type codeChannel string
 
 const (
@@ -98,7 +98,7 @@ func (service *Service) ResetPassword(ctx context.Context, input ResetInput, cli
 	return service.StartSession(ctx, user)
 }
 
-// DeleteCodes voids the codes of users, including those whose mail is still queued.
+// DeleteCodes invalidates the codes of users, including those whose mail is still queued.
 func DeleteCodes(tx *gorm.DB, userIDs ...string) error {
 	mailKeys := make([]string, len(userIDs))
 	for index, userID := range userIDs {

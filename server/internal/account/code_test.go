@@ -128,7 +128,7 @@ func TestResetPassword_RefusesSignInThatVerifiedOldPassword(t *testing.T) {
 	assert.ErrorIs(t, err, account.ErrInvalidCredentials)
 }
 
-func TestResetPassword_VoidsEveryCodeOfUser(t *testing.T) {
+func TestResetPassword_InvalidatesEveryCodeOfUser(t *testing.T) {
 	fixture, _ := newFixtureWithKim(t)
 	operatorCode, mailedCode := issueCode(t, fixture), receiveCode(t, fixture)
 

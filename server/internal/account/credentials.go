@@ -69,7 +69,7 @@ func (service *Service) SignOutOtherSessions(ctx context.Context, actor model.Ac
 	})
 }
 
-// savePassword also voids the user's codes and ends their sessions, except keptSessionID.
+// savePassword also invalidates the user's codes and ends their sessions, except keptSessionID.
 func (service *Service) savePassword(tx *gorm.DB, userID string, hash []byte, keptSessionID string) error {
 	if err := tx.Model(&model.User{ID: userID}).Update("password_hash", string(hash)).Error; err != nil {
 		return err

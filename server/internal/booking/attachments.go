@@ -14,7 +14,7 @@ import (
 
 // The attachments of a booking are the rows that follow it when it is created, moved, replaced or cancelled.
 
-// hasAttachmentsCondition spares most bookings the queries of loadAttachments.
+// hasAttachmentsCondition lets most bookings skip the queries of loadAttachments.
 const hasAttachmentsCondition = `(EXISTS (SELECT 1 FROM visitors WHERE booking_id = bookings.id)
 	OR EXISTS (SELECT 1 FROM extra_orders WHERE booking_id = bookings.id))`
 

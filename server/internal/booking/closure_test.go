@@ -17,7 +17,7 @@ func setSpaceClosed(t *testing.T, fixture *apptest.Fixture, spaceID string, isCl
 	require.NoError(t, err)
 }
 
-func TestSetSpaceClosed_CancelsBookingsWithTheirExtrasAndTellsHolder(t *testing.T) {
+func TestSetSpaceClosed_CancelsBookingsWithTheirExtrasAndNotifiesHolder(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	fixture.SignInWithPushToken(fixture.Employee, "phone")
 	order := fixture.BookRoomWithExtra("14:00", "15:00", "14:00")

@@ -124,7 +124,7 @@ func TestResolveScan_OffersNoRoomForLessThan15Minutes(t *testing.T) {
 	assert.Equal(t, booking.ScanBookedLater, resolveScan(t, fixture, room).Outcome)
 }
 
-func TestResolveScan_SaysFromWhenDeskIsBooked(t *testing.T) {
+func TestResolveScan_ReportsStartOfLaterDeskBooking(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	desk := fixture.CreateDesk()
 	bookDeskFrom(fixture, fixture.Manager, desk, "13:00")

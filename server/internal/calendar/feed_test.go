@@ -24,7 +24,7 @@ func readFeedEvents(t *testing.T, fixture *apptest.Fixture) []*ics.VEvent {
 	return feed.Events()
 }
 
-func TestFeed_HoldsOnlyOwnBookingsThatStand(t *testing.T) {
+func TestFeed_OmitsReleasedBookingsAndThoseOfOtherUsers(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	room := fixture.CreateRoom()
 	fixture.BookRoom(fixture.Employee, room, "08:00", "09:00")

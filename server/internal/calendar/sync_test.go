@@ -109,7 +109,7 @@ func TestSyncDueRooms_LogsFailedFetchWithoutURL(t *testing.T) {
 	assert.NotContains(t, fixture.GetLog(), "secret.ics")
 }
 
-func TestSyncDueRooms_TellsOwnerOfOverlappedBookingOnce(t *testing.T) {
+func TestSyncDueRooms_NotifiesOwnerOfOverlappedBookingOnce(t *testing.T) {
 	fixture := newRoomFixture(t)
 	fixture.BookRoom(fixture.Employee, fixture.room, "10:30", "11:30")
 

@@ -78,7 +78,7 @@ func TestUpdateCurrentUser_AcceptsEmptyChanges(t *testing.T) {
 	assert.Equal(t, "Maya Chen", apptest.DecodeBody[api.User](response, http.StatusOK).DisplayName)
 }
 
-func TestSignIn_BelievesForwardedAddressOnlyFromTrustedProxy(t *testing.T) {
+func TestSignIn_UsesForwardedAddressOnlyFromTrustedProxy(t *testing.T) {
 	// httptest requests come from 192.0.2.1.
 	expectedStatusesByProxies := map[string]int{
 		"192.0.2.0/24":    http.StatusOK,

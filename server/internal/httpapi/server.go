@@ -79,7 +79,7 @@ func NewHandler(config config.Config, services Services, logger *slog.Logger) (h
 	return router, nil
 }
 
-// newAddressExtractor believes X-Forwarded-For only from trustedProxies.
+// newAddressExtractor trusts X-Forwarded-For only from trustedProxies.
 func newAddressExtractor(trustedProxies []netip.Prefix) echo.IPExtractor {
 	options := []echo.TrustOption{echo.TrustLoopback(false), echo.TrustLinkLocal(false), echo.TrustPrivateNet(false)}
 	for _, prefix := range trustedProxies {

@@ -28,7 +28,7 @@ func importClosedRoom(t *testing.T) fixture {
 	return fixture
 }
 
-func TestImport_CancelsBookingsOfRetiredSpaceAndTellsHolder(t *testing.T) {
+func TestImport_CancelsBookingsOfRetiredSpaceAndNotifiesHolder(t *testing.T) {
 	fixture := newFixture(t)
 	holder := fixture.importWithManager()
 	fixture.SignInWithPushToken(holder, "phone")

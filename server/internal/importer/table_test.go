@@ -12,7 +12,7 @@ import (
 	"alcove/server/internal/model"
 )
 
-func TestRead_ReadsTablesAsPeopleSaveThem(t *testing.T) {
+func TestRead_AcceptsCSVVariants(t *testing.T) {
 	tabDelimited := strings.ReplaceAll(usersTable, ",", "\t")
 	utf16, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(tabDelimited)
 	require.NoError(t, err)

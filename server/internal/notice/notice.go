@@ -1,4 +1,4 @@
-// Package notice tells users about events that they did not cause: live in an open app, and by
+// Package notice notifies users of events that they did not cause: live in an open app, and by
 // push where they have a registered device, otherwise by mail.
 package notice
 

@@ -42,10 +42,10 @@ func TestListReadings_HidesUnlicensedType(t *testing.T) {
 func TestListReadings_HidesOtherOrganisation(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	recordReadings(t, fixture, newReading(fixture, fixture.CreateRoom(), true, "08:00"))
-	outsider := fixture.CreateOtherOrganisationManager()
+	otherManager := fixture.CreateOtherOrganisationManager()
 
-	readings, err := fixture.Occupancy.ListReadings(t.Context(), outsider, "")
-	_, floorErr := fixture.Occupancy.ListReadings(t.Context(), outsider, fixture.Floor.ID)
+	readings, err := fixture.Occupancy.ListReadings(t.Context(), otherManager, "")
+	_, floorErr := fixture.Occupancy.ListReadings(t.Context(), otherManager, fixture.Floor.ID)
 
 	require.NoError(t, err)
 	assert.Empty(t, readings)

@@ -34,7 +34,7 @@ type ReadingInput struct {
 	MeasuredAt *time.Time
 }
 
-// SkipReason tells why a reading was not stored. openapi.yaml lists the same values.
+// SkipReason is why a reading was not stored. openapi.yaml lists the same values.
 type SkipReason string
 
 // The reasons for skipping a reading.
@@ -60,7 +60,7 @@ type spaceState struct {
 }
 
 // RecordReadings stores the latest of inputs for each space. It skips a reading that it cannot use,
-// so that one faulty sensor does not cost a gateway its whole batch.
+// so that one faulty sensor does not fail the whole batch of its gateway.
 func (service *Service) RecordReadings(ctx context.Context, actor model.Actor, inputs []ReadingInput) ([]SkippedReading, error) {
 	inputs = slices.Clone(inputs)
 	for index, input := range inputs {

@@ -75,7 +75,7 @@ func TestEraseUser_IsTestedWithEveryDependentTable(t *testing.T) {
 	assert.Empty(t, emptyTables, "newFixtureWithPersonalData must store a row in each of these tables")
 }
 
-func TestEraseUser_TellsExpectedVisitorAndThenKeepsNoMail(t *testing.T) {
+func TestEraseUser_KeepsVisitCancellationOnlyUntilSent(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	fixture.InviteVisitor(fixture.Employee, "14:00")
 	fixture.DeliverMail()

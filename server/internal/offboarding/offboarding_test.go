@@ -28,7 +28,7 @@ func TestDeactivateUser_EndsSessionsAndRefusesSignIn(t *testing.T) {
 	assert.Equal(t, http.StatusUnauthorized, client.Get("/me").Code)
 }
 
-func TestDeactivateUser_KeepsSessionsAndCodesVoidAfterReactivation(t *testing.T) {
+func TestDeactivateUser_KeepsSessionsAndCodesInvalidAfterReactivation(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	user, client := fixture.GetUser(fixture.Employee), fixture.SignIn(fixture.Employee)
 	code, _, err := fixture.Accounts.IssueCode(t.Context(), user.Email)

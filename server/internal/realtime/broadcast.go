@@ -8,7 +8,7 @@ import (
 
 const (
 	coalescingInterval = time.Second
-	// A pause after each chunk of subscribers leaves the processors to requests.
+	// A pause after each chunk of subscribers yields the processors to requests.
 	fanOutChunkSize = 10
 	fanOutPause     = time.Millisecond
 )

@@ -26,25 +26,25 @@ func (service *Service) PublishInvitationStatus(tx *gorm.DB, key string) error {
 	return err
 }
 
-// updateInvitation queues the mail that a change calls for, and raises the sequence of after for each.
+// updateInvitation queues the mail that a change requires, and increments the sequence of after for each.
 func (service *Service) updateInvitation(tx *gorm.DB, before model.Visitor, after *model.Visitor) error {
 	if before.Email != "" && before.Email != after.Email {
 		if err := service.withdrawInvitation(tx, before, after); err != nil {
 			return err
 		}
 	}
-	wording, isNeeded := chooseWording(before, *after)
+	kind, isNeeded := selectInvitationKind(before, *after)
 	if !isNeeded {
 		return nil
 	}
 	if !getVisitEnd(*after).After(service.clock.Now()) {
-		// No mail follows a visit that is over, and the earlier status must not pass for its status.
+		// A visit that has ended gets no mail, so the status of the previous mail no longer applies.
 		return mail.DeleteByKeys(tx, getInvitationKey(after.ID))
 	}
 	if before.ID != "" {
 		after.InvitationSequence++
 	}
-	return service.enqueueInvitation(tx, *after, wording, getInvitationKey(after.ID))
+	return service.enqueueInvitation(tx, *after, kind, getInvitationKey(after.ID))
 }
 
 // withdrawInvitation removes the event from the calendar of the address that a visitor no longer has.
@@ -57,35 +57,35 @@ func (service *Service) withdrawInvitation(tx *gorm.DB, before model.Visitor, af
 	}
 	after.InvitationSequence++
 	before.InvitationSequence = after.InvitationSequence
-	return service.enqueueInvitation(tx, before, cancellationWording, "")
+	return service.enqueueInvitation(tx, before, kindCancellation, "")
 }
 
-// chooseWording returns the wording of the mail for a change, and whether it needs one.
-func chooseWording(before, after model.Visitor) (wording, bool) {
+// selectInvitationKind returns the kind of mail for a change, and whether it needs one.
+func selectInvitationKind(before, after model.Visitor) (invitationKind, bool) {
 	hasMoved := !after.ExpectedAt.Equal(before.ExpectedAt) || !getVisitEnd(after).Equal(getVisitEnd(before)) ||
 		after.BuildingID != before.BuildingID
 	switch {
 	case after.Email == "":
-		return wording{}, false
+		return invitationKind{}, false
 	case after.Status == model.VisitorCancelled:
-		return cancellationWording, true
+		return kindCancellation, true
 	case after.Status != model.VisitorExpected:
-		return wording{}, false
+		return invitationKind{}, false
 	case after.Email != before.Email:
-		return invitationWording, true
+		return kindNew, true
 	case isFirstInvitationUnsent(before):
-		return invitationWording, hasMoved
+		return kindNew, hasMoved
 	default:
-		return updateWording, hasMoved
+		return kindUpdate, hasMoved
 	}
 }
 
-func (service *Service) enqueueInvitation(tx *gorm.DB, visitor model.Visitor, wording wording, key string) error {
+func (service *Service) enqueueInvitation(tx *gorm.DB, visitor model.Visitor, kind invitationKind, key string) error {
 	organisation, err := database.GetOne[model.Organisation](tx.Where("id = ?", visitor.OrganisationID), "organisation")
 	if err != nil {
 		return err
 	}
-	message := buildInvitation(visitor, organisation.Name, wording, service.clock.Now())
+	message := buildInvitation(visitor, organisation.Name, kind, service.clock.Now())
 	message.Key = key
 	return service.outbox.Enqueue(tx, message)
 }

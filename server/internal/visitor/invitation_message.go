@@ -15,21 +15,21 @@ import (
 var commonNameReplacer = strings.NewReplacer(",", "", ";", "", ":", "", `"`, "", `\`, "", "'", "’")
 
 // buildInvitation writes in the language of the host. It omits the title of the booking, which is private.
-func buildInvitation(visitor model.Visitor, organisationName string, wording wording, now time.Time) mail.Message {
+func buildInvitation(visitor model.Visitor, organisationName string, kind invitationKind, now time.Time) mail.Message {
 	formatter := i18n.Formatter{Language: visitor.Host.Language, Location: visitor.Building.Location()}
 	date, end := formatter.FormatDate(visitor.ExpectedAt), getVisitEnd(visitor)
 	localTime := formatter.FormatTime(visitor.ExpectedAt)
 	if visitor.Booking != nil {
 		localTime = formatter.FormatTimeRange(visitor.ExpectedAt, end)
 	}
-	body := formatter.Translate(wording.body, visitor.Host.DisplayName, organisationName)
+	body := formatter.Translate(kind.body, visitor.Host.DisplayName, organisationName)
 	summary := formatter.Translate(eventSummaryText, organisationName)
 	return mail.Message{
 		To:         mail.Address{Name: visitor.Name, Email: visitor.Email},
 		ReplyTo:    mail.Address{Name: visitor.Host.DisplayName, Email: visitor.Host.Email},
 		Language:   formatter.Language,
-		Subject:    formatter.Translate(wording.subject, organisationName, date),
-		Heading:    formatter.Translate(wording.heading),
+		Subject:    formatter.Translate(kind.subject, organisationName, date),
+		Heading:    formatter.Translate(kind.heading),
 		Paragraphs: []string{formatter.Translate(greetingText, visitor.Name), body},
 		Details: []mail.Detail{
 			{Label: formatter.Translate(dateLabel), Value: date},
@@ -39,8 +39,8 @@ func buildInvitation(visitor model.Visitor, organisationName string, wording wor
 			{Label: formatter.Translate(hostLabel), Value: visitor.Host.DisplayName},
 		},
 		Footnote:       formatter.Translate(footnoteText, visitor.Host.DisplayName),
-		Calendar:       buildCalendarPart(visitor, wording.method, summary, body, now),
-		IsCancellation: wording.method == ics.MethodCancel,
+		Calendar:       buildCalendarPart(visitor, kind.method, summary, body, now),
+		IsCancellation: kind.method == ics.MethodCancel,
 		ExpiresAt:      end,
 	}
 }

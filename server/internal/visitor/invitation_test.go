@@ -181,7 +181,7 @@ func TestInvitationStatus_IsNotSentWithoutSMTP(t *testing.T) {
 	assert.Equal(t, model.InvitationNotSent, invited.InvitationStatus)
 }
 
-func TestCancelVisitor_ClaimsNoMailForVisitThatIsOver(t *testing.T) {
+func TestCancelVisitor_ReportsNotSentForEndedVisit(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	invited := fixture.InviteVisitor(fixture.Employee, "10:00")
 	fixture.DeliverMail()

@@ -6,8 +6,8 @@ import (
 	"alcove/server/internal/i18n"
 )
 
-// wording is what differs between an invitation, its update and its cancellation.
-type wording struct {
+// invitationKind holds what differs between an invitation, its update and its cancellation.
+type invitationKind struct {
 	method ics.Method
 	// The arguments of subject are the organisation and the date.
 	subject i18n.Text
@@ -16,7 +16,7 @@ type wording struct {
 	body i18n.Text
 }
 
-var invitationWording = wording{
+var kindNew = invitationKind{
 	method:  ics.MethodRequest,
 	subject: i18n.Text{EN: "Your visit to %s on %s", NL: "Je bezoek aan %s op %s", DE: "Ihr Besuch bei %s am %s"},
 	heading: i18n.Text{EN: "You’re invited", NL: "Je bent uitgenodigd", DE: "Sie sind eingeladen"},
@@ -27,7 +27,7 @@ var invitationWording = wording{
 	},
 }
 
-var updateWording = wording{
+var kindUpdate = invitationKind{
 	method: ics.MethodRequest,
 	subject: i18n.Text{
 		EN: "Updated: your visit to %s on %s", NL: "Gewijzigd: je bezoek aan %s op %s", DE: "Geändert: Ihr Besuch bei %s am %s",
@@ -40,7 +40,7 @@ var updateWording = wording{
 	},
 }
 
-var cancellationWording = wording{
+var kindCancellation = invitationKind{
 	method: ics.MethodCancel,
 	subject: i18n.Text{
 		EN: "Cancelled: your visit to %s on %s", NL: "Geannuleerd: je bezoek aan %s op %s", DE: "Abgesagt: Ihr Besuch bei %s am %s",

@@ -19,7 +19,7 @@ import (
 
 const (
 	deliveryTimeout = 10 * time.Second
-	// An endpoint gets this long in one run, so a slow one cannot hold up the next run of the others.
+	// endpointTimeBudget bounds one run for an endpoint, so a slow one cannot delay the next run for the others.
 	endpointTimeBudget = 5 * time.Second
 	batchSize          = 500
 	maxResponseBytes   = 64 << 10
