@@ -6,15 +6,25 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestAPIKey_CreatesListsAndRevokes(t *testing.T) {
+func TestAPIKeyCreate_PrintsToken(t *testing.T) {
 	importExampleOffice(t)
 
-	createOutput := mustExecuteCommand(t, "api-key", "create", "lobby-screen", "--scope", "display")
-	listOutput := mustExecuteCommand(t, "api-key", "list")
+	assert.Regexp(t, `(?m)^alcove_key_[A-Z2-7]{26}$`, mustExecuteCommand(t, "api-key", "create", "lobby-screen", "--scope", "display"))
+}
+
+func TestAPIKeyList_OmitsToken(t *testing.T) {
+	importExampleOffice(t)
+	mustExecuteCommand(t, "api-key", "create", "lobby-screen", "--scope", "display")
+
+	assert.Regexp(t, `^NAME +SCOPE +CREATED\nlobby-screen +display +\S+\n$`, mustExecuteCommand(t, "api-key", "list"))
+}
+
+func TestAPIKeyRevoke_RemovesKey(t *testing.T) {
+	importExampleOffice(t)
+	mustExecuteCommand(t, "api-key", "create", "lobby-screen", "--scope", "display")
+
 	mustExecuteCommand(t, "api-key", "revoke", "lobby-screen")
 
-	assert.Regexp(t, `(?m)^alcove_key_[A-Z2-7]{26}$`, createOutput)
-	assert.Regexp(t, `^NAME +SCOPE +CREATED\nlobby-screen +display +\S+\n$`, listOutput)
 	assert.NotContains(t, mustExecuteCommand(t, "api-key", "list"), "lobby-screen")
 }
 

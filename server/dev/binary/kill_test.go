@@ -4,16 +4,12 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
-	"io"
-	"log"
-	"net"
 	"net/http"
 	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
 
-	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -27,42 +23,6 @@ const (
 	writerCount          = 8
 	acknowledgedPerRound = 20
 )
-
-// recipientRecorder is an SMTP session that stores its recipient once the message is complete.
-type recipientRecorder struct {
-	recipients *sync.Map
-	recipient  string
-}
-
-func (*recipientRecorder) Mail(string, *smtp.MailOptions) error { return nil }
-func (*recipientRecorder) Reset()                               {}
-func (*recipientRecorder) Logout() error                        { return nil }
-
-func (session *recipientRecorder) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	session.recipient = recipient
-	return nil
-}
-
-func (session *recipientRecorder) Data(content io.Reader) error {
-	_, err := io.Copy(io.Discard, content)
-	if err == nil {
-		session.recipients.Store(session.recipient, true)
-	}
-	return err
-}
-
-func startSMTPServer(t *testing.T, recipients *sync.Map) (port int) {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &recipientRecorder{recipients: recipients}, nil
-	}))
-	server.ErrorLog = log.New(io.Discard, "", 0)
-	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() { _ = server.Close() })
-	return listener.Addr().(*net.TCPAddr).Port
-}
 
 // bookingWriter books consecutive slots of one room, each with a visitor of its own.
 type bookingWriter struct {
@@ -121,8 +81,11 @@ func TestServe_KeepsAcknowledgedBookingsAndTheirMailAfterSIGKILL(t *testing.T) {
 	var recipients sync.Map
 	alcove, err := binary.Build(t.Context(), t.TempDir())
 	require.NoError(t, err)
-	alcove = alcove.WithEnvironment("ALCOVE_DATA_DIR="+fixture.Config.DataDirectory, "ALCOVE_SMTP_HOST=127.0.0.1",
-		fmt.Sprint("ALCOVE_SMTP_PORT=", startSMTPServer(t, &recipients)), "ALCOVE_SMTP_SECURITY=none", "ALCOVE_SMTP_FROM=alcove@example.org")
+	variables := []string{"ALCOVE_DATA_DIR=" + fixture.Config.DataDirectory}
+	for name, value := range apptest.StartSMTPServer(t, func(recipient, _ string) { recipients.Store(recipient, true) }) {
+		variables = append(variables, name+"="+value)
+	}
+	alcove = alcove.WithEnvironment(variables...)
 
 	var acknowledged []api.Booking
 	for range killCount {

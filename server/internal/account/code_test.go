@@ -64,6 +64,13 @@ func TestRequestCode_MailsCodeInRequestedLanguage(t *testing.T) {
 	assert.Regexp(t, `^[2-9A-Z]{4}-[2-9A-Z]{4}$`, code)
 	assert.Equal(t, kimEmail, sent.Recipient)
 	assert.Equal(t, "Je code voor Alcove", sent.Subject)
+}
+
+func TestRequestCode_KeepsCodeOutOfLog(t *testing.T) {
+	fixture, _ := newFixtureWithKim(t)
+
+	code := receiveCode(t, fixture)
+
 	assert.NotContains(t, fixture.GetLog(), code)
 }
 

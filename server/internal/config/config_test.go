@@ -41,3 +41,11 @@ func TestConfig_HasEveryVariableDocumented(t *testing.T) {
 		assert.Contains(t, string(documentation), "| `"+variable.Key+"`")
 	}
 }
+
+func TestLoad_RefusesRetentionOutOfRange(t *testing.T) {
+	for _, dayCount := range []string{"0", "-1", "999999"} {
+		_, err := config.Load(map[string]string{"ALCOVE_VISITOR_RETENTION_DAYS": dayCount})
+
+		assert.ErrorContains(t, err, "from 1 to 3650", dayCount)
+	}
+}

@@ -87,7 +87,7 @@ func TestEvents_CloseAfterRevocationByAnotherProcess(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	socket := subscribeToEvents(t, fixture, fixture.SignIn(fixture.Employee))
 
-	require.NoError(t, fixture.DB.Write(t.Context(), func(tx *gorm.DB) error { return account.RevokeSessions(tx, fixture.Employee.UserID) }))
+	fixture.Write(func(tx *gorm.DB) error { return account.RevokeSessions(tx, fixture.Employee.UserID) })
 	require.NoError(t, fixture.RunJobs(t.Context()))
 
 	assertClosedAsUnauthenticated(t, socket)

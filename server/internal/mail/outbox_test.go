@@ -24,9 +24,8 @@ func newMessage(key string) mail.Message {
 	return mail.Message{To: mail.Address{Name: "Kim Berg", Email: "kim@example.org"}, Subject: "Your visit", Key: key}
 }
 
-func enqueueMail(t *testing.T, fixture *apptest.Fixture, message mail.Message) {
-	t.Helper()
-	require.NoError(t, fixture.DB.Write(t.Context(), func(tx *gorm.DB) error { return fixture.Outbox.Enqueue(tx, message) }))
+func enqueueMail(fixture *apptest.Fixture, message mail.Message) {
+	fixture.Write(func(tx *gorm.DB) error { return fixture.Outbox.Enqueue(tx, message) })
 }
 
 func getStatus(t *testing.T, fixture *apptest.Fixture, key string) mail.Status {
@@ -39,7 +38,7 @@ func getStatus(t *testing.T, fixture *apptest.Fixture, key string) mail.Status {
 func TestSendDueMail_SendsEachMessageOnce(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	for range 10 {
-		enqueueMail(t, fixture, newMessage(""))
+		enqueueMail(fixture, newMessage(""))
 	}
 
 	fixture.DeliverMail()
@@ -49,7 +48,7 @@ func TestSendDueMail_SendsEachMessageOnce(t *testing.T) {
 
 func TestSendDueMail_DeletesSentMessageWithoutKey(t *testing.T) {
 	fixture := apptest.NewFixture(t)
-	enqueueMail(t, fixture, newMessage(""))
+	enqueueMail(fixture, newMessage(""))
 
 	fixture.DeliverMail()
 
@@ -58,7 +57,7 @@ func TestSendDueMail_DeletesSentMessageWithoutKey(t *testing.T) {
 
 func TestSendDueMail_KeepsOnlyStatusOfSentMessageWithKey(t *testing.T) {
 	fixture := apptest.NewFixture(t)
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 
 	fixture.DeliverMail()
 
@@ -71,7 +70,7 @@ func TestSendDueMail_KeepsOnlyStatusOfSentMessageWithKey(t *testing.T) {
 func TestSendDueMail_DoublesRetryDelay(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	start := fixture.Clock.Now()
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 	fixture.MailSender.SetError(errOutage)
 	fixture.DeliverMail()
 	fixture.Clock.Set(start.Add(30 * time.Second))
@@ -86,7 +85,7 @@ func TestSendDueMail_DoublesRetryDelay(t *testing.T) {
 
 func TestSendDueMail_FailsRejectedMessageWithoutRetry(t *testing.T) {
 	fixture := apptest.NewFixture(t)
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 	fixture.MailSender.SetError(mail.ErrRejected)
 
 	fixture.DeliverMail()
@@ -98,7 +97,7 @@ func TestSendDueMail_FailsExpiredMessage(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	message := newMessage("visit")
 	message.ExpiresAt = fixture.ParseTime("08:15")
-	enqueueMail(t, fixture, message)
+	enqueueMail(fixture, message)
 	fixture.SetTime("08:15")
 
 	assert.Empty(t, fixture.DeliverMail())
@@ -117,12 +116,12 @@ func TestSendDueMail_SendsLaterMessageWhileOneStalls(t *testing.T) {
 		close(laterSent)
 		return nil
 	}), fixture.Logger)
-	enqueueMail(t, fixture, newMessage("stalled"))
+	enqueueMail(fixture, newMessage("stalled"))
 	result := make(chan error)
 	go func() { result <- outbox.SendDueMail(t.Context()) }()
 	<-stallStarted
 
-	enqueueMail(t, fixture, newMessage("later"))
+	enqueueMail(fixture, newMessage("later"))
 
 	require.NoError(t, <-result)
 	assert.Equal(t, mail.StatusSent, getStatus(t, fixture, "later"))
@@ -132,7 +131,7 @@ func TestSendDueMail_SendsLaterMessageWhileOneStalls(t *testing.T) {
 func TestSendDueMail_StartsNoDeliveryAfterContextEnds(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	for range 10 {
-		enqueueMail(t, fixture, newMessage(""))
+		enqueueMail(fixture, newMessage(""))
 	}
 	ctx, cancel := context.WithCancel(t.Context())
 	outbox := mail.NewOutbox(fixture.DB, fixture.Clock, senderFunc(func(mail.Message) error {
@@ -147,11 +146,11 @@ func TestSendDueMail_StartsNoDeliveryAfterContextEnds(t *testing.T) {
 
 func TestEnqueue_ReplacesUnsentMessageWithSameKey(t *testing.T) {
 	fixture := apptest.NewFixture(t)
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 	update := newMessage("visit")
 	update.Subject = "Your visit has moved"
 
-	enqueueMail(t, fixture, update)
+	enqueueMail(fixture, update)
 
 	sent := fixture.DeliverMail()
 	require.Len(t, sent, 1)
@@ -162,18 +161,18 @@ func TestEnqueue_StoresNothingWhenMailIsNotConfigured(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	fixture.Outbox = mail.NewOutbox(fixture.DB, fixture.Clock, nil, fixture.Logger)
 
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 
 	assert.Zero(t, fixture.CountRows("outbox_mails"))
 }
 
 func TestEnqueue_ClearsEarlierStatusWhenMailIsNotConfigured(t *testing.T) {
 	fixture := apptest.NewFixture(t)
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 	fixture.DeliverMail()
 	fixture.Outbox = mail.NewOutbox(fixture.DB, fixture.Clock, nil, fixture.Logger)
 
-	enqueueMail(t, fixture, newMessage("visit"))
+	enqueueMail(fixture, newMessage("visit"))
 
 	assert.Empty(t, getStatus(t, fixture, "visit"))
 }

@@ -33,11 +33,18 @@ func runJobsAt(t *testing.T, fixture *apptest.Fixture, localTimes ...string) []f
 
 func TestSendDueReminders_RemindsOnceAtLeadTime(t *testing.T) {
 	fixture := newFixture(t)
-	meeting := fixture.StartMeeting(fixture.Employee, fixture.CreateRoom(), "10:00", "11:00")
+	fixture.StartMeeting(fixture.Employee, fixture.CreateRoom(), "10:00", "11:00")
 
 	assert.Empty(t, runJobsAt(t, fixture, "10:49"))
-	require.Len(t, runJobsAt(t, fixture, "10:50"), 1)
-	pushes := runJobsAt(t, fixture, "10:50", "10:51", "11:00")
+	assert.Len(t, runJobsAt(t, fixture, "10:50"), 1)
+	assert.Len(t, runJobsAt(t, fixture, "10:50", "10:51", "11:00"), 1)
+}
+
+func TestSendDueReminders_NamesRoomAndEndOfMeeting(t *testing.T) {
+	fixture := newFixture(t)
+	meeting := fixture.StartMeeting(fixture.Employee, fixture.CreateRoom(), "10:00", "11:00")
+
+	pushes := runJobsAt(t, fixture, "10:50")
 
 	require.Len(t, pushes, 1)
 	assert.Equal(t, push.CategoryMeetingEnding, pushes[0].Category)
