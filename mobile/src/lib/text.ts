@@ -6,6 +6,14 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Makes the spaces non-breaking that would split "2 visitors" or "Floor 2", or start a line with "·". */
+export function preventDetailBreaks(details: string): string {
+  return details
+    .replace(/(^|· )(\d+) /g, '$1$2\u00a0')
+    .replace(/ ([\d.]+)(?= ·|$)/gm, '\u00a0$1')
+    .replaceAll(' ·', '\u00a0·');
+}
+
 /** Returns the first letters of the first and last word of `name`. */
 export function getInitials(name: string): string {
   const letters = name

@@ -105,4 +105,13 @@ it('explains a link to a booking that does not exist', async () => {
   await renderSignedInApp('/bookings/unknown');
 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+it('leads from a booking that does not exist to the Dashboard', async () => {
+  const { user } = await renderSignedInApp('/bookings/unknown');
+
+  await user.press(await screen.findByRole('button', { name: 'Go back' }));
+
+  expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
 });

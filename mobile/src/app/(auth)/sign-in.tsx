@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Logo } from '@/components/ui/Logo';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { useServerUrl } from '@/hooks/useServerConfig';
 import { formatServerUrl } from '@/lib/serverUrl';
 
@@ -18,14 +20,15 @@ export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
   const serverUrl = useServerUrl();
   const [isServerSheetOpen, setServerSheetOpen] = useState(false);
+  const isSmallScreen = useIsSmallScreen();
   const address = formatServerUrl(serverUrl ?? '');
 
   return (
     <Screen>
-      <View className="max-h-20 min-h-6 grow" />
-      <View className="items-center pb-3">
+      <View className="max-h-20 grow" />
+      <View className={clsx('items-center', !isSmallScreen && 'pb-3')}>
         <Logo />
-        <Text tone="secondary">{t('auth.tagline')}</Text>
+        {!isSmallScreen && <Text tone="secondary">{t('auth.tagline')}</Text>}
       </View>
       <Card className="gap-3 p-5">{serverUrl ? <SignInForm serverUrl={serverUrl} /> : <ServerForm />}</Card>
       {serverUrl ? (

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { openDraftExtras } from '@/components/extras/extraNavigation';
 import { Button } from '@/components/ui/Button';
+import { SheetFooter } from '@/components/ui/SheetContent';
 import { openDraftVisitors } from '@/components/visitors/visitorNavigation';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -102,7 +103,9 @@ export function BookingForm({ space, initialRange, onRangeChange }: BookingFormP
               />
             </View>
           )}
-          <Button label={t('booking.form.submit')} onPress={() => void submitForm()} />
+          <SheetFooter>
+            <Button label={t('booking.form.submit')} onPress={() => void submitForm()} />
+          </SheetFooter>
         </View>
       )}
     </BookingFormProvider>

@@ -13,6 +13,7 @@ import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { getBookingActions, getExpectedArrival } from '@/lib/bookingStatus';
 import { formatCheckInHint, formatCountdown, getBookingTitle } from '@/lib/bookingText';
 import { isBefore } from '@/lib/buildingTime';
+import { preventDetailBreaks } from '@/lib/text';
 import { shadows } from '@/theme/colors';
 import type { Schemas } from '@/types/api';
 
@@ -46,7 +47,7 @@ export function FeaturedBookingCard({ booking }: { booking: Schemas['Booking'] }
         <Text variant="title" tone="on-accent" numberOfLines={2}>
           {getBookingTitle(booking)}
         </Text>
-        <Text tone="on-accent">{detailLine}</Text>
+        <Text tone="on-accent">{preventDetailBreaks(detailLine)}</Text>
         {hint ? <Text tone="on-accent">{hint}</Text> : null}
       </Pressable>
       <View className="flex-row flex-wrap gap-2.5 px-4 pb-4">

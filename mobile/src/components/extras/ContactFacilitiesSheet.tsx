@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBuildings } from '@/hooks/useBuildings';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
@@ -39,14 +38,11 @@ export function ContactFacilitiesSheet({ extra, onClose }: ExtraSheetProps): Rea
       subtitle={t('extras.locked.message', { order })}
     >
       {address ? (
-        <ListGroup>
-          <ListRow
-            icon={Mail}
-            title={t('extras.locked.sendMail')}
-            subtitle={address}
-            onPress={() => openMailApp(address, subject)}
-          />
-        </ListGroup>
+        <>
+          {/* The zero-width space lets a long address wrap before its domain. */}
+          <Notice tone="neutral" icon={Mail} message={address.replace('@', '\u200b@')} />
+          <Button label={t('extras.locked.sendMail')} onPress={() => openMailApp(address, subject)} />
+        </>
       ) : null}
       <Button label={t('common.done')} variant="secondary" onPress={onClose} />
     </Sheet>

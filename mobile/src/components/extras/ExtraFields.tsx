@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import type { BookingPeriod } from '@/lib/bookingRequest';
@@ -70,11 +71,13 @@ export function ExtraFields(props: ExtraFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { item, value, onChange, minQuantity } = props;
   const isOrdered = value.quantity > 0;
+  const isSmallScreen = useIsSmallScreen();
 
   return (
     <>
       <ListRow
-        icon={getServiceItemIcon(item)}
+        icon={isSmallScreen ? undefined : getServiceItemIcon(item)}
+        hasShortText
         title={item.name}
         subtitle={t('extras.perUnit', { unit: item.unit })}
         trailing={

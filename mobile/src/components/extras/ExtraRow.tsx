@@ -23,6 +23,7 @@ export function ExtraRow({ extra, timeZone, ...rowProps }: ExtraRowProps): React
   return (
     <ListRow
       {...rowProps}
+      hasShortText
       icon={getServiceItemIcon(serviceItem)}
       title={formatQuantity(quantity, serviceItem)}
       subtitle={

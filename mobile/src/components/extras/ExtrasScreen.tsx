@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { BookingCaption } from '@/components/booking/BookingCaption';
 import { Screen } from '@/components/navigation/Screen';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { navigateBack, ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -42,6 +42,7 @@ export function ExtrasScreen({
   const { t } = useTranslation();
   const now = useNow();
   const query = useServiceItems(period.space.buildingId);
+  const hasNothingToSubmit = submitButton.disabled === true && !query.data?.length;
 
   function getRequest(serviceItemId: string): ExtraRequest {
     return (
@@ -60,7 +61,13 @@ export function ExtrasScreen({
   function renderCatalogue(items: Schemas['ServiceItem'][]): ReactElement {
     if (items.length === 0) {
       const message = t('extras.empty.message', { building: period.space.buildingName });
-      return <EmptyState icon={Coffee} title={t('extras.empty.title')} message={message} />;
+      return (
+        <EmptyState icon={Coffee} title={t('extras.empty.title')} message={message}>
+          {hasNothingToSubmit && (
+            <Button label={t('common.goBack')} variant="secondary" onPress={navigateBack} />
+          )}
+        </EmptyState>
+      );
     }
     return (
       <>
@@ -93,10 +100,12 @@ export function ExtrasScreen({
     <Screen
       header={<ScreenHeader title={t('extras.add')} />}
       footer={
-        <Button
-          {...submitButton}
-          disabled={submitButton.disabled === true || !hasValidDeliveries(requests, period, now)}
-        />
+        !hasNothingToSubmit && (
+          <Button
+            {...submitButton}
+            disabled={submitButton.disabled === true || !hasValidDeliveries(requests, period, now)}
+          />
+        )
       }
     >
       <BookingCaption period={period} />

@@ -28,6 +28,7 @@ export function LockerRow({
       leading={<IconTile icon={spaceTypeIcons.locker} tone={tone} />}
       title={space.name}
       subtitle={joinDetails(isNearestFree && t('lockers.nearest'), space.departmentName)}
+      hasShortText
       trailing={
         onBook && status === 'free' ? (
           <Button

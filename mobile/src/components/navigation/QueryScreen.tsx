@@ -1,22 +1,34 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
+import { hasErrorCode } from '@/services/apiError';
 
 import { Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
+import { navigateBack, ScreenHeader } from './ScreenHeader';
 
-/** Stands in for a screen that cannot render until `query` has data. */
-export function QueryScreen<Data>({
-  title,
-  query,
-}: {
+interface QueryScreenProps<Data> {
   title: string;
   query: UseQueryResult<Data>;
-}): ReactElement {
+  skeleton?: ReactNode;
+}
+
+/** Stands in for a screen that cannot render until `query` has data. */
+export function QueryScreen<Data>({ title, query, skeleton }: QueryScreenProps<Data>): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <QueryView query={query} />
+      {hasErrorCode(query.error, 'not_found') ? (
+        <EmptyState icon={SearchX} title={t('common.notFoundTitle')} message={t('errors.not_found')}>
+          <Button label={t('common.goBack')} variant="secondary" onPress={navigateBack} />
+        </EmptyState>
+      ) : (
+        <QueryView query={query} skeleton={skeleton} />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMeasuredHeight } from '@/components/ui/useMeasuredHeight';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 
 import { OfflineBanner } from './OfflineBanner';
-import { useBottomMargin, useContentBottomInset } from './useContentBottomInset';
+import { ScreenFooter } from './ScreenFooter';
+import { useContentBottomInset } from './useContentBottomInset';
 
 interface ScreenProps extends PropsWithChildren {
   /** A `TopBar` on a tab, a `ScreenHeader` elsewhere. */
@@ -25,9 +27,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const bottomMargin = useBottomMargin();
   const contentBottomInset = useContentBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const [visibleHeight, handleLayout] = useMeasuredHeight();
+  const [contentHeight, setContentHeight] = useState(0);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
@@ -38,6 +41,8 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onLayout={handleLayout}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 16 : contentBottomInset }}
           >
             <View className="grow gap-3 px-5">{children}</View>
@@ -46,9 +51,7 @@ export function Screen({
           <View className="flex-1">{children}</View>
         )}
         {footer ? (
-          <View className="gap-1.5 px-5 pt-2" style={{ paddingBottom: bottomMargin }}>
-            {footer}
-          </View>
+          <ScreenFooter hasDivider={Math.floor(contentHeight - visibleHeight) > 0}>{footer}</ScreenFooter>
         ) : null}
       </KeyboardAvoidingView>
     </View>

@@ -13,6 +13,7 @@ import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useToastClearance } from '@/components/ui/useToastClearance';
 import { playSelectionHaptic } from '@/services/haptics';
 import { shadows } from '@/theme/colors';
 import { compactMaxFontScale } from '@/theme/tokens';
@@ -48,7 +49,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
       aria-selected={isSelected}
       onPress={onPress}
       containerClassName="flex-1"
-      className="items-center justify-center gap-0.5"
+      className="items-center justify-center gap-0.5 px-0.5"
     >
       {tab.name === 'scan' ? (
         <View className="-top-2.5 h-14 w-14 items-center justify-center rounded-full" style={shadows.accent}>
@@ -93,6 +94,7 @@ function ContentFade({ height }: { height: number }): ReactElement {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const bottomMargin = useBottomMargin();
   const selectedName = state.routes[state.index]?.name;
+  useToastClearance(bottomMargin + tabBarHeight + fadeOverhang);
   if (selectedName === 'scan') return null;
 
   function selectTab(route: { key: string; name: string }): void {

@@ -6,7 +6,14 @@ import { Path, Svg } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
-import { isBefore, type Instant, type LocalDate, type TimeRange } from '@/lib/buildingTime';
+import { maxRoomMinutes } from '@/lib/bookingRequest';
+import {
+  getMinutesBetween,
+  isBefore,
+  type Instant,
+  type LocalDate,
+  type TimeRange,
+} from '@/lib/buildingTime';
 import { getTimelinePercentage, getTimelineScale } from '@/lib/timelineScale';
 import { useThemeColors } from '@/theme/useTheme';
 import type { Schemas } from '@/types/api';
@@ -26,8 +33,11 @@ export function TimelineBar({ space, date, entries, selectedRange }: TimelineBar
   const now = useNow();
   const colors = useThemeColors();
   const { formatTime } = useTimeFormatter(space.timezone);
-  // Desks and lockers are booked until midnight, which would make every scale 24 hours long.
-  const selectedTimes = space.type === 'room' ? [selectedRange.start, selectedRange.end] : [];
+  // Desks and lockers are booked until midnight, and an end before the start means the next day.
+  // Either would outline the rest of the day.
+  const hasSelection =
+    space.type === 'room' && getMinutesBetween(selectedRange.start, selectedRange.end) <= maxRoomMinutes;
+  const selectedTimes = hasSelection ? [selectedRange.start, selectedRange.end] : [];
   const scale = getTimelineScale(date, space.timezone, [now, ...selectedTimes]);
   const includesNow = !isBefore(now, scale.start) && isBefore(now, scale.end);
 
@@ -57,7 +67,7 @@ export function TimelineBar({ space, date, entries, selectedRange }: TimelineBar
             )}
           </View>
         ))}
-        {space.bookable && space.type === 'room' && (
+        {space.bookable && hasSelection && (
           <View
             className="absolute inset-y-0 rounded-md border-2 border-marker-mine"
             style={getBlockPosition(selectedRange)}

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SheetFooter } from '@/components/ui/SheetContent';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useSuggestions } from '@/hooks/useSuggestions';
@@ -73,12 +74,18 @@ export function RoomAlternatives({
         </ChipRow>
         {children}
       </View>
-      {isLoading && <Skeleton className="h-[52px] rounded-full" />}
+      {isLoading && (
+        <SheetFooter>
+          <Skeleton className="h-[52px] rounded-full" />
+        </SheetFooter>
+      )}
       {selected && (
-        <Button
-          label={t('suggestions.conflict.submit', { name, time: formatter.formatTime(selected.start) })}
-          onPress={() => onBook(selected)}
-        />
+        <SheetFooter>
+          <Button
+            label={t('suggestions.conflict.submit', { name, time: formatter.formatTime(selected.start) })}
+            onPress={() => onBook(selected)}
+          />
+        </SheetFooter>
       )}
     </>
   );

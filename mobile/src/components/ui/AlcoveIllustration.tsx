@@ -1,20 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useThemeColors } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
-
-const shortScreenHeight = 640;
+import { useIsSmallScreen } from './useIsSmallScreen';
 
 /** An arch that holds a lamp over a desk, or `icon` instead. */
 export function AlcoveIllustration({ icon }: { icon?: LucideIcon }): ReactElement {
   const colors = useThemeColors();
   const regularScale = icon ? 0.75 : 1;
-  // On a short screen, the buttons below need the space.
-  const scale = useWindowDimensions().height < shortScreenHeight ? 0.55 : regularScale;
+  // On a small screen, the buttons below need the space.
+  const scale = useIsSmallScreen() ? 0.55 : regularScale;
   return (
     <View aria-hidden className="items-center justify-center">
       <Svg width={180 * scale} height={152 * scale} viewBox="0 0 180 152">

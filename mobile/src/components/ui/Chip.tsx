@@ -16,6 +16,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** Marks a chip that opens a list of options. */
   hasChevron?: boolean;
+  /** Shows only `icon`, where the row has no room for `label`. */
+  isLabelHidden?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -25,6 +27,7 @@ export function Chip({
   icon,
   isSelected = false,
   hasChevron,
+  isLabelHidden,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const tone = isSelected ? 'primary' : 'foreground';
@@ -41,14 +44,17 @@ export function Chip({
       onPress={handlePress}
       containerClassName="max-w-full py-1"
       className={clsx(
-        'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 py-1',
+        'min-h-9 flex-row items-center gap-1.5 rounded-full border py-1',
+        isLabelHidden ? 'w-11 justify-center' : 'px-3',
         isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-card',
       )}
     >
       {icon && <Icon icon={icon} tone={tone} size={15} />}
-      <Text variant={isSelected ? 'control' : 'chip'} tone={tone} numberOfLines={1} className="shrink">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant={isSelected ? 'control' : 'chip'} tone={tone} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+      )}
       {hasChevron && <Icon icon={ChevronDown} tone={tone} size={15} />}
     </PressableScale>
   );

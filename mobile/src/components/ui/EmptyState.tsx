@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AlcoveIllustration } from './AlcoveIllustration';
 import { Text } from './Text';
+import { useIsSmallScreen } from './useIsSmallScreen';
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -13,15 +14,16 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** `children` are the buttons for the next step. */
 export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
   return (
-    <View className="gap-5 py-6">
+    <View className={isSmallScreen ? 'gap-3 py-1' : 'gap-5 py-6'}>
       <AlcoveIllustration icon={icon} />
       <View className="items-center gap-1.5">
         <Text variant="heading" role="heading" className="text-center">
           {title}
         </Text>
         {message ? (
-          <Text tone="secondary" className="max-w-[280px] text-center">
+          <Text tone="secondary" className="max-w-[340px] text-center">
             {message}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
 
+import { preventDetailBreaks } from '@/lib/text';
 import type { ColorName } from '@/theme/colors';
 
 import { Icon } from './Icon';
@@ -44,12 +45,10 @@ export function ListRow({
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <View className={hasShortText ? 'grow basis-24' : 'grow basis-32'}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="label">{title}</Text>
           {subtitle ? (
             <Text variant="caption" tone={subtitleTone}>
-              {subtitle}
+              {preventDetailBreaks(subtitle)}
             </Text>
           ) : null}
         </View>

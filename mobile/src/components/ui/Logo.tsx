@@ -6,16 +6,19 @@ import { useThemeColors } from '@/theme/useTheme';
 
 import { GradientFill } from './GradientFill';
 import { Text } from './Text';
+import { useIsSmallScreen } from './useIsSmallScreen';
 
-/** The app icon above the wordmark. */
+/** The app icon above the wordmark or, on a small screen, beside it. */
 export function Logo(): ReactElement {
   const color = useThemeColors()['on-accent'];
+  const isSmallScreen = useIsSmallScreen();
+  const iconSize = isSmallScreen ? 44 : 64;
   return (
-    <View className="items-center gap-2">
-      <View aria-hidden className="h-16 w-16">
-        <GradientFill radius="card" />
+    <View className={isSmallScreen ? 'flex-row items-center gap-2.5' : 'items-center gap-2'}>
+      <View aria-hidden style={{ width: iconSize, height: iconSize }}>
+        <GradientFill radius={isSmallScreen ? 'input' : 'card'} />
         <View>
-          <Svg width={64} height={64} viewBox="0 0 64 64">
+          <Svg width={iconSize} height={iconSize} viewBox="0 0 64 64">
             <Path
               d="M20 46V30a12 12 0 0 1 24 0v16"
               fill="none"

@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import {
   useEffect,
@@ -20,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useTheme';
 
+import { SheetContent } from './SheetContent';
 import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 
@@ -101,24 +97,18 @@ function PresentedSheet({
       }}
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          onAccessibilityEscape={onClose}
-          className="gap-3 px-5 pt-1"
-          style={{ paddingBottom: insets.bottom + 20 }}
-        >
-          {leading}
-          {title ? (
-            <View className="gap-0.5">
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
-            </View>
-          ) : null}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent onEscape={onClose}>
+        {leading}
+        {title ? (
+          <View className="gap-0.5">
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
+          </View>
+        ) : null}
+        {children}
+      </SheetContent>
     </BottomSheetModal>
   );
 }

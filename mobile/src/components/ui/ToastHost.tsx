@@ -2,29 +2,69 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { dismissToast, useToastStore } from '@/stores/toastStore';
+import { dismissToast, useToastStore, type Toast } from '@/stores/toastStore';
 import { shadows } from '@/theme/colors';
 import { durationsMs } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useMaxToastClearance } from './useToastClearance';
 
 const toneIcons = { success: CircleCheck, error: CircleAlert, info: Info };
 const displayTimeMs = 4000;
 const actionDisplayTimeMs = 8000;
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 20, right: 20, alignItems: 'center', pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  row: { alignItems: 'center', paddingHorizontal: 20, paddingVertical: 8, pointerEvents: 'box-none' },
+  spacer: { flexShrink: 1, pointerEvents: 'none' },
 });
 
-/** Shows the current toast at the top, clear of the keyboard, sheets and each screen's main action. */
-export function ToastHost(): ReactElement | null {
+function ToastPill({ message, tone = 'info', action }: Toast): ReactElement {
+  return (
+    <View
+      className="max-w-full flex-row items-center gap-4 rounded-sheet bg-inverse px-4"
+      style={shadows.floating}
+    >
+      <Pressable
+        role="alert"
+        onPress={dismissToast}
+        className="min-h-12 shrink flex-row items-center gap-2.5 py-2.5"
+      >
+        <Icon icon={toneIcons[tone]} tone="on-inverse" size={18} />
+        <Text variant="chip" tone="on-inverse" className="shrink">
+          {message}
+        </Text>
+      </Pressable>
+      {action && (
+        <Pressable
+          role="button"
+          className="min-h-12 max-w-[45%] justify-center active:opacity-60"
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="control" tone="on-inverse" className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+/** Shows the current toast just above the tab bar, a screen's footer, a sheet or the keyboard. */
+export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const clearance = Math.max(useMaxToastClearance(), insets.bottom);
+  const { language } = useTranslation().i18n;
 
   useEffect(() => {
     if (!toast) return;
@@ -33,44 +73,21 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const { message, tone = 'info', action } = toast;
+  // A toast holds translated text, so it must not outlast its language.
+  useEffect(() => dismissToast, [language]);
 
   return (
-    <Animated.View
-      key={message}
-      entering={FadeInUp.duration(durationsMs.medium)}
-      style={[styles.container, { top: insets.top + 8 }]}
-    >
-      <View
-        className="max-w-full flex-row items-center gap-4 rounded-sheet bg-inverse px-4"
-        style={shadows.floating}
-      >
-        <Pressable
-          role="alert"
-          onPress={dismissToast}
-          className="min-h-12 shrink flex-row items-center gap-2.5 py-2.5"
+    <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
+      {toast && (
+        <Animated.View
+          key={toast.message}
+          entering={FadeInDown.duration(durationsMs.medium)}
+          style={styles.row}
         >
-          <Icon icon={toneIcons[tone]} tone="on-inverse" size={18} />
-          <Text variant="chip" tone="on-inverse" className="shrink">
-            {message}
-          </Text>
-        </Pressable>
-        {action && (
-          <Pressable
-            role="button"
-            className="min-h-12 max-w-[45%] justify-center active:opacity-60"
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          >
-            <Text variant="control" tone="on-inverse" className="underline">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
-      </View>
-    </Animated.View>
+          <ToastPill {...toast} />
+        </Animated.View>
+      )}
+      <View style={[styles.spacer, { height: clearance }]} />
+    </KeyboardAvoidingView>
   );
 }

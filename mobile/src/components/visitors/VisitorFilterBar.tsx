@@ -39,7 +39,7 @@ export function VisitorFilterBar({
 
   return (
     <>
-      <ChipRow>
+      <ChipRow isWrapping>
         <Chip
           label={t(`visitors.scope.${scope}`)}
           isSelected
@@ -55,6 +55,7 @@ export function VisitorFilterBar({
         <Chip
           label={t('visitors.filter.search')}
           icon={Search}
+          isLabelHidden
           isSelected={isSearching}
           onPress={toggleSearch}
         />

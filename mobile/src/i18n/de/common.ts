@@ -17,6 +17,8 @@ export const common: Translations['common'] = {
   decrease: 'Weniger: {{label}}',
   showOnMap: 'Auf Karte zeigen',
   loadFailedTitle: 'Laden fehlgeschlagen',
+  notFoundTitle: 'Nicht gefunden',
+  goBack: 'Zurückgehen',
   offlineTitle: 'Du bist offline',
   offlineMessage: 'Das wird geladen, sobald du wieder online bist.',
 };

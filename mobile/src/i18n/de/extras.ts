@@ -8,7 +8,7 @@ export const extras: Translations['extras'] = {
   perUnit: 'pro {{unit}}',
   deliverAt: 'Lieferung um',
   deliverItemAt: '{{name}} liefern um',
-  delivery: 'Lieferung um {{time}}',
+  delivery: 'Lieferung {{time}}',
   deliveryRange: 'Wähle eine Zeit von {{start}} bis {{end}}.',
   changeRule: 'Du kannst Extras bis 2 Stunden vor der Lieferung ändern.',
   kinds: {

@@ -2,8 +2,8 @@ import type { Translations } from '../translations';
 
 export const lockers: Translations['lockers'] = {
   title: 'Schließfächer',
-  near: 'Nahe {{name}}',
-  nearest: 'Nächstes freies Fach',
+  near: 'Bei {{name}}',
+  nearest: 'Am nächsten',
   freeOnFloor: '{{count}} frei auf dieser Etage',
   prompt: 'Brauchst du ein Schließfach?',
   bookNearby: 'Schließfach in der Nähe buchen',

@@ -6,7 +6,7 @@ export const navigation: Translations['navigation'] = {
     map: 'Karte',
     scan: 'Scannen',
     people: 'Personen',
-    settings: 'Optionen',
+    settings: 'Profil',
   },
   chooseBuilding: 'Gebäude wählen',
   switchBuilding: '{{name}}, Gebäude wechseln',

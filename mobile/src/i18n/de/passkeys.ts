@@ -21,8 +21,7 @@ export const passkeys: Translations['passkeys'] = {
   remove: 'Passkey entfernen',
   removed: 'Passkey entfernt',
   failures: {
-    noPasskey:
-      'Kein Passkey gefunden. Melde dich mit deinem Passwort an und füge in den Optionen einen hinzu.',
+    noPasskey: 'Kein Passkey gefunden. Melde dich mit deinem Passwort an und füge im Profil einen hinzu.',
     alreadyExists: 'Dieses Handy hat schon einen Passkey für dein Konto.',
     noProvider: 'Richte zuerst eine Displaysperre und einen Passwortmanager ein.',
     failed: 'Dieses Handy konnte den Passkey nicht verwenden. Versuch es noch einmal.',

@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const password: Translations['password'] = {
-  forgot: 'Neu hier oder Passwort vergessen?',
+  forgot: 'Neu oder Passwort vergessen?',
   title: 'Passwort festlegen',
   requestTitle: 'Code anfordern',
   requestMessage: 'Per E-Mail erhältst du einen Einmalcode, damit nur du dein Passwort festlegen kannst.',

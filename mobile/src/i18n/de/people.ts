@@ -13,7 +13,7 @@ export const people: Translations['people'] = {
   invitation: {
     title: 'Lass dich finden',
     message:
-      'Andere sehen, welchen Platz oder Raum du heute hast und wann. Du kannst das in den Optionen ausschalten.',
+      'Andere sehen, welchen Platz oder Raum du heute hast und wann. Du kannst das im Profil ausschalten.',
     action: 'Standort teilen',
     done: 'Andere können dich jetzt finden',
   },

@@ -118,7 +118,7 @@ export const visitors: Translations['visitors'] = {
   filter: {
     scopeTitle: 'Anzeigen',
     statusTitle: 'Status',
-    anyStatus: 'Jeder Status',
+    anyStatus: 'Status',
     search: 'Suchen',
     searchLabel: 'Name, Firma oder Kontakt',
     noMatch: 'Keine passenden Gäste',

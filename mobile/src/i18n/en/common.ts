@@ -15,6 +15,8 @@ export const common = {
   decrease: 'Less: {{label}}',
   showOnMap: 'Show on map',
   loadFailedTitle: 'This didn’t load',
+  notFoundTitle: 'Not found',
+  goBack: 'Go back',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This will load as soon as you’re back online.',
 };

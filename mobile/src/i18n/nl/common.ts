@@ -17,6 +17,8 @@ export const common: Translations['common'] = {
   decrease: 'Minder: {{label}}',
   showOnMap: 'Toon op kaart',
   loadFailedTitle: 'Laden is niet gelukt',
+  notFoundTitle: 'Niet gevonden',
+  goBack: 'Ga terug',
   offlineTitle: 'Je bent offline',
   offlineMessage: 'Dit wordt geladen zodra je weer online bent.',
 };

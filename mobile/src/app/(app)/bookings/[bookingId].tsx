@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { BookingDetail } from '@/components/booking/BookingDetail';
 import { BookingDetailActions } from '@/components/booking/BookingDetailActions';
 import { EditBookingButton } from '@/components/booking/EditBookingButton';
+import { QueryScreen } from '@/components/navigation/QueryScreen';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { QueryView } from '@/components/ui/QueryView';
 import { ListSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { useBooking } from '@/hooks/useBookings';
 
@@ -22,21 +22,16 @@ export default function BookingDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const query = useBooking(bookingId);
+  const booking = query.data;
+  if (!booking) return <QueryScreen title={t('booking.title')} query={query} skeleton={skeleton} />;
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('booking.title')}
-          trailing={query.data && <EditBookingButton booking={query.data} />}
-        />
-      }
-      footer={query.data && <BookingDetailActions booking={query.data} />}
+      header={<ScreenHeader title={t('booking.title')} trailing={<EditBookingButton booking={booking} />} />}
+      footer={<BookingDetailActions booking={booking} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={skeleton}>
-        {(booking) => <BookingDetail booking={booking} />}
-      </QueryView>
+      <BookingDetail booking={booking} />
     </Screen>
   );
 }
