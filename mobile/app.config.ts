@@ -18,9 +18,10 @@ const permissionTexts: Record<'en' | 'nl' | 'de', Record<PermissionKey, string>>
     NFCReaderUsageDescription: 'Alcove gebruikt NFC om de sticker op een bureau, ruimte of kluisje te lezen.',
   },
   de: {
-    NSCameraUsageDescription: 'Alcove nutzt die Kamera, um Sticker zu scannen und Plätze zu fotografieren.',
+    NSCameraUsageDescription:
+      'Alcove nutzt die Kamera, um Sticker zu scannen und Räume und Plätze zu fotografieren.',
     NSPhotoLibraryUsageDescription:
-      'Alcove nutzt das Foto, das du auswählst, um anderen einen Platz zu zeigen.',
+      'Alcove nutzt das Foto, das du auswählst, um anderen einen Raum oder Platz zu zeigen.',
     NFCReaderUsageDescription:
       'Alcove nutzt NFC, um den Sticker an einem Platz, Raum oder Schließfach zu lesen.',
   },

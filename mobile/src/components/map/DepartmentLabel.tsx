@@ -18,7 +18,7 @@ export function DepartmentLabel({ name, bounds, color, onActivate }: DepartmentL
   return (
     <Text
       role="button"
-      aria-label={t('photos.departmentLabel', { name })}
+      aria-label={t('map.departmentLabel', { name })}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onActivate}
       variant="badge"

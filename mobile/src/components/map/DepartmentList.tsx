@@ -18,12 +18,12 @@ export function DepartmentList({
   if (departments.length === 0) return null;
   return (
     <View className="pt-2">
-      <SectionHeader title={t('photos.departments')} />
+      <SectionHeader title={t('map.departments')} />
       <ListGroup>
         {departments.map(({ id, name }) => (
           <ListRow
             key={id}
-            aria-label={t('photos.departmentLabel', { name })}
+            aria-label={t('map.departmentLabel', { name })}
             icon={Users}
             title={name}
             onPress={() => updateMap({ selectedDepartmentId: id })}

@@ -36,7 +36,10 @@ function formatReason(
     const title = t('scan.bookedLater.title', { name, time: formatTime(busyFrom) });
     return { title, message: t(type === 'room' ? 'scan.bookedLater.room' : 'scan.bookedLater.desk') };
   }
-  return { title: name, message: t(outcome === 'lockerLimit' ? 'scan.lockerLimit' : 'space.unbookable') };
+  return {
+    title: name,
+    message: t(outcome === 'lockerLimit' ? 'scan.lockerLimit' : 'errors.space_not_bookable'),
+  };
 }
 
 function showAlternatives({ type, floorId, buildingId }: Schemas['SpaceSummary']): void {

@@ -40,7 +40,7 @@ export function SpaceSheet({ state, floor, building, timeWindow, onClose }: Spac
       {space.bookable ? (
         <BookingForm space={space} initialRange={timeWindow} onRangeChange={setFormRange} />
       ) : (
-        <Notice tone="neutral" message={t('space.unbookable')} />
+        <Notice tone="neutral" message={t('errors.space_not_bookable')} />
       )}
       {isManager && <SpaceClosureButton space={state.space} />}
     </Sheet>

@@ -13,7 +13,7 @@ export const auth: Translations['auth'] = {
   server: 'Serveradresse',
   changeServer: 'Server ändern, aktuell {{address}}',
   serverTitle: 'Der Server deiner Organisation',
-  serverHint: 'Sie steht in deiner Einladung. Sonst hilft dein Office-Management.',
+  serverHint: 'Die Adresse steht in deiner Einladung. Sonst hilft dein Office-Management.',
   serverPlaceholder: 'buero.firma.de',
   serverInvalid: 'Gib eine sichere Adresse (https) ein, etwa buero.firma.de.',
   serverNotFound: 'Unter dieser Adresse antwortet kein Alcove-Server.',

@@ -51,7 +51,7 @@ export const booking: Translations['booking'] = {
   checkOut: {
     action: 'Auschecken',
     title: 'Buchung für {{name}} beenden?',
-    message: 'Deine Buchung endet jetzt und andere können diesen Platz buchen.',
+    message: 'Deine Buchung endet jetzt, und andere können wieder buchen.',
     confirm: 'Jetzt auschecken',
     done: 'Du bist ausgecheckt',
   },

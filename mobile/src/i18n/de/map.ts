@@ -2,6 +2,8 @@ import type { Translations } from '../translations';
 
 export const map: Translations['map'] = {
   plan: 'Grundriss von {{floor}}',
+  departments: 'Abteilungen',
+  departmentLabel: 'Abteilung {{name}}',
   chooseFloor: 'Etage wählen',
   switchFloor: '{{name}}, Etage wechseln',
   showList: 'Als Liste anzeigen',
@@ -32,7 +34,7 @@ export const map: Translations['map'] = {
     failed: 'Verfügbarkeit nicht geladen',
   },
   timeWindow: {
-    title: 'Wann brauchst du einen Platz?',
+    title: 'Für wann suchst du?',
     change: '{{window}}, Zeit ändern',
     untilTime: 'Jetzt–{{time}}',
     inPast: 'Diese Zeit ist schon vorbei. Wähle eine spätere.',

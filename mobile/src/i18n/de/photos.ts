@@ -9,8 +9,6 @@ export const photos: Translations['photos'] = {
   offline: 'Fotos erscheinen, sobald du verbunden bist.',
   loadFailed: 'Die Fotos wurden nicht geladen.',
   reload: 'Neu laden',
-  departments: 'Abteilungen',
-  departmentLabel: 'Abteilung {{name}}',
   add: {
     action: 'Neues Foto',
     title: 'Foto von {{name}} hinzufügen',
@@ -54,6 +52,6 @@ export const photos: Translations['photos'] = {
     hidden: 'Ausgeblendet',
     emptyTitle: 'Noch keine Fotos',
     emptyMessage:
-      'Fotos von Plätzen und Abteilungen erscheinen hier. Tippe auf der Karte auf einen Platz, um das erste hinzuzufügen.',
+      'Fotos von Räumen, Plätzen und Abteilungen erscheinen hier. Tippe sie auf der Karte an, um das erste hinzuzufügen.',
   },
 };

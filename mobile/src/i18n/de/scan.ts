@@ -2,7 +2,7 @@ import type { Translations } from '../translations';
 
 export const scan: Translations['scan'] = {
   title: 'Sticker scannen',
-  search: 'Platz oder Raum suchen',
+  search: 'Raum oder Platz suchen',
   scanAgain: 'Anderen Sticker scannen',
   notNow: 'Jetzt nicht',
   torchOn: 'Taschenlampe einschalten',
@@ -51,13 +51,13 @@ export const scan: Translations['scan'] = {
   },
   checkedIn: {
     lockerTitle: 'Schließfach gebucht',
-    untilTime: '{{name}} gehört dir bis {{time}}.',
-    untilEndOfDay: '{{name}} gehört dir für den Rest des Tages.',
+    untilTime: '{{name}} ist bis {{time}} für dich gebucht.',
+    untilEndOfDay: '{{name}} ist den Rest des Tages für dich gebucht.',
   },
   early: {
     title: 'Du bist früh dran',
     canStart: 'Deine Buchung beginnt um {{time}}, aber {{name}} ist schon frei.',
-    mustWait: '{{name}} gehört dir ab {{start}}. Einchecken kannst du ab {{time}}.',
+    mustWait: '{{name}} ist ab {{start}} für dich gebucht. Einchecken kannst du ab {{time}}.',
     startNow: 'Jetzt beginnen',
     bookSeparately: 'Separat buchen',
   },

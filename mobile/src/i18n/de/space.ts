@@ -1,9 +1,9 @@
 import type { Translations } from '../translations';
 
 export const space: Translations['space'] = {
-  types: { room: 'Besprechungsraum', desk: 'Arbeitsplatz', locker: 'Schließfach' },
-  seats_one: '{{count}} Platz',
-  seats_other: '{{count}} Plätze',
+  types: { room: 'Meetingraum', desk: 'Arbeitsplatz', locker: 'Schließfach' },
+  seats_one: '{{count}} Sitzplatz',
+  seats_other: '{{count}} Sitzplätze',
   status: {
     free: 'Frei',
     booked: 'Gebucht',
@@ -15,7 +15,6 @@ export const space: Translations['space'] = {
   until: 'bis {{time}}',
   from: 'ab {{time}}',
   statusWithTime: '{{status}} {{time}}',
-  unbookable: 'Hier ist zurzeit keine Buchung möglich.',
   equipment: {
     screen: 'Bildschirm',
     video: 'Videokonferenz',

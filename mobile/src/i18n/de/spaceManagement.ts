@@ -1,9 +1,9 @@
 import type { Translations } from '../translations';
 
 export const spaceManagement: Translations['spaceManagement'] = {
-  retired: 'Der Platz wurde in der Büroeinrichtung stillgelegt. Nur ein neuer Import gibt ihn wieder frei.',
+  retired: 'Bei einem Import stillgelegt. Nur ein neuer Import macht das rückgängig.',
   close: {
-    action: 'Diesen Platz sperren',
+    action: 'Für Buchungen sperren',
     title: '{{name}} sperren?',
     message:
       'Alle laufenden und künftigen Buchungen werden storniert und die Betroffenen benachrichtigt. Bis du die Sperre aufhebst, kann niemand buchen.',

@@ -1,5 +1,7 @@
 export const map = {
   plan: 'Plan of {{floor}}',
+  departments: 'Departments',
+  departmentLabel: 'Department {{name}}',
   chooseFloor: 'Choose a floor',
   switchFloor: '{{name}}, switch floor',
   showList: 'Show as list',

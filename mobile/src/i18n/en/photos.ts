@@ -7,8 +7,6 @@ export const photos = {
   offline: 'Photos appear once you’re connected.',
   loadFailed: 'The photos didn’t load.',
   reload: 'Reload',
-  departments: 'Departments',
-  departmentLabel: 'Department {{name}}',
   add: {
     action: 'Add photo',
     title: 'Add a photo of {{name}}',

@@ -13,7 +13,6 @@ export const space = {
   until: 'until {{time}}',
   from: 'from {{time}}',
   statusWithTime: '{{status}} {{time}}',
-  unbookable: 'This space can’t be booked at the moment.',
   equipment: {
     screen: 'Screen',
     video: 'Video call',

@@ -1,5 +1,5 @@
 export const spaceManagement = {
-  retired: 'It was retired in the office set-up, and only a new import can bring it back.',
+  retired: 'An import retired this space, and only a new import can bring it back.',
   close: {
     action: 'Close this space',
     title: 'Close {{name}}?',

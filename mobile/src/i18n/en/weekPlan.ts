@@ -3,7 +3,7 @@ export const weekPlan = {
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   bestDesk: 'Best desk',
-  bestDeskDescription: 'Your favourite, your usual desk, or the nearest to it',
+  bestDeskDescription: 'Your favourite, your usual desk, or the nearest free one',
   notInOffice: 'Not in the office',
   freeCount_one: '{{count}} desk free',
   freeCount_other: '{{count}} desks free',

@@ -19,7 +19,7 @@ export const booking: Translations['booking'] = {
     endsNextDay: 'Eindigt de volgende dag.',
     endBeforeStart: 'Het einde moet na het begin liggen.',
     taken: 'Al geboekt voor (een deel van) deze tijd.',
-    zone: 'Tijden in {{zone}}.',
+    zone: 'Weergegeven in {{zone}}.',
     submit: 'Nu boeken',
   },
   confirm: {
@@ -27,7 +27,7 @@ export const booking: Translations['booking'] = {
     submit: 'Bevestigen',
     submitAndCheckIn: 'Boeken en inchecken',
     submitWithoutCheckIn: 'Boeken zonder inchecken',
-    checkInRule: 'Zonder check-in wordt de boeking na 15 minuten vrijgegeven.',
+    checkInRule: 'Als je niet incheckt, wordt de boeking na 15 minuten vrijgegeven.',
     secondDesk: 'Je hebt die dag al {{name}}. Met deze boeking krijg je er een bureau bij.',
     saved: '{{name}} is geboekt',
     savedAndCheckedIn: '{{name}} is geboekt en je bent ingecheckt',
@@ -41,7 +41,7 @@ export const booking: Translations['booking'] = {
     title: 'Deze boeking annuleren?',
     message: '{{name}} komt vrij voor anderen.',
     confirm: 'Ja, annuleren',
-    keep: 'Boeking houden',
+    keep: 'Boeking behouden',
     done: 'Boeking geannuleerd',
   },
   checkIn: {

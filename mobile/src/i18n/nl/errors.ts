@@ -20,7 +20,7 @@ export const errors: Translations['errors'] = {
   no_active_licence: 'Je organisatie heeft geen actieve boekingslicentie',
   licence_required: 'De licentie van je organisatie geldt niet voor dit soort plek.',
   not_found: 'Dit is niet meer beschikbaar.',
-  booking_conflict: 'Net geboekt, kies een andere tijd',
+  booking_conflict: 'Net door iemand anders geboekt, kies een andere tijd',
   version_conflict: 'Deze boeking is net gewijzigd. Controleer de gegevens en probeer het opnieuw.',
   extension_blocked: 'Ruimte is hierna geboekt, verlengen kan niet',
   extension_limit: 'Deze vergadering kan niet verder worden verlengd.',

@@ -22,7 +22,7 @@ export const extras: Translations['extras'] = {
     cancelledLate: 'Laat geannuleerd',
   },
   empty: {
-    title: 'Hier geen extra’s',
+    title: 'Hier zijn geen extra’s',
     message: '{{building}} biedt via de app geen catering of apparatuur aan.',
   },
   draft: {
@@ -48,7 +48,7 @@ export const extras: Translations['extras'] = {
     title: 'Deze bestelling annuleren?',
     message: '{{order}} wordt niet geleverd.',
     confirm: 'Ja, annuleren',
-    keep: 'Bestelling houden',
+    keep: 'Bestelling behouden',
     done: 'Bestelling geannuleerd',
   },
   locked: {

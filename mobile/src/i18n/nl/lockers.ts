@@ -12,7 +12,7 @@ export const lockers: Translations['lockers'] = {
   confirmTitle: '{{name}} boeken?',
   confirmMessage: 'Je kunt één kluisje per dag boeken.',
   confirm: 'Kluisje boeken',
-  justTaken: 'Net geboekt, kies een ander kluisje',
+  justTaken: 'Net door iemand anders geboekt, kies een ander kluisje',
   own: '{{name}} is van jou',
   returned: 'Je hebt {{name}} teruggegeven. Morgen kun je weer een kluisje boeken.',
   emptyTitle: 'Hier zijn geen kluisjes',

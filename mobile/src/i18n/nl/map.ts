@@ -2,6 +2,8 @@ import type { Translations } from '../translations';
 
 export const map: Translations['map'] = {
   plan: 'Plattegrond van {{floor}}',
+  departments: 'Afdelingen',
+  departmentLabel: 'Afdeling {{name}}',
   chooseFloor: 'Kies een verdieping',
   switchFloor: '{{name}}, andere verdieping kiezen',
   showList: 'Toon als lijst',

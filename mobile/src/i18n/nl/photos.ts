@@ -9,8 +9,6 @@ export const photos: Translations['photos'] = {
   offline: 'Foto’s verschijnen zodra je verbinding hebt.',
   loadFailed: 'De foto’s zijn niet geladen.',
   reload: 'Opnieuw laden',
-  departments: 'Afdelingen',
-  departmentLabel: 'Afdeling {{name}}',
   add: {
     action: 'Foto toevoegen',
     title: 'Foto van {{name}} toevoegen',

@@ -28,7 +28,7 @@ export const series: Translations['series'] = {
   },
   cancel: {
     single: 'Alleen deze',
-    following: 'Deze en de volgende',
+    following: 'Deze en alle volgende',
     done_one: '{{count}} boeking geannuleerd',
     done_other: '{{count}} boekingen geannuleerd',
   },

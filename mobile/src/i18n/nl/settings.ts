@@ -7,7 +7,8 @@ export const settings: Translations['settings'] = {
     title: 'Meldingen',
     granted: 'Aan',
     requestable: 'Uit. Herinneringen zie je alleen in de app.',
-    denied: 'Uit, dus herinneringen zie je alleen in de app. Zet ze aan in de instellingen van je telefoon.',
+    denied:
+      'Uit, dus herinneringen zie je alleen in de app. Zet meldingen aan in de instellingen van je telefoon.',
   },
   leadTime: {
     title: 'Vergaderherinnering',

@@ -2,8 +2,8 @@ import type { Translations } from '../translations';
 
 export const space: Translations['space'] = {
   types: { room: 'Vergaderruimte', desk: 'Bureau', locker: 'Kluisje' },
-  seats_one: '{{count}} plaats',
-  seats_other: '{{count}} plaatsen',
+  seats_one: '{{count}} zitplaats',
+  seats_other: '{{count}} zitplaatsen',
   status: {
     free: 'Vrij',
     booked: 'Geboekt',
@@ -15,7 +15,6 @@ export const space: Translations['space'] = {
   until: 'tot {{time}}',
   from: 'vanaf {{time}}',
   statusWithTime: '{{status}} {{time}}',
-  unbookable: 'Deze plek is op dit moment niet te boeken.',
   equipment: {
     screen: 'Scherm',
     video: 'Videobellen',

@@ -1,8 +1,7 @@
 import type { Translations } from '../translations';
 
 export const spaceManagement: Translations['spaceManagement'] = {
-  retired:
-    'Deze plek is in de kantoorinrichting buiten gebruik gesteld. Alleen een nieuwe import draait dat terug.',
+  retired: 'Deze plek is bij een import buiten gebruik gesteld. Alleen een nieuwe import draait dat terug.',
   close: {
     action: 'Deze plek sluiten',
     title: '{{name}} sluiten?',

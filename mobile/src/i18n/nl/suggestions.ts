@@ -5,7 +5,7 @@ export const suggestions: Translations['suggestions'] = {
   book: 'Boeken',
   chooseOnMap: 'Kies op de kaart',
   alternatives: 'Andere opties',
-  justTaken: 'Net geboekt. Dit is de beste optie die nog vrij is.',
+  justTaken: 'Net door iemand anders geboekt. Dit is de beste optie die nog vrij is.',
   earliest: 'Op dat moment is er geen ruimte vrij. Deze komen het eerst vrij.',
   nothingNearby: 'Op dat moment is er verder niets vrij.',
   favourite: {
@@ -15,7 +15,7 @@ export const suggestions: Translations['suggestions'] = {
   },
   reason: {
     favourite: 'Je favoriete bureau',
-    mostUsed: 'Je vaste bureau',
+    mostUsed: 'Je gebruikelijke bureau',
     nearTaken: 'Vlak bij {{name}}, dat bezet is',
     near: 'Vlak bij {{name}}',
     nearest: 'Dichtstbijzijnde vrije bureau',

@@ -13,5 +13,5 @@ export const time: Translations['time'] = {
   hours_one: '{{count}} uur',
   hours_other: '{{count}} uur',
   hoursAndMinutes: '{{hours}} u {{minutes}} min',
-  zone: 'tijd in {{city}}',
+  zone: '{{city}}-tijd',
 };

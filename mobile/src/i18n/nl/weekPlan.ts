@@ -5,7 +5,7 @@ export const weekPlan: Translations['weekPlan'] = {
   previousWeek: 'Vorige week',
   nextWeek: 'Volgende week',
   bestDesk: 'Beste bureau',
-  bestDeskDescription: 'Je favoriet, je vaste bureau of een bureau in de buurt',
+  bestDeskDescription: 'Je favoriet, je gebruikelijke bureau of een bureau in de buurt',
   notInOffice: 'Niet op kantoor',
   freeCount_one: '{{count}} bureau vrij',
   freeCount_other: '{{count}} bureaus vrij',
