@@ -3,6 +3,7 @@ package booking
 import (
 	"context"
 
+	"alcove/server/internal/building"
 	"alcove/server/internal/database"
 	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
@@ -14,26 +15,22 @@ type listedBooking struct {
 	hasAttachments bool
 }
 
+// selectOwnBookings reads only columns that bookings_by_user covers.
 const selectOwnBookings = `
 	SELECT bookings.id, title, starts_at, ends_at, arrival_at, check_in_opens_at, check_in_closes_at, requires_check_in,
 	       status, checked_in_at, extension_count, source, calendar_event_id, series_id, version,
-	       space.id, space.type, space.name, space.capacity, space.bookable, coalesce(space.department_name, ''),
-	       space.floor_id, space.floor_name, space.building_id, space.building_name, space.timezone,
-	       space.type = 'room' AND ` + hasAttachmentsCondition + `
+	       space.type = 'room' AND ` + hasAttachmentsCondition + `, ` + building.SpaceSummaryColumns + `
 	FROM bookings
 	JOIN space_summaries AS space ON space.id = bookings.space_id
-	WHERE user_id = ? AND starts_at > ? AND status <> 'cancelled' AND NOT replaced
+	WHERE user_id = ? AND starts_at > ? AND ends_at > ? AND status <> 'cancelled' AND NOT replaced
 	ORDER BY starts_at`
 
 func listOwnBookingFields(row *listedBooking) []any {
-	space := &row.Space
-	return []any{
+	return append([]any{
 		&row.ID, &row.Title, &row.StartsAt, &row.EndsAt, &row.ArrivalAt, &row.CheckInOpensAt, &row.CheckInClosesAt, &row.RequiresCheckIn,
 		&row.Status, &row.CheckedInAt, &row.ExtensionCount, &row.Source, &row.CalendarEventID, &row.SeriesID, &row.Version,
-		&space.ID, &space.Type, &space.Name, &space.Capacity, &space.Bookable, &space.DepartmentName,
-		&space.FloorID, &space.FloorName, &space.BuildingID, &space.BuildingName, &space.Timezone,
 		&row.hasAttachments,
-	}
+	}, building.ListSpaceSummaryFields(&row.Space)...)
 }
 
 // ListBookings returns the bookings of actor from today on, by start, without cancelled and
@@ -41,7 +38,9 @@ func listOwnBookingFields(row *listedBooking) []any {
 func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]model.Booking, error) {
 	db, now := service.db.Read(ctx), service.clock.Now()
 	// Today depends on the building, so the query bounds it for every time zone.
-	rows, err := database.ScanRows(db.Raw(selectOwnBookings, actor.UserID, now.Add(-2*model.MaxBookingLength)), listOwnBookingFields)
+	earliestEnd := now.Add(-model.MaxBookingLength)
+	query := db.Raw(selectOwnBookings, actor.UserID, earliestEnd.Add(-model.MaxBookingLength), earliestEnd)
+	rows, err := database.ScanRows(query, listOwnBookingFields)
 	if err != nil {
 		return nil, err
 	}

@@ -12,20 +12,23 @@ import (
 
 // The driver adds registered functions to every connection that is opened afterwards.
 func init() {
-	sqlite.MustRegisterDeterministicScalarFunction("local_date", 2, getLocalDate)
+	sqlite.MustRegisterDeterministicScalarFunction("overlaps_local_day", 4, overlapsLocalDay)
 }
 
-// getLocalDate implements local_date(instant, timezone), which returns YYYY-MM-DD. SQLite itself
-// knows no time zones.
-func getLocalDate(_ *sqlite.FunctionContext, arguments []driver.Value) (driver.Value, error) {
-	microseconds, isInteger := arguments[0].(int64)
-	timezone, isText := arguments[1].(string)
-	if !isInteger || !isText {
-		return nil, fmt.Errorf("local_date takes an instant and a time zone, not %T and %T", arguments[0], arguments[1])
+// overlapsLocalDay implements overlaps_local_day(start, end, instant, timezone): whether [start, end)
+// overlaps the day in timezone that contains instant. SQLite itself knows no time zones.
+func overlapsLocalDay(_ *sqlite.FunctionContext, arguments []driver.Value) (driver.Value, error) {
+	start, hasStart := arguments[0].(int64)
+	end, hasEnd := arguments[1].(int64)
+	instant, hasInstant := arguments[2].(int64)
+	timezone, hasTimezone := arguments[3].(string)
+	if !hasStart || !hasEnd || !hasInstant || !hasTimezone {
+		return nil, fmt.Errorf("overlaps_local_day takes three instants and a time zone, not %v", arguments)
 	}
 	location, err := localtime.LoadLocation(timezone)
 	if err != nil {
 		return nil, err
 	}
-	return localtime.GetDayOf(time.UnixMicro(microseconds), location).String(), nil
+	day := localtime.GetDayOf(time.UnixMicro(instant), location)
+	return start < day.End().UnixMicro() && end > day.Start().UnixMicro(), nil
 }

@@ -2,8 +2,6 @@ package extra
 
 import (
 	"context"
-	"maps"
-	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -38,17 +36,6 @@ func (service *Service) ListBuildingOrders(ctx context.Context, actor model.Acto
 	return findOrders(db.Where("building_id = ? AND deliver_at >= ? AND deliver_at < ?", buildingID, day.Start(), day.End()), now)
 }
 
-// LoadBookingOrders sets the Extras of each of bookingsByID, with a fixed number of queries.
-func LoadBookingOrders(db *gorm.DB, bookingsByID map[string]*model.Booking) error {
-	orders, err := findOrderRows(db.Where("booking_id IN ?", slices.Collect(maps.Keys(bookingsByID))))
-	for _, order := range orders {
-		booking := bookingsByID[order.BookingID]
-		order.Booking = *booking
-		booking.Extras = append(booking.Extras, order)
-	}
-	return err
-}
-
 func getOrder(query *gorm.DB, actor model.Actor, orderID string, now time.Time) (model.ExtraOrder, error) {
 	orders, err := findOrders(query.Where("id = ? AND organisation_id = ?", orderID, actor.OrganisationID), now)
 	if err != nil {
@@ -62,15 +49,12 @@ func getOrder(query *gorm.DB, actor model.Actor, orderID string, now time.Time) 
 
 // findOrders returns the rows of query by delivery time. Their bookings have the effective status at now.
 func findOrders(query *gorm.DB, now time.Time) ([]model.ExtraOrder, error) {
-	orders, err := findOrderRows(query.Preload("Building").Preload("Booking.Space"))
+	var orders []model.ExtraOrder
+	err := query.Preload("Host").Preload("Building").Preload("ServiceItem").Preload("Booking.Space").
+		Order("deliver_at, id").Find(&orders).Error
 	for index := range orders {
 		orders[index].Booking.Status = orders[index].Booking.GetEffectiveStatus(now)
 	}
-	return orders, err
-}
-
-func findOrderRows(query *gorm.DB) (orders []model.ExtraOrder, err error) {
-	err = query.Preload("Host").Preload("ServiceItem").Order("deliver_at, id").Find(&orders).Error
 	return orders, err
 }
 

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // MaxBookingLength is the length of the longest day. No booking is longer, which lets an
@@ -96,14 +97,17 @@ func (booking Booking) GetEffectiveStatus(now time.Time) BookingStatus {
 	}
 }
 
-// FilterBlockingBookings is a scope for the bookings that, at now, block their space during
-// part of [start, end). It is the SQL counterpart of GetEffectiveStatus.
+// NewBlockingCondition matches the bookings that, at now, block their space during part of
+// [start, end). It is the SQL counterpart of GetEffectiveStatus.
+func NewBlockingCondition(start, end, now time.Time) clause.Expr {
+	return gorm.Expr(`bookings.starts_at > ? AND bookings.starts_at < ? AND bookings.ends_at > ?
+		AND bookings.ends_at > bookings.starts_at
+		AND bookings.status NOT IN ('cancelled', 'released')
+		AND NOT (bookings.status = 'reserved' AND bookings.requires_check_in AND bookings.check_in_closes_at <= ?)`,
+		start.Add(-MaxBookingLength), end, start, now)
+}
+
+// FilterBlockingBookings is NewBlockingCondition as a scope.
 func FilterBlockingBookings(start, end, now time.Time) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB {
-		return query.Where(`bookings.starts_at > ? AND bookings.starts_at < ? AND bookings.ends_at > ?
-			AND bookings.ends_at > bookings.starts_at
-			AND bookings.status NOT IN ('cancelled', 'released')
-			AND NOT (bookings.status = 'reserved' AND bookings.requires_check_in AND bookings.check_in_closes_at <= ?)`,
-			start.Add(-MaxBookingLength), end, start, now)
-	}
+	return func(query *gorm.DB) *gorm.DB { return query.Where(NewBlockingCondition(start, end, now)) }
 }

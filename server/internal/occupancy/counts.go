@@ -27,19 +27,17 @@ func (service *Service) CountSpaces(ctx context.Context, actor model.Actor, buil
 		return nil, err
 	}
 	now := service.clock.Now()
-	runningBookings := db.Table("bookings").Select("1").Where("bookings.space_id = spaces.id").
+	const inBuilding = "floor_id IN (SELECT id FROM floors WHERE building_id = ?)"
+	bookedSpaceIDs := db.Table("bookings").Select("space_id").Where(inBuilding, buildingID).
 		Scopes(model.FilterBlockingBookings(now, now.Add(time.Microsecond), now))
-	states := db.Scopes(joinCurrentReadings(now)).
-		Select(`spaces.floor_id, spaces.type, occupancy_readings.space_id AS sensor_space_id,
-			CASE WHEN occupancy_readings.occupied THEN 'occupied' WHEN EXISTS (?) THEN 'booked' ELSE 'free' END AS state`,
-			runningBookings).
-		Where(`spaces.floor_id IN (SELECT id FROM floors WHERE building_id = ?)
-			AND spaces.bookable AND spaces.type IN ? AND spaces.type <> 'locker'`, buildingID, actor.Licences.ListSpaceTypes())
+	totals := db.Scopes(joinCurrentReadings(now)).
+		Select(`floor_id, type, sum(occupied IS TRUE) AS occupied_count, count(occupied) AS sensor_count,
+			sum(occupied IS NOT TRUE AND spaces.id IN (?)) AS booked_count, count(*) AS space_count`, bookedSpaceIDs).
+		Where(inBuilding+" AND bookable AND type IN ? AND type <> 'locker'", buildingID, actor.Licences.ListSpaceTypes()).
+		Group("floor_id, type")
 
 	var counts []FloorCounts
-	err := db.Table("(?)", states).
-		Select(`floor_id, type, sum(state = 'occupied') AS occupied_count, sum(state = 'booked') AS booked_count,
-			sum(state = 'free') AS free_count, count(sensor_space_id) AS sensor_count`).
-		Group("floor_id, type").Order("floor_id, type").Find(&counts).Error
+	err := db.Table("(?)", totals).Select("*, space_count - occupied_count - booked_count AS free_count").
+		Order("floor_id, type").Find(&counts).Error
 	return counts, err
 }

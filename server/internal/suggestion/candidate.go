@@ -5,6 +5,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/database"
 	"alcove/server/internal/model"
 	"alcove/server/internal/occupancy"
 )
@@ -19,21 +20,24 @@ func isImmediateStart(start, now time.Time) bool {
 
 // candidate is a space with the columns that the ranking reads.
 type candidate struct {
-	ID         string
-	Name       string
-	Type       model.SpaceType
-	Capacity   int
-	BuildingID string
-	FloorID    string
-	Level      int
-	X          float64
-	Y          float64
+	ID       string
+	Name     string
+	Type     model.SpaceType
+	Capacity int
+	FloorID  string
+	Level    int
+	X        float64
+	Y        float64
 }
 
 func selectCandidates(db *gorm.DB) *gorm.DB {
 	return db.Table("floors").
-		Select("spaces.id, spaces.name, spaces.type, spaces.capacity, floors.building_id, spaces.floor_id, floors.level, spaces.x, spaces.y").
+		Select("spaces.id, spaces.name, spaces.type, spaces.capacity, spaces.floor_id, floors.level, spaces.x, spaces.y").
 		Joins("JOIN spaces ON spaces.floor_id = floors.id")
+}
+
+func listCandidateFields(row *candidate) []any {
+	return []any{&row.ID, &row.Name, &row.Type, &row.Capacity, &row.FloorID, &row.Level, &row.X, &row.Y}
 }
 
 // selectMatchingSpaces selects the bookable spaces that pass the filters of query.
@@ -63,7 +67,5 @@ func listFreeSpaces(db *gorm.DB, query Query, now time.Time) ([]candidate, error
 	if isImmediateStart(query.Start, now) {
 		selection = selection.Where("spaces.id NOT IN (?)", occupancy.SelectOccupiedSpaceIDs(db, query.BuildingID, now))
 	}
-	var spaces []candidate
-	err := selection.Find(&spaces).Error
-	return spaces, err
+	return database.ScanRows(selection, listCandidateFields)
 }

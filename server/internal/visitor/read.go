@@ -3,7 +3,6 @@ package visitor
 import (
 	"cmp"
 	"context"
-	"maps"
 	"slices"
 	"time"
 
@@ -49,16 +48,6 @@ func (service *Service) ListBuildingVisitors(ctx context.Context, actor model.Ac
 		)`, map[string]any{"buildingId": buildingID, "start": today.Start(), "end": today.End()})
 }
 
-// LoadBookingVisitors sets the Visitors of each of bookingsByID, with a fixed number of queries.
-func LoadBookingVisitors(db *gorm.DB, bookingsByID map[string]*model.Booking) error {
-	visitors, err := findVisitorRows(db, db.Where("booking_id IN ?", slices.Collect(maps.Keys(bookingsByID))))
-	for _, visitor := range visitors {
-		visitor.Booking = bookingsByID[*visitor.BookingID]
-		visitor.Booking.Visitors = append(visitor.Booking.Visitors, visitor)
-	}
-	return err
-}
-
 func getVisitor(db *gorm.DB, actor model.Actor, visitorID string, now time.Time) (model.Visitor, error) {
 	visitors, err := findVisitors(db, now, "id = ? AND organisation_id = ? AND (host_id = ? OR ?)",
 		visitorID, actor.OrganisationID, actor.UserID, actor.IsManager())
@@ -71,29 +60,29 @@ func getVisitor(db *gorm.DB, actor model.Actor, visitorID string, now time.Time)
 	return visitors[0], nil
 }
 
-// findVisitors returns the visitors that match condition, by time. Their bookings have the effective status at now.
+// findVisitors returns the visitors that match condition, by time, with their host, building, booking
+// and invitation status. Their bookings have the effective status at now.
 func findVisitors(db *gorm.DB, now time.Time, condition string, arguments ...any) ([]model.Visitor, error) {
-	visitors, err := findVisitorRows(db, db.Preload("Booking.Space").Where(condition, arguments...))
+	var visitors []model.Visitor
+	err := db.Preload("Host").Preload("Building").Preload("Booking.Space").
+		Where(condition, arguments...).Where("NOT anonymised").Find(&visitors).Error
+	if err != nil || len(visitors) == 0 {
+		return nil, err
+	}
 	for _, visitor := range visitors {
 		if visitor.Booking != nil {
 			visitor.Booking.Status = visitor.Booking.GetEffectiveStatus(now)
 		}
 	}
-	return visitors, err
+	sortByTime(visitors)
+	return visitors, loadInvitationStatuses(db, visitors)
 }
 
-// findVisitorRows returns the rows of query by time, with their host, building and invitation status.
-func findVisitorRows(db, query *gorm.DB) ([]model.Visitor, error) {
-	var visitors []model.Visitor
-	err := query.Preload("Host").Preload("Building").Where("NOT anonymised").Find(&visitors).Error
-	if err != nil || len(visitors) == 0 {
-		return nil, err
-	}
-	// With ORDER BY, SQLite may prefer visitors_to_anonymise to the index that suits query.
+// sortByTime replaces ORDER BY, with which SQLite may prefer visitors_to_anonymise to the index that suits a query.
+func sortByTime(visitors []model.Visitor) {
 	slices.SortFunc(visitors, func(first, second model.Visitor) int {
 		return cmp.Or(first.ExpectedAt.Compare(second.ExpectedAt), cmp.Compare(first.ID, second.ID))
 	})
-	return visitors, loadInvitationStatuses(db, visitors)
 }
 
 func getBuilding(db *gorm.DB, organisationID, buildingID string) (model.Building, error) {
