@@ -9,7 +9,7 @@ import (
 // CancelSpaceBookings cancels, in tx, the upcoming and running bookings of a space that can no
 // longer be used. Each holder gets one notice.
 func (service *Service) CancelSpaceBookings(tx *gorm.DB, spaceID string) error {
-	cancelled, err := service.cancelActiveBookings(tx, "bookings.space_id IN ?", spaceID)
+	cancelled, err := service.cancelUnendedBookings(tx, model.BookingStatus.IsActive, "bookings.space_id IN ?", spaceID)
 	if err != nil {
 		return err
 	}
@@ -28,24 +28,28 @@ func (service *Service) CancelSpaceBookings(tx *gorm.DB, spaceID string) error {
 }
 
 // CancelUserBookings cancels, in tx, the upcoming and running bookings of users, without a notice.
+// That includes released ones, whose extras nobody else could cancel.
 func (service *Service) CancelUserBookings(tx *gorm.DB, userIDs ...string) error {
-	_, err := service.cancelActiveBookings(tx, "bookings.user_id IN ?", userIDs...)
+	isActiveOrReleased := func(status model.BookingStatus) bool { return status.IsActive() || status == model.BookingReleased }
+	_, err := service.cancelUnendedBookings(tx, isActiveOrReleased, "bookings.user_id IN ?", userIDs...)
 	return err
 }
 
-// cancelActiveBookings returns the bookings that it has cancelled, by start.
-func (service *Service) cancelActiveBookings(tx *gorm.DB, condition string, ids ...string) ([]model.Booking, error) {
+// cancelUnendedBookings returns the bookings that it has cancelled, by start.
+func (service *Service) cancelUnendedBookings(
+	tx *gorm.DB, matchesStatus func(model.BookingStatus) bool, condition string, ids ...string,
+) ([]model.Booking, error) {
 	now := service.clock.Now()
 	bookings, err := findBookings(joinSpace(tx).
 		Where(condition, ids).
-		Where("bookings.starts_at > ?", now.Add(-model.MaxBookingLength)).
+		Where("bookings.starts_at > ? AND bookings.ends_at > ?", now.Add(-model.MaxBookingLength), now).
 		Order("bookings.starts_at"), now)
 	if err != nil {
 		return nil, err
 	}
 	var cancelled []model.Booking
 	for _, booking := range bookings {
-		if !booking.Status.IsActive() {
+		if !matchesStatus(booking.Status) {
 			continue
 		}
 		if err := service.cancelBooking(tx, &booking); err != nil {

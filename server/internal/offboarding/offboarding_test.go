@@ -57,6 +57,16 @@ func TestDeactivateUser_CancelsOnlyOwnFutureBookings(t *testing.T) {
 	assert.Equal(t, model.BookingReserved, fixture.GetBooking(fixture.Manager, other.ID).Status)
 }
 
+func TestDeactivateUser_CancelsOrderOfReleasedBooking(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	order := fixture.BookRoomWithExtra("09:00", "17:00", "12:00")
+	fixture.SetTime("09:30")
+
+	deactivateEmployee(t, fixture)
+
+	assert.Equal(t, model.ExtraCancelled, fixture.GetBooking(fixture.Employee, order.BookingID).Extras[0].Status)
+}
+
 func TestDeactivateUser_CancelsVisitsWithAndWithoutRoom(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	withoutRoom := fixture.InviteVisitor(fixture.Employee, "13:00")
