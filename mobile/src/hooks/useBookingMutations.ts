@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { callApi, type ApiCall } from '@/services/apiClient';
+import { getCheckOutKeyPrefix } from '@/lib/bookingText';
+import { callApi } from '@/services/apiClient';
 import { hasErrorCode, type ApiErrorCode } from '@/services/apiError';
 import { invalidateByEvents } from '@/services/eventInvalidation';
 import { playSuccessHaptic } from '@/services/haptics';
-import { queryClient, meQueryKey } from '@/services/queryClient';
+import { meQueryKey, queryClient } from '@/services/queryClient';
 import { setBlockedExtension } from '@/stores/blockedExtensionStore';
 import { showToast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
@@ -47,11 +48,11 @@ export function showSavedBooking(booking: Booking, message: string): void {
 
 function useBookingMutation<Variables = void>(
   booking: Booking,
-  createCall: (variables: Variables, params: { path: { bookingId: string } }) => ApiCall<Booking>,
+  mutationFn: (variables: Variables) => Promise<Booking>,
   successMessage: string,
 ): BookingMutation<Variables> {
   return useMutation({
-    mutationFn: (variables) => callApi(createCall(variables, { path: { bookingId: booking.id } })),
+    mutationFn,
     onSuccess: (savedBooking) => showSavedBooking(savedBooking, successMessage),
     // A refusal often means that the cached booking is out of date.
     onError: () => invalidateBookings(booking),
@@ -60,21 +61,33 @@ function useBookingMutation<Variables = void>(
 
 export function useUpdateBooking(booking: Booking): BookingMutation<BookingChanges> {
   const { t } = useTranslation();
+  const params = { path: { bookingId: booking.id } };
   return useBookingMutation<BookingChanges>(
     booking,
-    (changes, params) => (api) =>
-      api.PATCH('/bookings/{bookingId}', { params, body: { ...changes, version: booking.version } }),
+    (changes) =>
+      callApi((api) =>
+        api.PATCH('/bookings/{bookingId}', { params, body: { ...changes, version: booking.version } }),
+      ),
     t('booking.edit.saved'),
   );
 }
 
+export function postCancellation(bookingId: string): Promise<Booking> {
+  return callApi((api) => api.POST('/bookings/{bookingId}/cancel', { params: { path: { bookingId } } }));
+}
+
 export function useCancelBooking(booking: Booking): BookingMutation {
   const { t } = useTranslation();
-  return useBookingMutation(
-    booking,
-    (_, params) => (api) => api.POST('/bookings/{bookingId}/cancel', { params }),
-    t('booking.cancel.done'),
-  );
+  return useBookingMutation(booking, () => postCancellation(booking.id), t('booking.cancel.done'));
+}
+
+/** For managers: cancels another user's booking. */
+export function useCancelBookingAsManager(bookingId: string): BookingMutation {
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: () => postCancellation(bookingId),
+    onSuccess: (booking) => showSavedBooking(booking, t('booking.cancel.done')),
+  });
 }
 
 export function postCheckIn(bookingId: string): Promise<Booking> {
@@ -93,10 +106,11 @@ export function useCheckIn(): BookingMutation<string> {
 
 export function useCheckOut(booking: Booking): BookingMutation {
   const { t } = useTranslation();
+  const params = { path: { bookingId: booking.id } };
   return useBookingMutation(
     booking,
-    (_, params) => (api) => api.POST('/bookings/{bookingId}/checkout', { params }),
-    t(booking.space.type === 'locker' ? 'booking.returnLocker.done' : 'booking.checkOut.done'),
+    () => callApi((api) => api.POST('/bookings/{bookingId}/checkout', { params })),
+    t(`${getCheckOutKeyPrefix(booking)}.done`),
   );
 }
 

@@ -15,6 +15,7 @@ import { meQueryKey, queryClient } from '@/services/queryClient';
 import { showToast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
 
+import { postCancellation } from './useBookingMutations';
 import { invalidateBookings } from './useBookings';
 import { useIdempotencyKey } from './useIdempotencyKey';
 
@@ -36,9 +37,8 @@ async function postSeries(body: SeriesRequest, idempotencyKey?: string): Promise
 /** Reports a refusal in the item's `code`, and throws only if the server did not answer. */
 async function cancelDate(booking: Booking): Promise<SeriesItem> {
   const date = getLocalDate(booking.start, booking.space.timezone);
-  const params = { path: { bookingId: booking.id } };
   try {
-    return { date, booking: await callApi((api) => api.POST('/bookings/{bookingId}/cancel', { params })) };
+    return { date, booking: await postCancellation(booking.id) };
   } catch (error) {
     if (error instanceof ApiError && error.problem) return { date, booking, code: error.problem.code };
     throw error;

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { callApi, type ApiCall } from '@/services/apiClient';
+import { callApi } from '@/services/apiClient';
 import { invalidateByEvents } from '@/services/eventInvalidation';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toastStore';
@@ -29,11 +29,11 @@ export function useAddExtras(
 
 function useExtraMutation<Variables = void>(
   extra: Extra,
-  createCall: (variables: Variables, params: { path: { extraId: string } }) => ApiCall<Extra>,
+  mutationFn: (variables: Variables) => Promise<Extra>,
   successMessage: string,
 ): ExtraMutation<Variables> {
   return useMutation({
-    mutationFn: (variables) => callApi(createCall(variables, { path: { extraId: extra.id } })),
+    mutationFn,
     onSuccess: () => {
       playSuccessHaptic();
       showToast({ message: successMessage, tone: 'success' });
@@ -49,18 +49,20 @@ function useExtraMutation<Variables = void>(
 
 export function useUpdateExtra(extra: Extra): ExtraMutation<Schemas['ExtraChanges']> {
   const { t } = useTranslation();
+  const params = { path: { extraId: extra.id } };
   return useExtraMutation<Schemas['ExtraChanges']>(
     extra,
-    (body, params) => (api) => api.PATCH('/extras/{extraId}', { params, body }),
+    (body) => callApi((api) => api.PATCH('/extras/{extraId}', { params, body })),
     t('extras.edit.saved'),
   );
 }
 
 export function useCancelExtra(extra: Extra): ExtraMutation {
   const { t } = useTranslation();
+  const params = { path: { extraId: extra.id } };
   return useExtraMutation(
     extra,
-    (_, params) => (api) => api.POST('/extras/{extraId}/cancel', { params }),
+    () => callApi((api) => api.POST('/extras/{extraId}/cancel', { params })),
     t('extras.cancel.done'),
   );
 }
@@ -68,9 +70,10 @@ export function useCancelExtra(extra: Extra): ExtraMutation {
 /** The variable is the version that the manager saw, so that a retry cannot confirm a changed order. */
 export function useConfirmExtra(extra: Extra): ExtraMutation<number> {
   const { t } = useTranslation();
+  const params = { path: { extraId: extra.id } };
   return useExtraMutation<number>(
     extra,
-    (version, params) => (api) => api.POST('/extras/{extraId}/confirm', { params, body: { version } }),
+    (version) => callApi((api) => api.POST('/extras/{extraId}/confirm', { params, body: { version } })),
     t('extras.orders.confirmed'),
   );
 }

@@ -6,8 +6,6 @@ import { invalidateByEvents } from '@/services/eventInvalidation';
 import { showToast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
 
-import { showSavedBooking } from './useBookingMutations';
-
 /** For managers. The variable is true to close `space` and false to reopen it. */
 export function useSetSpaceClosed({
   id: spaceId,
@@ -26,17 +24,5 @@ export function useSetSpaceClosed({
       }),
     onSettled: () =>
       void invalidateByEvents({ type: 'spacesChanged', floorId }, { type: 'floorChanged', floorId }),
-  });
-}
-
-/** For managers: cancels another user's booking. */
-export function useCancelBookingAsManager(
-  bookingId: string,
-): UseMutationResult<Schemas['Booking'], Error, void> {
-  const { t } = useTranslation();
-  return useMutation({
-    mutationFn: () =>
-      callApi((api) => api.POST('/bookings/{bookingId}/cancel', { params: { path: { bookingId } } })),
-    onSuccess: (booking) => showSavedBooking(booking, t('booking.cancel.done')),
   });
 }

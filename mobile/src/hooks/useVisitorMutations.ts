@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getPreviousStatus, type ReceptionStatus } from '@/lib/visitorStatus';
-import { callApi, type ApiCall } from '@/services/apiClient';
+import { callApi } from '@/services/apiClient';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showToast, type Toast } from '@/stores/toastStore';
 import type { Schemas } from '@/types/api';
@@ -14,11 +14,11 @@ type Visitor = Schemas['Visitor'];
 export type VisitorMutation<Variables = void> = UseMutationResult<Visitor, Error, Variables>;
 
 function useVisitorMutation<Variables = void>(
-  createCall: (variables: Variables) => ApiCall<Visitor>,
+  mutationFn: (variables: Variables) => Promise<Visitor>,
   createToast: (visitor: Visitor) => Toast,
 ): VisitorMutation<Variables> {
   return useMutation({
-    mutationFn: (variables) => callApi(createCall(variables)),
+    mutationFn,
     onSuccess: (visitor) => {
       cacheVisitor(visitor);
       playSuccessHaptic();
@@ -38,12 +38,13 @@ export function useInviteVisitor(
   const { t } = useTranslation();
   const { getKey } = useIdempotencyKey();
   return useVisitorMutation<Schemas['VisitorRequest']>(
-    (body) => (api) => {
-      const header = { 'Idempotency-Key': getKey(body) };
-      return bookingId
-        ? api.POST('/bookings/{bookingId}/visitors', { params: { header, path: { bookingId } }, body })
-        : api.POST('/buildings/{buildingId}/visitors', { params: { header, path: { buildingId } }, body });
-    },
+    (body) =>
+      callApi((api) => {
+        const header = { 'Idempotency-Key': getKey(body) };
+        return bookingId
+          ? api.POST('/bookings/{bookingId}/visitors', { params: { header, path: { bookingId } }, body })
+          : api.POST('/buildings/{buildingId}/visitors', { params: { header, path: { buildingId } }, body });
+      }),
     ({ name, invitationStatus }) => ({
       message: t(
         invitationStatus === 'notSent' ? 'visitors.invite.doneWithoutMail' : 'visitors.invite.done',
@@ -57,11 +58,13 @@ export function useRegisterWalkIn(buildingId: string): VisitorMutation<Schemas['
   const { t } = useTranslation();
   const { getKey } = useIdempotencyKey();
   return useVisitorMutation<Schemas['WalkInRequest']>(
-    (body) => (api) =>
-      api.POST('/buildings/{buildingId}/walk-ins', {
-        params: { header: { 'Idempotency-Key': getKey(body) }, path: { buildingId } },
-        body,
-      }),
+    (body) =>
+      callApi((api) =>
+        api.POST('/buildings/{buildingId}/walk-ins', {
+          params: { header: { 'Idempotency-Key': getKey(body) }, path: { buildingId } },
+          body,
+        }),
+      ),
     ({ name }) => ({ message: t('visitors.statusChanged.arrived', { name }) }),
   );
 }
@@ -69,7 +72,7 @@ export function useRegisterWalkIn(buildingId: string): VisitorMutation<Schemas['
 export function useUpdateVisitor(visitorId: string): VisitorMutation<Schemas['VisitorRequest']> {
   const { t } = useTranslation();
   return useVisitorMutation<Schemas['VisitorRequest']>(
-    (body) => (api) => api.PATCH('/visitors/{visitorId}', { params: { path: { visitorId } }, body }),
+    (body) => callApi((api) => api.PATCH('/visitors/{visitorId}', { params: { path: { visitorId } }, body })),
     () => ({ message: t('visitors.edit.done') }),
   );
 }
@@ -77,21 +80,22 @@ export function useUpdateVisitor(visitorId: string): VisitorMutation<Schemas['Vi
 export function useCancelVisitor(visitorId: string): VisitorMutation {
   const { t } = useTranslation();
   return useVisitorMutation(
-    () => (api) => api.POST('/visitors/{visitorId}/cancel', { params: { path: { visitorId } } }),
+    () => callApi((api) => api.POST('/visitors/{visitorId}/cancel', { params: { path: { visitorId } } })),
     ({ name }) => ({ message: t('visitors.statusChanged.cancelled', { name }) }),
   );
 }
 
-function createStatusCall(visitorId: string, status: ReceptionStatus): ApiCall<Visitor> {
-  return (api) =>
-    api.PUT('/visitors/{visitorId}/status', { params: { path: { visitorId } }, body: { status } });
+function putVisitorStatus(visitorId: string, status: ReceptionStatus): Promise<Visitor> {
+  return callApi((api) =>
+    api.PUT('/visitors/{visitorId}/status', { params: { path: { visitorId } }, body: { status } }),
+  );
 }
 
 /** The variable is the status to return to. */
 export function useUndoVisitorStatus(visitorId: string): VisitorMutation<ReceptionStatus> {
   const { t } = useTranslation();
   return useVisitorMutation<ReceptionStatus>(
-    (status) => createStatusCall(visitorId, status),
+    (status) => putVisitorStatus(visitorId, status),
     ({ name, status }) => ({ message: t(`visitors.statusChanged.${status}`, { name }) }),
   );
 }
@@ -101,7 +105,7 @@ export function useMarkVisitor(visitorId: string): VisitorMutation<'arrived' | '
   const { t } = useTranslation();
   const { mutate: undoStatus } = useUndoVisitorStatus(visitorId);
   return useVisitorMutation<'arrived' | 'left'>(
-    (status) => createStatusCall(visitorId, status),
+    (status) => putVisitorStatus(visitorId, status),
     ({ name, status }) => ({
       message: t(`visitors.statusChanged.${status}`, { name }),
       action: { label: t('visitors.undo'), onPress: () => undoStatus(getPreviousStatus(status)) },

@@ -21,6 +21,11 @@ export function getBookingTitle({ title, space }: { title?: string; space: { nam
   return title || space.name;
 }
 
+/** Checking out of a locker is worded as returning it. */
+export function getCheckOutKeyPrefix({ space }: Booking): 'booking.returnLocker' | 'booking.checkOut' {
+  return space.type === 'locker' ? 'booking.returnLocker' : 'booking.checkOut';
+}
+
 /** "10:00–11:00", "All day" or "From 13:00" */
 export function formatPeriod(period: BookingPeriod, { t, formatter }: BookingTextContext): string {
   if (period.space.type === 'room') return formatter.formatTimeRange(period.start, period.end);

@@ -9,7 +9,7 @@ import type { paths } from '@/types/api.gen';
 import { ApiError, hasErrorCode } from './apiError';
 import { sendRequest } from './httpClient';
 
-export type ApiCall<Data> = (api: Client<paths>) => Promise<{ data?: Data }>;
+type ApiCall<Data> = (api: Client<paths>) => Promise<{ data?: Data }>;
 
 export function getAuthorizationHeaders(session: Session): Record<string, string> {
   return { Authorization: `Bearer ${session.token}` };

@@ -12,6 +12,7 @@ import { useCheckIn, useCheckOut, useExtendBooking } from '@/hooks/useBookingMut
 import { useNow } from '@/hooks/useNow';
 import { createReplacementDraft } from '@/lib/bookingRequest';
 import type { BookingAction } from '@/lib/bookingStatus';
+import { getCheckOutKeyPrefix } from '@/lib/bookingText';
 import type { Schemas } from '@/types/api';
 
 import { openBookingConfirmation } from './bookingNavigation';
@@ -66,7 +67,7 @@ function ExtendButton({ booking, ...buttonProps }: ActionProps): ReactElement {
 }
 
 function CheckOutButton({ booking, ...buttonProps }: ActionProps): ReactElement {
-  const keyPrefix = booking.space.type === 'locker' ? 'booking.returnLocker' : 'booking.checkOut';
+  const keyPrefix = getCheckOutKeyPrefix(booking);
   const { t } = useTranslation();
   const { mutate, isPending } = useCheckOut(booking);
   return (

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useCheckOut } from '@/hooks/useBookingMutations';
+import { getCheckOutKeyPrefix } from '@/lib/bookingText';
 import type { Schemas } from '@/types/api';
 
 import { ScanMessage } from './ScanMessage';
-import { finishScan, createConflictHandler } from './scanSteps';
+import { createConflictHandler, finishScan } from './scanSteps';
 
 interface ConfirmCheckOutProps {
   booking: Schemas['Booking'];
@@ -18,7 +19,7 @@ export function ConfirmCheckOut({ booking, onStale }: ConfirmCheckOutProps): Rea
   const { t } = useTranslation();
   const { mutate: checkOut, isPending } = useCheckOut(booking);
   const isLocker = booking.space.type === 'locker';
-  const keyPrefix = isLocker ? 'booking.returnLocker' : 'booking.checkOut';
+  const keyPrefix = getCheckOutKeyPrefix(booking);
 
   return (
     <ScanMessage

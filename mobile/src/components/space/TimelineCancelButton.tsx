@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCancelBookingAsManager } from '@/hooks/useSpaceMutations';
+import { useCancelBookingAsManager } from '@/hooks/useBookingMutations';
 
 interface TimelineCancelButtonProps {
   bookingId: string;
