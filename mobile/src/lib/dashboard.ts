@@ -2,13 +2,9 @@ import type { Schemas } from '@/types/api';
 
 import { getExpectedArrival, isActiveBooking } from './bookingStatus';
 import { getLocalDate, getLocalTime, type Instant, type LocalDate } from './buildingTime';
+import { groupIntoSections, type Section } from './sections';
 
 type Booking = Schemas['Booking'];
-
-interface DaySection {
-  date: LocalDate;
-  data: Booking[];
-}
 
 /** A checked-in desk needs no attention until it ends, so the day's meetings come before it. */
 function getAttentionTime(booking: Booking): number {
@@ -31,16 +27,13 @@ export function removePastDays(bookings: Booking[], now: Instant): Booking[] {
 }
 
 /** Groups by the date in each booking's building. The section for `today` is first, even if empty. */
-export function groupBookingsByDay(bookings: Booking[], today: LocalDate): DaySection[] {
-  const bookingsByDate = new Map<LocalDate, Booking[]>([[today, []]]);
-  for (const booking of bookings) {
-    const startDate = getLocalDate(booking.start, booking.space.timezone);
-    const date = startDate < today ? today : startDate;
-    bookingsByDate.set(date, [...(bookingsByDate.get(date) ?? []), booking]);
+export function groupBookingsByDay(bookings: Booking[], today: LocalDate): Section<Booking>[] {
+  function getSectionDate({ start, space }: Booking): LocalDate {
+    const startDate = getLocalDate(start, space.timezone);
+    return startDate < today ? today : startDate;
   }
-  return [...bookingsByDate]
-    .map(([date, data]) => ({ date, data }))
-    .sort((first, second) => (first.date < second.date ? -1 : 1));
+
+  return groupIntoSections(bookings, getSectionDate, [today]);
 }
 
 export function getDayPeriod(now: Instant, timeZone: string): 'morning' | 'afternoon' | 'evening' {

@@ -12,6 +12,7 @@ import {
   type LocalTime,
   type TimeRange,
 } from './buildingTime';
+import { groupIntoSections, type Section } from './sections';
 
 type Extra = Schemas['Extra'];
 type ExtraRequest = Schemas['ExtraRequest'];
@@ -84,11 +85,8 @@ export function getItemTotals(extras: Extra[]): Pick<Extra, 'serviceItem' | 'qua
   return [...totalsByItemId.values()];
 }
 
-/** Groups `extras`, which are sorted by time. Of the cancelled ones, it keeps only the late ones. */
-export function groupByDeliveryTime(extras: Extra[]): { key: string; data: Extra[] }[] {
+/** Of the cancelled `extras`, it keeps only the late ones. */
+export function groupByDeliveryTime(extras: Extra[]): Section<Extra>[] {
   const listedExtras = extras.filter(({ status, cancelledLate }) => status !== 'cancelled' || cancelledLate);
-  return [...new Set(listedExtras.map(({ deliverAt }) => deliverAt))].map((key) => ({
-    key,
-    data: listedExtras.filter(({ deliverAt }) => deliverAt === key),
-  }));
+  return groupIntoSections(listedExtras, ({ deliverAt }) => deliverAt);
 }

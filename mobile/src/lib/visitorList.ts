@@ -1,6 +1,7 @@
 import type { Schemas } from '@/types/api';
 
-import { getLocalDate, type Instant, type LocalDate } from './buildingTime';
+import { getLocalDate, type Instant } from './buildingTime';
+import { groupIntoSections, type Section } from './sections';
 import { matchesSearchText } from './text';
 
 type Visitor = Schemas['Visitor'];
@@ -12,11 +13,6 @@ export const visitorStatuses = ['expected', 'arrived', 'left', 'cancelled'] as c
 export interface VisitorFilters {
   status?: VisitorStatus;
   searchText: string;
-}
-
-interface VisitorSection {
-  date: LocalDate;
-  data: Visitor[];
 }
 
 export function countVisitors(visitors: Visitor[], status: VisitorStatus): number {
@@ -41,13 +37,8 @@ export function sortVisitorsByStatus(visitors: Visitor[]): Visitor[] {
 }
 
 /** Someone who is on site, or has left today, belongs to today whenever they were expected. */
-export function groupVisitorsByDay(visitors: Visitor[], now: Instant): VisitorSection[] {
-  const visitorsByDate = new Map<LocalDate, Visitor[]>();
-  for (const visitor of sortVisitorsByStatus(visitors)) {
-    const date = getLocalDate(visitor.arrivedAt ? now : visitor.expectedAt, visitor.timezone);
-    visitorsByDate.set(date, [...(visitorsByDate.get(date) ?? []), visitor]);
-  }
-  return [...visitorsByDate]
-    .map(([date, data]) => ({ date, data }))
-    .sort((first, second) => first.date.localeCompare(second.date));
+export function groupVisitorsByDay(visitors: Visitor[], now: Instant): Section<Visitor>[] {
+  return groupIntoSections(sortVisitorsByStatus(visitors), ({ arrivedAt, expectedAt, timezone }) =>
+    getLocalDate(arrivedAt ? now : expectedAt, timezone),
+  );
 }

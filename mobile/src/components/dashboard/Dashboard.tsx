@@ -67,8 +67,8 @@ export function Dashboard(): ReactElement {
       renderSectionHeader={({ section }) => (
         <View className="pt-1">
           <SectionHeader
-            title={formatDay(section.date, now, longDateOptions)}
-            action={section.date === today ? weekPlanShortcut : undefined}
+            title={formatDay(section.key, now, longDateOptions)}
+            action={section.key === today ? weekPlanShortcut : undefined}
           />
           {section.data.length === 0 && (
             <Card className="p-4">
@@ -81,7 +81,7 @@ export function Dashboard(): ReactElement {
       )}
       renderItem={({ item, index, section }) => (
         <ListGroupItem index={index} count={section.data.length}>
-          <BookingRow booking={item} isToday={section.date === today} />
+          <BookingRow booking={item} isToday={section.key === today} />
         </ListGroupItem>
       )}
     />

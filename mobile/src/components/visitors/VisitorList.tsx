@@ -100,7 +100,7 @@ export function VisitorList(): ReactElement {
       renderSectionHeader={({ section }) => (
         <View className="pt-1">
           <SectionHeader
-            title={joinDetails(formatDay(section.date, now, longDateOptions), formatZone(now))}
+            title={joinDetails(formatDay(section.key, now, longDateOptions), formatZone(now))}
             action={isReception ? walkInAction : undefined}
           />
         </View>
