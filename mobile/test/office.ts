@@ -17,7 +17,7 @@ export const users = {
   unlicensed: { email: 'ulla@example.net', displayName: 'Ulla Berg' },
 };
 
-export const officeTimeZone = 'Europe/Amsterdam';
+const officeTimeZone = 'Europe/Amsterdam';
 
 /** A Tuesday. Every test starts on it at 09:00. */
 export const today = '2027-01-12';

@@ -10,7 +10,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 
-export const demoTagCodes = {
+const demoTagCodes = {
   'Fjord (your meeting)': 'demo-fjord',
   'Desk 2.05 (your desk)': 'demo-desk-2-05',
   'Desk 2.06 (free)': 'demo-desk-2-06',

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getSession } from '@/stores/sessionStore';
 
-export default function NotFoundRoute(): ReactElement {
+export default function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen

@@ -7,7 +7,7 @@ import type { Schemas } from '@/types/api';
 
 type Booking = Schemas['Booking'];
 
-export const bookingsQuery = queryOptions({
+const bookingsQuery = queryOptions({
   queryKey: ['bookings'],
   queryFn: async () => (await callApi((api) => api.GET('/bookings'))).items,
   meta: { persist: true, refetchOn: [{ type: 'bookingChanged' }] },

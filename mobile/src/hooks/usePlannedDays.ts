@@ -1,8 +1,8 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
+import { getWholeDayRange } from '@/lib/bookingRequest';
 import { getLocalDate, type LocalDate } from '@/lib/buildingTime';
 import { listDeskBookings } from '@/lib/deskBooking';
-import { getWholeDayRange } from '@/lib/suggestions';
 import type { PlannedDay } from '@/lib/weekPlan';
 import { listWorkingDays } from '@/lib/workingDays';
 import type { Schemas } from '@/types/api';

@@ -1,15 +1,10 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { LocalDate } from '@/lib/buildingTime';
 import { toSpaceSummary } from '@/lib/spaceSummary';
 import { matchesSearchText } from '@/lib/text';
 import { callApi } from '@/services/apiClient';
+import { queryClient } from '@/services/queryClient';
 import type { Schemas } from '@/types/api';
 
 import { useBuildings } from './useBuildings';
@@ -41,11 +36,7 @@ export function useSpaceTimeline(
   });
 }
 
-function searchCachedSpaces(
-  queryClient: QueryClient,
-  buildings: Schemas['Building'][],
-  text: string,
-): SpaceSummary[] {
+function searchCachedSpaces(buildings: Schemas['Building'][], text: string): SpaceSummary[] {
   return buildings
     .flatMap((building) =>
       building.floors.flatMap((floor) =>
@@ -59,7 +50,6 @@ function searchCachedSpaces(
 
 /** Searches every building or, offline, the floors in the cache. */
 export function useSpaceSearch(text: string): UseQueryResult<SpaceSummary[]> {
-  const queryClient = useQueryClient();
   const { data: buildings = [] } = useBuildings();
   const isOnline = useIsOnline();
   return useQuery({
@@ -67,7 +57,7 @@ export function useSpaceSearch(text: string): UseQueryResult<SpaceSummary[]> {
     queryFn: async () =>
       isOnline
         ? (await callApi((api) => api.GET('/spaces', { params: { query: { q: text } } }))).items
-        : searchCachedSpaces(queryClient, buildings, text),
+        : searchCachedSpaces(buildings, text),
     enabled: text !== '',
     networkMode: 'always',
     placeholderData: keepPreviousData,

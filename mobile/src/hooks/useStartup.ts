@@ -10,11 +10,11 @@ import { useDeviceServices } from './useDeviceServices';
 export function useStartup(): boolean {
   const services = useDeviceServices();
   const [areFontsLoaded, fontError] = useFonts(fontSources);
-  const [areServicesStarted, setServicesStarted] = useState(false);
+  const [areServicesStarted, setAreServicesStarted] = useState(false);
 
   useEffect(() => {
     const startup = startServices(services);
-    void startup.then(() => setServicesStarted(true));
+    void startup.then(() => setAreServicesStarted(true));
     return () => void startup.then((stopServices) => stopServices());
   }, [services]);
 

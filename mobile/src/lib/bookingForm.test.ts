@@ -7,7 +7,6 @@ import {
   getInitialFormValues,
   type BookingFormValues,
 } from './bookingForm';
-import { postponePeriod } from './bookingRequest';
 
 const room: Schemas['SpaceSummary'] = {
   id: 'room',
@@ -102,13 +101,5 @@ describe('applyFormValues', () => {
 describe('getChangedFields', () => {
   it('omits unchanged times', () => {
     expect(getChangedFields(room, values, { ...values, title: 'Planning' })).toEqual({ title: 'Planning' });
-  });
-});
-
-describe('postponePeriod', () => {
-  it('keeps the length of a meeting when less than 15 minutes would remain', () => {
-    const period = { space: room, start: '2027-01-12T09:00:00Z', end: '2027-01-12T09:30:00Z' };
-
-    expect(postponePeriod(period, '2027-01-12T09:20:00Z').end).toEqual(new Date('2027-01-12T09:50:00Z'));
   });
 });

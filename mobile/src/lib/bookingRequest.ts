@@ -10,8 +10,11 @@ import {
   isBefore,
   toInstant,
   type Instant,
+  type LocalDate,
+  type TimeRange,
 } from './buildingTime';
 
+export const bookingHorizonDays = 365;
 export const minRoomMinutes = 15;
 export const maxRoomMinutes = 8 * 60;
 const delayStepMinutes = 5;
@@ -33,9 +36,14 @@ export interface BookingDraft {
   request: Schemas['BookingRequest'];
 }
 
+/** The interval that a whole-day desk or a locker blocks. */
+export function getWholeDayRange(date: LocalDate, timeZone: string): TimeRange {
+  return { start: toInstant(date, '00:00', timeZone), end: toInstant(date, '23:59', timeZone) };
+}
+
 export function getRequestPeriod(space: Schemas['SpaceSummary'], times: RequestTimes): BookingPeriod {
-  const start = times.start ?? toInstant(times.date ?? '', '00:00', space.timezone);
-  const end = times.end ?? toInstant(getLocalDate(start, space.timezone), '23:59', space.timezone);
+  const start = times.start ?? getWholeDayRange(times.date ?? '', space.timezone).start;
+  const end = times.end ?? getWholeDayRange(getLocalDate(start, space.timezone), space.timezone).end;
   return { space, start, end, arrivalAt: times.arrivalAt };
 }
 

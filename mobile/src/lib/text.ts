@@ -1,5 +1,6 @@
 /** The API's limit on titles, names and companies. */
 export const maxTextLength = 200;
+export const maxEmailLength = 254;
 
 /** Joins the non-empty parts of a detail line: "Fjord · Floor 2". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {

@@ -16,7 +16,7 @@ type Contact = Schemas['VisitorContact'];
 
 export const maxBookingVisitorCount = 100;
 
-export interface ContactFormValues {
+interface ContactFormValues {
   name: string;
   company: string;
   email: string;

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/types/api';
 
 import { addDays, type LocalDate, type LocalTime } from './buildingTime';
-import { createDeskRequest } from './suggestions';
+import { createDeskRequest } from './deskBooking';
 
 type Booking = Schemas['Booking'];
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Scan {
+interface Scan {
   id: number;
   payload: string;
   source: 'camera' | 'nfc' | 'link';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PasswordScreen } from '@/components/auth/PasswordScreen';
 import { RequestCodeForm } from '@/components/auth/RequestCodeForm';
 
-export default function RequestCodeRoute(): ReactElement {
+export default function RequestCodeScreen(): ReactElement {
   const { t } = useTranslation();
   const { email: initialEmail = '' } = useLocalSearchParams<{ email?: string }>();
   return (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PasswordScreen } from '@/components/auth/PasswordScreen';
 import { ResetPasswordForm } from '@/components/auth/ResetPasswordForm';
 
-export default function ResetPasswordRoute(): ReactElement {
+export default function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { email, source } = useLocalSearchParams<{ email?: string; source?: string }>();
   if (!email) return <Redirect href="/request-code" />;

@@ -16,10 +16,10 @@ import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { useServerUrl } from '@/hooks/useServerConfig';
 import { formatServerUrl } from '@/lib/serverUrl';
 
-export default function SignInRoute(): ReactElement {
+export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const serverUrl = useServerUrl();
-  const [isServerSheetOpen, setServerSheetOpen] = useState(false);
+  const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
   const isSmallScreen = useIsSmallScreen();
   const address = formatServerUrl(serverUrl ?? '');
 
@@ -38,16 +38,16 @@ export default function SignInRoute(): ReactElement {
             label={address}
             accessibilityLabel={t('auth.changeServer', { address })}
             hasChevron
-            onPress={() => setServerSheetOpen(true)}
+            onPress={() => setIsServerSheetOpen(true)}
           />
         </View>
       ) : null}
       <Sheet
         isOpen={isServerSheetOpen}
-        onClose={() => setServerSheetOpen(false)}
+        onClose={() => setIsServerSheetOpen(false)}
         title={t('auth.serverTitle')}
       >
-        <ServerForm initialAddress={address} onConnected={() => setServerSheetOpen(false)} />
+        <ServerForm initialAddress={address} onConnected={() => setIsServerSheetOpen(false)} />
       </Sheet>
     </Screen>
   );

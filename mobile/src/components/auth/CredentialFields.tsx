@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import { maxEmailLength } from '@/lib/text';
 
 type FieldProps = Partial<TextFieldProps>;
 
@@ -18,7 +19,7 @@ export function EmailField(props: FieldProps): ReactElement {
       autoComplete="username"
       autoCapitalize="none"
       autoCorrect={false}
-      maxLength={254}
+      maxLength={maxEmailLength}
       {...props}
     />
   );

@@ -12,7 +12,7 @@ import { AddPasskeyForm } from './AddPasskeyForm';
 
 export function AddPasskeyButton(): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { passkeys } = useDeviceServices();
   const serverUrl = useSessionStore((state) => state.session?.serverUrl);
   const authenticator = serverUrl && passkeys.findAuthenticator(serverUrl);
@@ -20,9 +20,9 @@ export function AddPasskeyButton(): ReactElement {
 
   return (
     <>
-      <Button icon={Plus} label={t('passkeys.add')} onPress={() => setSheetOpen(true)} />
-      <Sheet isOpen={isSheetOpen} onClose={() => setSheetOpen(false)} title={t('passkeys.add')}>
-        <AddPasskeyForm authenticator={authenticator} onAdded={() => setSheetOpen(false)} />
+      <Button icon={Plus} label={t('passkeys.add')} onPress={() => setIsSheetOpen(true)} />
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('passkeys.add')}>
+        <AddPasskeyForm authenticator={authenticator} onAdded={() => setIsSheetOpen(false)} />
       </Sheet>
     </>
   );

@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { useAddPasskey } from '@/hooks/usePasskeys';
 import type { MessageKey } from '@/i18n/translations';
 import { passwordSchema } from '@/lib/credentialSchemas';
+import { maxTextLength } from '@/lib/text';
 import type { Authenticator } from '@/services/device/passkeys';
 
 import { getPasswordErrorKey } from './getPasswordErrorKey';
@@ -44,7 +45,7 @@ export function AddPasskeyForm({ authenticator, onAdded }: AddPasskeyFormProps):
       <FormTextField
         name="name"
         label={t('passkeys.name')}
-        maxLength={200}
+        maxLength={maxTextLength}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}

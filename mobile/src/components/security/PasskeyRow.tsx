@@ -15,7 +15,7 @@ const dateOptions = { day: 'numeric', month: 'short', year: 'numeric' } as const
 
 export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const removePasskey = useRemovePasskey(passkey.id);
   const timeZone = useDeviceTimeZone();
   const { formatDate } = useTimeFormatter(timeZone);
@@ -34,13 +34,13 @@ export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactE
             tone="secondary"
             icon={Trash}
             label={t('passkeys.removeNamed', { name })}
-            onPress={() => setSheetOpen(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
         }
       />
       <ConfirmSheet
         isOpen={isSheetOpen}
-        onClose={() => setSheetOpen(false)}
+        onClose={() => setIsSheetOpen(false)}
         onConfirm={() => removePasskey.mutate()}
         icon={Trash}
         title={t('passkeys.removeTitle')}

@@ -5,9 +5,10 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
 import { useBookings } from '@/hooks/useBookings';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { getWholeDayRange } from '@/lib/bookingRequest';
 import { getLaterInstant, getLocalDate, getLocalTime, toInstant } from '@/lib/buildingTime';
-import { listDeskBookings } from '@/lib/deskBooking';
-import { createDeskRequest, formatDeskReason, getWholeDayRange, proposeDeskDate } from '@/lib/suggestions';
+import { createDeskRequest, listDeskBookings, proposeDeskDate } from '@/lib/deskBooking';
+import { formatDeskReason } from '@/lib/suggestions';
 import { listWorkingDays } from '@/lib/workingDays';
 import type { Schemas } from '@/types/api';
 

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { bookingHorizonDays } from '@/lib/bookingRequest';
 import { addDays, getLocalDate, type LocalDate } from '@/lib/buildingTime';
 
 import { PickerField, type PickerFieldOptions } from './PickerField';
-
-export const bookingHorizonDays = 365;
 
 interface DateFieldProps extends PickerFieldOptions {
   /** The building's time zone, which determines today's date. */

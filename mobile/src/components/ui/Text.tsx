@@ -21,10 +21,8 @@ const variantClasses = {
   selectedTab: 'font-bold text-tab',
 };
 
-export type TextVariant = keyof typeof variantClasses;
-
 interface TextProps extends NativeTextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof variantClasses;
   /** Defaults to `secondary` for a caption and to `foreground` otherwise. */
   tone?: ColorName;
 }

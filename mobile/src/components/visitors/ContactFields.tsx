@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
-import { maxTextLength } from '@/lib/text';
-
-const maxEmailLength = 254;
+import { maxEmailLength, maxTextLength } from '@/lib/text';
 
 /** The fields of `ContactFormValues`. Autofill is off, because it would offer the user's own details. */
 export function ContactFields({ hasEmail = true }: { hasEmail?: boolean }): ReactElement {

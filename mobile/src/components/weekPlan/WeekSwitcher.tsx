@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { bookingHorizonDays } from '@/components/ui/DateField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { bookingHorizonDays } from '@/lib/bookingRequest';
 import { addDays, getLocalDate, type LocalDate } from '@/lib/buildingTime';
 import type { TimeFormatter } from '@/lib/timeFormatter';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/navigation/QueryScreen';
-import { AddBookingVisitorForm } from '@/components/visitors/visitForms';
+import { AddBookingVisitorForm } from '@/components/visitors/AddBookingVisitorForm';
 import { useBooking } from '@/hooks/useBookings';
 
 export default function AddBookingVisitorScreen(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BuildingGate } from '@/components/navigation/BuildingGate';
-import { InviteVisitorForm } from '@/components/visitors/visitForms';
+import { InviteVisitorForm } from '@/components/visitors/InviteVisitorForm';
 
 export default function InviteVisitorScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/navigation/QueryScreen';
-import { EditVisitorForm } from '@/components/visitors/visitForms';
+import { EditVisitorForm } from '@/components/visitors/EditVisitorForm';
 import { useVisitor } from '@/hooks/useVisitors';
 
 export default function EditVisitorScreen(): ReactElement {
