@@ -29,6 +29,30 @@ test('booking a room with a conflict', async ({ app, page, server, capture }) =>
   await capture('booking/saved');
 });
 
+test('conflict while the alternatives load', async ({ app, page, capture }) => {
+  await app.openSignedIn('/map');
+  await openSpaceSheet(page, 'Heath');
+  await clickButton(page, 'Book now');
+  await app.failRequests('POST /bookings', 'booking_conflict');
+  await app.holdRequests(/suggestions/);
+  await clickButton(page, 'Book and check in');
+  await expect(page.getByText('Just taken, pick another time')).toBeVisible();
+  await capture('booking/conflict-loading');
+});
+
+test('toasts for a refused write', async ({ app, page, capture }) => {
+  await app.failRequests(/^POST \/bookings/);
+  await app.openSignedIn();
+  const checkInButton = page.getByRole('button', { name: /^(Check in|Einchecken)$/ });
+  await capture('booking/toast-tab-bar', () => checkInButton.click());
+
+  await clickButton(page, /Quarterly planning/);
+  await capture('booking/toast-footer', () => checkInButton.click());
+
+  await clickButton(page, 'Cancel booking');
+  await capture('booking/toast-sheet', () => clickButton(page, /^(Yes, cancel it|Ja, stornieren)$/));
+});
+
 test('booking a second desk', async ({ app, page, capture }) => {
   await app.openSignedIn('/map');
   await openSpaceSheet(page, 'Desk 2.06');
@@ -63,7 +87,14 @@ test('booking detail loading', async ({ app, page, capture }) => {
 });
 
 test('booking detail error', async ({ app, page, capture }) => {
+  await app.failRequests('GET /bookings/unknown');
+  await app.openSignedIn('/bookings/unknown');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('booking/detail-error');
+});
+
+test('booking that no longer exists', async ({ app, page, capture }) => {
   await app.openSignedIn('/bookings/unknown');
   await expect(page.getByText('This is no longer available.')).toBeVisible();
-  await capture('booking/detail-error');
+  await capture('booking/detail-not-found');
 });

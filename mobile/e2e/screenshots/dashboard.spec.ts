@@ -1,4 +1,5 @@
 import { clickButton } from '../support/bookingSteps';
+import { scrollToCenter } from '../support/captureScreen';
 import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 
@@ -6,6 +7,7 @@ test('dashboard through a meeting', async ({ app, page, capture }) => {
   await app.openSignedIn();
   await expect(page.getByText('Quarterly planning')).toBeVisible();
   await capture('dashboard/content');
+  await capture('dashboard/rows', () => scrollToCenter(page.getByText('Supplier review')));
 
   await clickButton(page, 'Check in');
   await page.getByRole('alert').click();

@@ -10,7 +10,7 @@ const ordersRequest = /^GET \/buildings\/.+\/extras/;
 async function openCatalogue(page: Page): Promise<void> {
   await clickButton(page, /Supplier review/);
   await clickButton(page, 'Add extras');
-  await expect(page.getByRole('button', { name: 'Order', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Add extras' })).toBeVisible();
 }
 
 test('extras while booking', async ({ app, page, capture }) => {
@@ -19,6 +19,7 @@ test('extras while booking', async ({ app, page, capture }) => {
   await clickButton(page, 'Add extras');
   await clickButton(page, 'Add Coffee');
   await page.getByLabel('Coffee', { exact: true }).fill('6');
+  await page.getByLabel('Coffee', { exact: true }).blur();
   await capture('extras/add');
 
   await pickTime(page, 'Deliver Coffee at', '18:00');

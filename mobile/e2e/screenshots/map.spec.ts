@@ -1,3 +1,4 @@
+import { clickButton, pickTime } from '../support/bookingSteps';
 import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 import { clickRoom, getRoom, openFloorPlan } from '../support/mapSteps';
@@ -28,6 +29,11 @@ test('time window', async ({ app, page, capture }) => {
   await app.openSignedIn('/map', demoUsers.newEmployee);
   await page.getByRole('button', { name: /change time/ }).click();
   await capture('map/time-window');
+
+  await pickTime(page, 'End', '15:00');
+  await pickTime(page, 'Start', '14:00');
+  await clickButton(page, 'Show availability');
+  await capture('map/later-window');
 });
 
 test('filters', async ({ app, page, capture }) => {

@@ -1,4 +1,5 @@
 import { clickButton, openSpaceSheet, pickTime } from '../support/bookingSteps';
+import { scrollToCenter } from '../support/captureScreen';
 import { demoUsers } from '../support/demoOffice';
 import { expect, test } from '../support/fixtures';
 
@@ -8,8 +9,9 @@ const receptionRequest = /^GET \/buildings\/.+\/visitors/;
 test('adding visitors to a new booking', async ({ app, page, capture }) => {
   await app.openSignedIn('/map');
   await openSpaceSheet(page, 'Heath');
-  await page.getByRole('button', { name: 'Add visitors' }).scrollIntoViewIfNeeded();
-  await capture('visitors/space-sheet');
+  await capture('visitors/space-sheet', () =>
+    scrollToCenter(page.getByRole('button', { name: /Add visitors|Gäste hinzufügen/ })),
+  );
 
   await clickButton(page, 'Add visitors');
   await clickButton(page, 'Choose Jonas Berg');
@@ -21,7 +23,7 @@ test('adding visitors to a new booking', async ({ app, page, capture }) => {
 
   await clickButton(page, 'Continue with 2 visitors');
   await expect(page.getByText('Confirm booking')).toBeVisible();
-  await capture('visitors/confirm');
+  await capture('visitors/confirm', () => scrollToCenter(page.getByText(/^Maximiliane/).last()));
 });
 
 test('a host’s visitors', async ({ app, page, capture }) => {
@@ -45,7 +47,7 @@ test('a host’s visitors', async ({ app, page, capture }) => {
 
   await clickButton(page, /^Fjord/);
   await expect(page.getByRole('heading', { name: 'Quarterly planning' })).toBeVisible();
-  await capture('visitors/booking-detail');
+  await capture('visitors/booking-detail', () => scrollToCenter(page.getByText('Jonas Berg').last()));
 });
 
 test('visitors offline', async ({ app, page, capture }) => {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import path from 'node:path';
 
 import { phoneViewport, smallPhoneViewport } from './viewports';
@@ -23,11 +23,36 @@ async function applyVariant(page: Page, name: keyof typeof variants): Promise<vo
   await waitForLayout(page);
 }
 
-/** Writes `screenshots/NAME.VARIANT.png` for each variant, and leaves the page light and in English. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/** Playwright and the browser's focus handling also scroll views that clip their content, which a phone never does. */
+async function resetClippedScrollOffsets(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+}
+
+/**
+ * Writes `screenshots/NAME.VARIANT.png` for each variant, and leaves the page light and in English.
+ * `prepareVariant` runs before each picture, for what a change of size or language undoes.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  prepareVariant?: () => Promise<void>,
+): Promise<void> {
   for (const variant of ['light', 'dark', 'german'] as const) {
     await applyVariant(page, variant);
+    if (prepareVariant) {
+      await prepareVariant();
+      await waitForLayout(page);
+    }
+    await resetClippedScrollOffsets(page);
     await page.screenshot({ path: path.join(outputDirectory, `${name}.${variant}.png`) });
   }
   await applyVariant(page, 'light');
+}
+
+export function scrollToCenter(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }

@@ -9,7 +9,7 @@ interface Fixtures {
   /** A fresh server with the demo office. */
   server: DevServer;
   app: AppPage;
-  capture: (name: string) => Promise<void>;
+  capture: (name: string, prepareVariant?: () => Promise<void>) => Promise<void>;
 }
 
 /** The browser logs every refused request, also those that the app expects, such as a conflict. */
@@ -36,7 +36,8 @@ export const test = baseTest.extend<Fixtures>({
     expect(errors, 'console errors').toEqual([]);
   },
 
-  capture: ({ page }, provide) => provide((name) => captureScreen(page, name)),
+  capture: ({ page }, provide) =>
+    provide((name, prepareVariant) => captureScreen(page, name, prepareVariant)),
 });
 
 export { expect };

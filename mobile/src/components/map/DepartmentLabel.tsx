@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import type { Bounds } from '@/lib/viewport';
 
 interface DepartmentLabelProps {
@@ -15,13 +16,14 @@ interface DepartmentLabelProps {
 
 export function DepartmentLabel({ name, bounds, color, onActivate }: DepartmentLabelProps): ReactElement {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <Text
       role="button"
       aria-label={t('map.departmentLabel', { name })}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onActivate}
-      variant="badge"
+      variant={isSmallScreen ? 'planLabel' : 'badge'}
       allowFontScaling={false}
       numberOfLines={1}
       className="absolute uppercase tracking-[0.4px]"

@@ -9,12 +9,19 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetFooter } from '@/components/ui/SheetContent';
 import { capacityOptions, emptySpaceFilters, listEquipment, matchesFilters } from '@/lib/spaceFilters';
 import { updateMapFilters, useMapStore } from '@/stores/mapStore';
 import type { Schemas } from '@/types/api';
 
+interface FeatureFilterProps {
+  spaces: Schemas['Space'][];
+  /** Shows only the chip's icon, which leaves room for the other chips. */
+  isCompact: boolean;
+}
+
 /** Filters by seats and equipment. It offers what the floor's `spaces` of the selected type have. */
-export function FeatureFilter({ spaces }: { spaces: Schemas['Space'][] }): ReactElement | null {
+export function FeatureFilter({ spaces, isCompact }: FeatureFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const filters = useMapStore((state) => state.filters);
@@ -34,6 +41,7 @@ export function FeatureFilter({ spaces }: { spaces: Schemas['Space'][] }): React
         icon={SlidersHorizontal}
         label={activeCount > 0 ? t('map.filters.active', { count: activeCount }) : t('map.filters.title')}
         isSelected={activeCount > 0}
+        isLabelHidden={isCompact}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('map.filters.title')}>
@@ -68,16 +76,18 @@ export function FeatureFilter({ spaces }: { spaces: Schemas['Space'][] }): React
             </ChipRow>
           </View>
         )}
-        <View className="gap-1 pt-2">
-          <Button label={t('map.filters.apply', { count: matchCount })} onPress={() => setIsOpen(false)} />
-          <Button
-            variant="text"
-            size="medium"
-            label={t('map.filters.clear')}
-            disabled={activeCount === 0}
-            onPress={() => updateMapFilters(typeFilters)}
-          />
-        </View>
+        <SheetFooter>
+          <View className="-mb-2 gap-1">
+            <Button label={t('map.filters.apply', { count: matchCount })} onPress={() => setIsOpen(false)} />
+            <Button
+              variant="text"
+              size="medium"
+              label={t('map.filters.clear')}
+              disabled={activeCount === 0}
+              onPress={() => updateMapFilters(typeFilters)}
+            />
+          </View>
+        </SheetFooter>
       </Sheet>
     </>
   );

@@ -7,8 +7,10 @@ import { SpaceSheet } from '@/components/space/SpaceSheet';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { useNow } from '@/hooks/useNow';
 import { useSpaceStates } from '@/hooks/useSpaceStates';
+import { isBefore } from '@/lib/buildingTime';
 import { emptySpaceFilters, matchesFilters } from '@/lib/spaceFilters';
 import { resolveTimeWindow } from '@/lib/timeWindow';
 import { updateMap, updateMapFilters, useMapStore } from '@/stores/mapStore';
@@ -33,7 +35,9 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
   const { t } = useTranslation();
   const { timezone: timeZone } = building;
   const { timeWindow: chosenWindow, filters, isListView, selectedSpaceId } = useMapStore();
-  const timeWindow = resolveTimeWindow(chosenWindow, useNow());
+  const now = useNow();
+  const isSmallScreen = useIsSmallScreen();
+  const timeWindow = resolveTimeWindow(chosenWindow, now);
   const { states, spacesQuery, availabilityQuery } = useSpaceStates(floor.id, timeWindow, timeZone);
   const spaces = spacesQuery.data;
   const matchingStates = states.filter(({ space }) => matchesFilters(space, filters));
@@ -71,10 +75,10 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
   return (
     <>
       <View className="gap-1 px-5 pb-2">
-        <ChipRow>
+        <ChipRow isWrapping>
           <TimeWindowFilter timeWindow={timeWindow} timeZone={timeZone} />
           <TypeFilter />
-          <FeatureFilter spaces={spaces ?? []} />
+          <FeatureFilter spaces={spaces ?? []} isCompact={isSmallScreen || isBefore(now, timeWindow.start)} />
         </ChipRow>
         <FloorHeader
           building={building}

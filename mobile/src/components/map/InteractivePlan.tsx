@@ -147,7 +147,7 @@ export function InteractivePlan({
           )}
         </View>
       </GestureDetector>
-      <View className="-mr-0.5 flex-row items-center pt-1">
+      <View className="-mr-0.5 flex-row items-center pt-2">
         <Legend hasUnbookable={states.some(({ status }) => status === 'unbookable')} />
         <IconButton
           icon={Minus}

@@ -16,7 +16,7 @@ function LegendRow({ statuses }: { statuses: SpaceStatus[] }): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   return (
-    <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       {statuses.map((status) => (
         <View key={status} className="flex-row items-center gap-1">
           <Svg width={2 * radius} height={2 * radius}>

@@ -63,8 +63,8 @@ function LocatedColleagueRow({ name, location }: LocatedColleagueRowProps): Reac
         canBookDesks &&
         !endedAt && (
           <Button
-            variant="neutral"
-            className="max-w-full"
+            variant="text"
+            className="-mb-2 -ml-3.5 -mt-2.5 shrink"
             size="small"
             label={t('suggestions.desk.bookNearby')}
             accessibilityLabel={`${t('suggestions.desk.bookNearby')}: ${name}`}

@@ -94,19 +94,21 @@ export function QuickBookingScreen({
         <Notice tone="booked" message={t('suggestions.justTaken')} />
       )}
       {selected?.reason === 'otherTime' && <Notice tone="occupied" message={t('suggestions.earliest')} />}
-      <QueryView query={query} skeleton={skeleton}>
-        {() =>
-          proposal ? (
-            <ProposalCard period={proposal.period} reason={proposal.reason} />
-          ) : (
-            <EmptyState
-              icon={spaceTypeIcons[type]}
-              title={t(`suggestions.${type}.emptyTitle`)}
-              message={t(`suggestions.${type}.emptyMessage`)}
-            />
-          )
-        }
-      </QueryView>
+      <View>
+        <QueryView query={query} skeleton={skeleton}>
+          {() =>
+            proposal ? (
+              <ProposalCard period={proposal.period} reason={proposal.reason} />
+            ) : (
+              <EmptyState
+                icon={spaceTypeIcons[type]}
+                title={t(`suggestions.${type}.emptyTitle`)}
+                message={t(`suggestions.${type}.emptyMessage`)}
+              />
+            )
+          }
+        </QueryView>
+      </View>
       {proposal && <SecondDeskNotice period={proposal.period} />}
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -67,12 +67,14 @@ function WeekForm({ building, isSaving, onSave }: WeekFormProps): ReactElement {
     <Screen
       header={<ScreenHeader title={t('weekPlan.title')} />}
       footer={
-        <Button
-          label={formatSubmitLabel(changes.items.length, changes.cancellations.length, t)}
-          isLoading={isSaving}
-          disabled={changeCount === 0 || (repeatRequest !== undefined && !preview.data)}
-          onPress={() => onSave(changes)}
-        />
+        !pendingQuery && (
+          <Button
+            label={formatSubmitLabel(changes.items.length, changes.cancellations.length, t)}
+            isLoading={isSaving}
+            disabled={changeCount === 0 || (repeatRequest !== undefined && !preview.data)}
+            onPress={() => onSave(changes)}
+          />
+        )
       }
     >
       <View>

@@ -50,5 +50,5 @@ export const errors: Translations['errors'] = {
   booking_in_past: 'Diese Zeit ist schon vorbei.',
   booking_too_far_ahead: 'Du kannst bis zu einem Jahr im Voraus buchen.',
   too_many_attempts: 'Zu viele Versuche. Warte ein paar Minuten und versuch es dann erneut.',
-  internal_error: 'Auf dem Server ist ein Fehler aufgetreten. Bitte versuch es noch einmal.',
+  internal_error: 'Der Server hat ein Problem. Bitte versuch es noch einmal.',
 };

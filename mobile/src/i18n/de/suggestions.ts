@@ -16,8 +16,8 @@ export const suggestions: Translations['suggestions'] = {
   reason: {
     favourite: 'Dein Lieblingsplatz',
     mostUsed: 'Dein üblicher Platz',
-    nearTaken: 'Nahe {{name}} (belegt)',
-    near: 'Nahe {{name}}',
+    nearTaken: 'Bei {{name}} (belegt)',
+    near: 'Bei {{name}}',
     nearest: 'Nächstgelegener freier Platz',
     freeAllDay: 'Ganztägig frei',
     freeLater: 'Später frei',
