@@ -1047,9 +1047,10 @@ paths:
       summary: Propose free spaces, best first
       description: |
         A desk is a favourite, else the most used of the last 90 days, else the nearest to it.
-        A room is the smallest fitting one on the floor nearest to the user. When no room is free,
-        the items are the rooms that are free soonest. A start in the past becomes the current
-        minute, and a space that a sensor reports as occupied is not suggested for that minute.
+        A room is the smallest fitting one on the floor nearest to the user, with favourites first
+        among rooms of one size. When no room is free, the items are the rooms that are free
+        soonest. A start in the past becomes the current minute, and a space that a sensor reports
+        as occupied is not suggested for that minute.
       x-access: licensed
       parameters:
         - $ref: '#/components/parameters/BuildingId'
