@@ -13,7 +13,7 @@ export const lockers: Translations['lockers'] = {
   confirmMessage: 'Du kannst ein Schließfach pro Tag buchen.',
   confirm: 'Schließfach buchen',
   justTaken: 'Gerade vergeben, wähle ein anderes Schließfach',
-  own: '{{name}} gehört dir',
+  own: '{{name}} ist für dich gebucht',
   returned: 'Du hast {{name}} zurückgegeben. Morgen kannst du wieder ein Schließfach buchen.',
   emptyTitle: 'Keine Schließfächer',
   emptyMessage: 'Versuch es auf einer anderen Etage.',

@@ -10,5 +10,5 @@ export const navigation: Translations['navigation'] = {
   },
   chooseBuilding: 'Gebäude wählen',
   switchBuilding: '{{name}}, Gebäude wechseln',
-  searchSpaces: 'Plätze suchen',
+  searchSpaces: 'Raum oder Platz suchen',
 };

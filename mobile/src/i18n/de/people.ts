@@ -2,6 +2,7 @@ import type { Translations } from '../translations';
 
 export const people: Translations['people'] = {
   searchLabel: 'Nach Namen suchen',
+  colleagues: 'Kollegen',
   promptTitle: 'Wer sitzt heute wo?',
   promptMessage: 'Gib einen Namen ein, um zu sehen, wo die Person heute arbeitet.',
   noResultsTitle: 'Für heute niemanden gefunden',

@@ -2,7 +2,6 @@ import type { Translations } from '../translations';
 
 export const visitors: Translations['visitors'] = {
   title: 'Gäste',
-  colleaguesSegment: 'Kollegen',
   count_one: '{{count}} Gast',
   count_other: '{{count}} Gäste',
   add: 'Gäste hinzufügen',
@@ -12,8 +11,8 @@ export const visitors: Translations['visitors'] = {
   onSiteSince: 'Im Haus seit {{time}}',
   roomReleased: 'Raum freigegeben',
   undo: 'Rückgängig',
-  undoArrival: 'Anmeldung zurücknehmen',
-  undoDeparture: 'Abmeldung zurücknehmen',
+  undoArrival: 'Ist doch nicht da',
+  undoDeparture: 'Ist doch noch da',
   status: {
     expected: 'Erwartet',
     arrived: 'Im Haus',
@@ -27,8 +26,8 @@ export const visitors: Translations['visitors'] = {
     cancelled: 'Der Besuch von {{name}} ist abgesagt',
   },
   mark: {
-    arrived: 'Anmelden',
-    left: 'Abmelden',
+    arrived: 'Ist da',
+    left: 'Ist weg',
   },
   invitation: {
     pending: 'Einladung wird gesendet',

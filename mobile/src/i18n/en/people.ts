@@ -1,9 +1,10 @@
 export const people = {
   searchLabel: 'Search colleagues',
+  colleagues: 'Colleagues',
   promptTitle: 'Find a colleague',
   promptMessage: 'Type a name to see where they’re working today.',
   noResultsTitle: 'Nobody found for today',
-  noResultsMessage: 'Check the spelling. They may also have no desk or room booked today.',
+  noResultsMessage: 'Check the spelling. Or perhaps they have no desk or room booked today.',
   moreResults: 'More colleagues match. Type more of the name.',
   locationHidden: 'Location hidden',
   leftAt: 'left at {{time}}',

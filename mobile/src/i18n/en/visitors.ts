@@ -1,6 +1,5 @@
 export const visitors = {
   title: 'Visitors',
-  colleaguesSegment: 'Colleagues',
   count_one: '{{count}} visitor',
   count_other: '{{count}} visitors',
   add: 'Add visitors',
@@ -22,7 +21,7 @@ export const visitors = {
     expected: '{{name}} is expected again',
     arrived: '{{name}} is on site',
     left: '{{name}} has left',
-    cancelled: 'The visit of {{name}} is cancelled',
+    cancelled: '{{name}}’s visit is cancelled',
   },
   mark: {
     arrived: 'Mark arrived',
@@ -109,7 +108,7 @@ export const visitors = {
     own: 'My visitors',
   },
   scopeHint: {
-    building: 'Everyone who visits today',
+    building: 'Everyone visiting today',
     own: 'Today and later',
   },
   filter: {

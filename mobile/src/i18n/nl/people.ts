@@ -2,6 +2,7 @@ import type { Translations } from '../translations';
 
 export const people: Translations['people'] = {
   searchLabel: 'Collega’s zoeken',
+  colleagues: 'Collega’s',
   promptTitle: 'Zoek een collega',
   promptMessage: 'Typ een naam om te zien waar iemand vandaag werkt.',
   noResultsTitle: 'Niemand gevonden voor vandaag',

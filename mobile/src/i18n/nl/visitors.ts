@@ -2,7 +2,6 @@ import type { Translations } from '../translations';
 
 export const visitors: Translations['visitors'] = {
   title: 'Bezoekers',
-  colleaguesSegment: 'Collega’s',
   count_one: '{{count}} bezoeker',
   count_other: '{{count}} bezoekers',
   add: 'Bezoekers toevoegen',
@@ -89,7 +88,7 @@ export const visitors: Translations['visitors'] = {
     message: 'De receptie verwacht {{name}} dan niet meer.',
     messageWithMail: '{{name}} krijgt een annulering per e-mail.',
     confirm: 'Ja, annuleren',
-    keep: 'Bezoek houden',
+    keep: 'Bezoek behouden',
   },
   detail: {
     title: 'Bezoeker',
@@ -133,7 +132,7 @@ export const visitors: Translations['visitors'] = {
     building: {
       title: 'Vandaag geen bezoekers',
       message: 'Uitgenodigde bezoekers verschijnen hier. Je kunt ook onverwacht bezoek aanmelden.',
-      action: 'Bezoek aanmelden',
+      action: 'Bezoeker aanmelden',
     },
   },
 };

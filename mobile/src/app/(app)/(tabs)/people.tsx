@@ -25,7 +25,7 @@ export default function PeopleScreen(): ReactElement {
         </View>
         <SegmentedControl
           options={[
-            { value: 'colleagues', label: t('visitors.colleaguesSegment') },
+            { value: 'colleagues', label: t('people.colleagues') },
             { value: 'visitors', label: t('visitors.title') },
           ]}
           value={isVisitorsSegment ? 'visitors' : 'colleagues'}
