@@ -82,6 +82,16 @@ it('books a locker for the day of the booking that offered it', async () => {
   );
 });
 
+it('offers yesterday’s taken lockers again after midnight', async () => {
+  await (await server.signIn(users.colleague)).createBooking('Locker 11', { date: today });
+  await renderSignedInApp('/lockers');
+  await screen.findByText('Booked');
+
+  await setClock(toOfficeTime('00:01', '2027-01-13'));
+
+  expect(await screen.findByRole('button', { name: 'Book Locker 11' })).toBeOnTheScreen();
+});
+
 it('says when the floor has no lockers', async () => {
   await (await storeSession()).createBooking('Desk 7.01', { date: today });
 

@@ -13,9 +13,14 @@ import { useNow } from './useNow';
 
 type LockerList = operations['listLockers']['responses'][200]['content']['application/json'];
 
-export function useLockers(floorId: string, nearBookingId?: string): UseQueryResult<LockerList> {
+/** The server derives the day itself. `date` makes the list load again after midnight. */
+export function useLockers(
+  floorId: string,
+  date: LocalDate,
+  nearBookingId?: string,
+): UseQueryResult<LockerList> {
   return useQuery({
-    queryKey: ['lockers', floorId, nearBookingId],
+    queryKey: ['lockers', floorId, date, nearBookingId],
     queryFn: () => callApi((api) => api.GET('/lockers', { params: { query: { floorId, nearBookingId } } })),
     meta: { refetchOn: [{ type: 'floorChanged', floorId }] },
   });

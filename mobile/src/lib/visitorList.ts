@@ -36,9 +36,9 @@ export function sortVisitorsByStatus(visitors: Visitor[]): Visitor[] {
   return visitorStatuses.flatMap((status) => visitors.filter((visitor) => visitor.status === status));
 }
 
-/** Someone who is on site, or has left today, belongs to today whenever they were expected. */
+/** Someone who is on site belongs to today, and someone who has left to the day on which they did. */
 export function groupVisitorsByDay(visitors: Visitor[], now: Instant): Section<Visitor>[] {
-  return groupIntoSections(sortVisitorsByStatus(visitors), ({ arrivedAt, expectedAt, timezone }) =>
-    getLocalDate(arrivedAt ? now : expectedAt, timezone),
+  return groupIntoSections(sortVisitorsByStatus(visitors), ({ expectedAt, arrivedAt, leftAt, timezone }) =>
+    getLocalDate(arrivedAt ? (leftAt ?? now) : expectedAt, timezone),
   );
 }

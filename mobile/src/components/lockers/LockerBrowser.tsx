@@ -41,11 +41,11 @@ export function LockerBrowser({
   const formatter = useTimeFormatter(building.timezone);
   const [floorId, setFloorId] = useState(initialFloorId);
   const [selectedSpace, setSelectedSpace] = useState<Schemas['SpaceSummary']>();
-  const query = useLockers(floorId, nearBooking?.id);
+  const date = useLockerDate(building.timezone, nearBooking);
+  const query = useLockers(floorId, date, nearBooking?.id);
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useContentBottomInset();
 
-  const date = useLockerDate(building.timezone, nearBooking);
   const ownLocker = findLockerBooking(bookings, date);
   const { items: lockers = [], nearSpace } = query.data ?? {};
   const freeLockers = lockers.filter(({ status }) => status === 'free');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCanAddLocker, useLockers } from '@/hooks/useLockers';
+import { useCanAddLocker, useLockerDate, useLockers } from '@/hooks/useLockers';
 import type { Schemas } from '@/types/api';
 
 import { openLockers } from './lockerNavigation';
@@ -15,7 +15,8 @@ interface LockerPromptProps {
 
 function FreeLockersRow({ booking }: LockerPromptProps): ReactElement | null {
   const { t } = useTranslation();
-  const { data: list } = useLockers(booking.space.floorId, booking.id);
+  const date = useLockerDate(booking.space.timezone, booking);
+  const { data: list } = useLockers(booking.space.floorId, date, booking.id);
   const freeCount = list?.items.filter(({ status }) => status === 'free').length;
   if (!freeCount) return null;
 
