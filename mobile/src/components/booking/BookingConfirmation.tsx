@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { DraftExtras } from '@/components/extras/DraftExtras';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { useRoomRepeat } from '@/components/series/useRoomRepeat';
+import { RepeatChip } from '@/components/series/RepeatChip';
+import { SaveSeriesButton } from '@/components/series/SaveSeriesButton';
+import { SeriesPreview } from '@/components/series/SeriesPreview';
+import { SeriesResult } from '@/components/series/SeriesResult';
+import { useRoomSeries } from '@/components/series/useRoomSeries';
 import { ConflictSheet } from '@/components/suggestions/ConflictSheet';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { DraftVisitors } from '@/components/visitors/DraftVisitors';
@@ -27,7 +32,7 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
   const { t } = useTranslation();
   const createBooking = useCreateBooking(['booking_conflict']);
   const [isEditing, setIsEditing] = useState(false);
-  const repeat = useRoomRepeat(draft);
+  const series = useRoomSeries(draft);
   const { space, request } = draft;
   const period = getRequestPeriod(space, request);
 
@@ -35,13 +40,16 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
     createBooking.mutate(body, { onSuccess: completeBooking });
   }
 
-  if (repeat.resultScreen) return repeat.resultScreen;
+  if (series.results)
+    return <SeriesResult title={space.name} timezone={space.timezone} items={series.results} />;
 
   return (
     <Screen
       header={<ScreenHeader title={t('booking.confirm.title')} />}
       footer={
-        repeat.submitButton ?? (
+        series.isRepeating ? (
+          <SaveSeriesButton series={series} />
+        ) : (
           <ConfirmButtons
             period={period}
             isSaving={createBooking.isPending}
@@ -54,8 +62,15 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
         {getBookingTitle({ space, title: request.title })}
       </Text>
       <BookingSummary period={period} onPressTime={() => setIsEditing(true)} />
-      {repeat.section}
-      {space.type === 'room' && <DraftExtras draft={draft} />}
+      {space.type === 'room' && (
+        <>
+          <ChipRow isWrapping>
+            <RepeatChip weekCount={series.weekCount} onChange={series.setWeekCount} />
+          </ChipRow>
+          {series.isRepeating && <SeriesPreview query={series.preview} space={space} />}
+          <DraftExtras draft={draft} />
+        </>
+      )}
       <DraftVisitors draft={draft} />
       <SecondDeskNotice period={period} />
       {space.type !== 'locker' && <Notice message={t('booking.confirm.checkInRule')} />}

@@ -21,7 +21,7 @@ import {
 } from '@/lib/bookingForm';
 import type { BookingDraft } from '@/lib/bookingRequest';
 import { getLocalDate, type TimeRange } from '@/lib/buildingTime';
-import { clearBookingDraft, getBookingDraft } from '@/stores/bookingDraftStore';
+import { getBookingDraft } from '@/stores/bookingDraftStore';
 import type { Schemas } from '@/types/api';
 
 import { BookingFields } from './BookingFields';
@@ -37,21 +37,10 @@ interface BookingFormProps {
   onRangeChange: (range: TimeRange) => void;
 }
 
-/**
- * The draft that the user returns to from a later step. Submitting stores a new draft, so one
- * that is still stored when the form unmounts was abandoned.
- */
+/** The draft that the user returns to from a later step, which unmounted the form. */
 function useResumedDraft(spaceId: string): BookingDraft | null {
-  const [draft] = useState(() => (getBookingDraft()?.space.id === spaceId ? getBookingDraft() : null));
-
-  useEffect(
-    () => () => {
-      if (getBookingDraft() === draft) clearBookingDraft();
-    },
-    [draft],
-  );
-
-  return draft;
+  const [draft] = useState(getBookingDraft);
+  return draft?.space.id === spaceId ? draft : null;
 }
 
 function RangeReporter({ space, onRangeChange }: Omit<BookingFormProps, 'initialRange'>): null {
