@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LicenceGate } from '@/components/auth/LicenceGate';
+import { useOfflineAnnouncement } from '@/components/navigation/OfflineBanner';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
 import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useStickerLinks } from '@/components/scan/useStickerLinks';
@@ -16,6 +17,7 @@ function LicensedStack(): ReactElement {
   useEventSocket();
   useStickerLinks();
   useLanguageSync();
+  useOfflineAnnouncement();
   return (
     <>
       <Stack screenOptions={useStackOptions()} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { useDeviceTimeZone, useTimeFormatter } from '@/hooks/useTimeFormatter';
@@ -33,6 +34,12 @@ function LastUpdateText(): ReactElement | null {
   );
 }
 
+/** Call it once for the whole app, because every mounted screen has a banner. */
+export function useOfflineAnnouncement(): void {
+  const { t } = useTranslation();
+  useAnnouncement(useIsOnline() ? undefined : t('appStatus.offline'));
+}
+
 /** Tells a signed-in user that the screen shows cached data. Renders nothing while online. */
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -44,7 +51,7 @@ export function OfflineBanner(): ReactElement | null {
     <View
       accessible
       role="status"
-      aria-live="polite"
+
       className="mx-5 mb-2 min-h-[38px] flex-row flex-wrap content-center items-center gap-x-2.5 rounded-input bg-inverse px-3.5 py-2"
     >
       <Icon icon={WifiOff} tone="on-inverse" size={17} />

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomMargin } from '@/components/navigation/useContentBottomInset';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import type { Schemas } from '@/types/api';
 
@@ -37,6 +38,8 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
   const total = photos.length;
   const currentIndex = Math.max(0, Math.min(scrolledIndex, total - 1));
   const currentPhoto = photos[currentIndex];
+  const position = t('photos.position', { number: currentIndex + 1, total });
+  useAnnouncement(total > 1 ? position : undefined);
 
   function showPhoto(index: number): void {
     setScrolledIndex(index);
@@ -94,8 +97,8 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
                   onPress={() => showPhoto(currentIndex - 1)}
                 />
                 <View className="rounded-full bg-overlay px-4 py-2">
-                  <Text variant="label" tone="on-accent" aria-live="polite">
-                    {t('photos.position', { number: currentIndex + 1, total })}
+                  <Text variant="label" tone="on-accent">
+                    {position}
                   </Text>
                 </View>
                 <IconButton

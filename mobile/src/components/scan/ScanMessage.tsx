@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Tone } from '@/theme/tones';
 
 interface ScanMessageProps extends PropsWithChildren {
@@ -16,7 +17,7 @@ interface ScanMessageProps extends PropsWithChildren {
 /** The content of the scanner's sheets. `children` are the controls. */
 export function ScanMessage({ icon, tone, title, message, children }: ScanMessageProps): ReactElement {
   // A scan changes the screen without a touch, so a screen reader would not notice it.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <>

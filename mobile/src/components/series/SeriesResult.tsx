@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { formatCheckInHint, formatPeriod } from '@/lib/bookingText';
 import { joinDetails } from '@/lib/text';
@@ -43,10 +44,13 @@ export function SeriesResult({ title, timezone, items }: SeriesResultProps): Rea
   const textContext = useBookingTextContext({ timezone });
   const { t } = textContext;
   const refusals = items.filter(({ code }) => code);
-  const summary = outcomes.map((outcome) => {
-    const count = items.filter((item) => getOutcome(item) === outcome).length;
-    return count > 0 && t(`series.summary.${outcome}`, { count });
-  });
+  const summary = joinDetails(
+    ...outcomes.map((outcome) => {
+      const count = items.filter((item) => getOutcome(item) === outcome).length;
+      return count > 0 && t(`series.summary.${outcome}`, { count });
+    }),
+  );
+  useAnnouncement(summary);
 
   function formatBooking(booking: Schemas['Booking']): string {
     const { space } = booking;
@@ -59,14 +63,14 @@ export function SeriesResult({ title, timezone, items }: SeriesResultProps): Rea
       header={<ScreenHeader title={title} onBack={navigateToDashboard} />}
       footer={<Button label={t('common.done')} onPress={navigateToDashboard} />}
     >
-      <View aria-live="polite" className="items-center gap-3 py-3">
+      <View className="items-center gap-3 py-3">
         <IconTile
           shape="largeCircle"
           icon={refusals.length > 0 ? CalendarX : CalendarCheck}
           tone={refusals.length > 0 ? 'occupied' : 'free'}
         />
         <Text variant="heading" role="heading" className="text-center">
-          {joinDetails(...summary)}
+          {summary}
         </Text>
       </View>
       <ListGroup>

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import type { BookingPeriod } from '@/lib/bookingRequest';
 import { formatPeriod, formatPeriodDetails } from '@/lib/bookingText';
@@ -17,9 +18,10 @@ import { formatSpaceDetails } from '@/lib/suggestions';
 export function ProposalCard({ period, reason }: { period: BookingPeriod; reason: string }): ReactElement {
   const { space } = period;
   const textContext = useBookingTextContext(space);
+  useAnnouncement(`${space.name}, ${reason}`);
   return (
     <ListGroup>
-      <View aria-live="polite" className="flex-row items-center gap-3.5 p-3.5">
+      <View className="flex-row items-center gap-3.5 p-3.5">
         <IconTile icon={spaceTypeIcons[space.type]} shape="largeCircle" />
         <View className="flex-1 items-start">
           <Text variant="title" role="heading" numberOfLines={2}>

@@ -1,12 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Text } from './Text';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { tones, type Tone } from '@/theme/tones';
 
 import { Icon } from './Icon';
@@ -16,8 +17,11 @@ interface NoticeProps {
   tone?: Tone;
 }
 
+/** A screen reader announces a refusal (`booked`) and a warning (`occupied`). */
 export function Notice({ message, icon = Info, tone }: NoticeProps): ReactElement {
   const { color, backgroundClass } = tones[tone ?? 'neutral'];
+  useAnnouncement(tone === 'booked' || tone === 'occupied' ? message : undefined);
+
   return (
     <View className={clsx('flex-row gap-2', tone && ['rounded-input p-3', backgroundClass])}>
       <Icon icon={icon} tone={color} size={17} />
