@@ -26,7 +26,7 @@ async function applyVariant(page: Page, name: keyof typeof variants): Promise<vo
 /** Playwright and the browser's focus handling also scroll views that clip their content, which a phone never does. */
 async function resetClippedScrollOffsets(page: Page): Promise<void> {
   await page.evaluate(() => {
-    for (const element of document.querySelectorAll('div')) {
+    for (const element of Array.from(document.querySelectorAll('div'))) {
       if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
     }
   });

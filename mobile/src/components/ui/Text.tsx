@@ -17,6 +17,7 @@ const variantClasses = {
   caption: 'font-regular text-caption',
   badge: 'font-semibold text-badge',
   footnote: 'font-medium text-badge',
+  planLabel: 'font-semibold text-[10px] leading-[12px]',
   tab: 'font-medium text-tab',
   selectedTab: 'font-bold text-tab',
 };
