@@ -931,7 +931,7 @@ paths:
   /visitor-hosts:
     get:
       operationId: searchVisitorHosts
-      summary: Find the host of a walk-in by name, ignoring case and accents
+      summary: Find the host of a walk-in by the start of any word in their name, ignoring case and accents
       x-access: manager
       parameters:
         - $ref: '#/components/parameters/SearchText'

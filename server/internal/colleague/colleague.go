@@ -4,10 +4,7 @@ package colleague
 import (
 	"cmp"
 	"context"
-	"fmt"
-	"regexp"
 	"slices"
-	"strings"
 	"time"
 
 	"alcove/server/internal/clock"
@@ -18,9 +15,6 @@ import (
 
 // MaxResultCount is the most colleagues that one search returns.
 const MaxResultCount = 20
-
-// wordPattern matches what the ascii tokenizer of FTS5 takes as a token in normalised text.
-var wordPattern = regexp.MustCompile(`[a-z0-9]+`)
 
 // Colleague is a search result.
 type Colleague struct {
@@ -67,12 +61,12 @@ func NewService(db *database.DB, clock clock.Clock) *Service {
 func (service *Service) SearchColleagues(
 	ctx context.Context, actor model.Actor, text string,
 ) (colleagues []Colleague, isTruncated bool, err error) {
-	words := wordPattern.FindAllString(search.NormalizeText(text), -1)
-	if len(words) == 0 {
+	matchExpression, hasWords := search.BuildUserMatch(actor.OrganisationID, text)
+	if !hasWords {
 		return nil, false, nil
 	}
 	now := service.clock.Now()
-	rows, err := findMatches(service.db.Read(ctx), actor, buildMatchExpression(actor.OrganisationID, words), now)
+	rows, err := findMatches(service.db.Read(ctx), actor, matchExpression, now)
 
 	// Sorting in SQL would read every match before the limit applies.
 	slices.SortStableFunc(rows, func(first, second matchRow) int { return cmp.Compare(first.SearchName, second.SearchName) })
@@ -80,10 +74,4 @@ func (service *Service) SearchColleagues(
 		colleagues = append(colleagues, Colleague{ID: row.ID, DisplayName: row.DisplayName, Location: row.getLocation(now)})
 	}
 	return colleagues, len(rows) > MaxResultCount, err
-}
-
-// buildMatchExpression returns an FTS5 query. The words hold only letters and digits, so none can end its quotes.
-func buildMatchExpression(organisationID string, words []string) string {
-	return fmt.Sprintf(`organisation : "%s" AND name : ("%s"*)`,
-		strings.ReplaceAll(organisationID, "-", ""), strings.Join(words, `"* "`))
 }

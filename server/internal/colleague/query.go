@@ -7,6 +7,7 @@ import (
 
 	"alcove/server/internal/database"
 	"alcove/server/internal/model"
+	"alcove/server/internal/search"
 )
 
 // matchRow is a user with, if they share their location, one booking.
@@ -33,15 +34,13 @@ const selectLocatedBooking = `
 	LIMIT 1`
 
 // selectMatches never reads the bookings of a user who does not share their location, so neither
-// the rows nor the time taken depend on them. CROSS JOIN keeps the full-text index as the outer loop.
+// the rows nor the time taken depend on them.
 const selectMatches = `
 	SELECT users.id, users.display_name, users.search_name,
 	       coalesce(spaces.id, ''), coalesce(spaces.name, ''), coalesce(floors.id, ''), coalesce(floors.name, ''),
 	       coalesce(buildings.id, ''), coalesce(buildings.name, ''), coalesce(buildings.timezone, ''),
 	       coalesce(located.checked_in_at, located.arrival_at, located.starts_at, 0), located.ends_at
-	FROM user_search
-	CROSS JOIN user_search_documents ON user_search_documents.id = user_search.rowid
-	CROSS JOIN users ON users.id = user_search_documents.user_id
+	FROM ` + search.IndexedUsers + `
 	LEFT JOIN bookings AS located ON located.rowid = iif(users.share_location, (` + selectLocatedBooking + `), NULL)
 	LEFT JOIN spaces ON spaces.id = located.space_id
 	LEFT JOIN floors ON floors.id = located.floor_id

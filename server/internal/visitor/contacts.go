@@ -30,14 +30,15 @@ func (service *Service) ListContacts(ctx context.Context, actor model.Actor) ([]
 	return contacts, err
 }
 
-// SearchHosts returns the active users whose name contains text.
+// SearchHosts returns, by name, active users with a name that has a word starting with each word of text.
 func (service *Service) SearchHosts(ctx context.Context, actor model.Actor, text string) ([]model.User, error) {
-	text = search.NormalizeText(text)
-	if text == "" {
+	matchExpression, hasWords := search.BuildUserMatch(actor.OrganisationID, text)
+	if !hasWords {
 		return nil, nil
 	}
 	var users []model.User
-	err := service.db.Read(ctx).Where("organisation_id = ? AND active AND instr(search_name, ?)", actor.OrganisationID, text).
-		Order("search_name").Limit(maxHostCount).Find(&users).Error
+	err := service.db.Read(ctx).Raw(`
+		SELECT * FROM (SELECT users.* FROM `+search.IndexedUsers+` WHERE user_search MATCH ? AND active LIMIT ?)
+		ORDER BY search_name`, matchExpression, maxHostCount).Find(&users).Error
 	return users, err
 }
