@@ -1,18 +1,23 @@
 package main
 
 import (
+	"strings"
 	"testing"
 
-	"alcove/server/internal/apptest"
-
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"alcove/server/dev/fake"
 )
 
 // startSMTPServer points the commands at a local server and returns the messages that it receives.
 func startSMTPServer(t *testing.T) <-chan string {
 	t.Helper()
 	messages := make(chan string, 1)
-	for name, value := range apptest.StartSMTPServer(t, func(_, content string) { messages <- content }) {
+	variables, err := fake.StartSMTPServer(t.Context(), func(_, content string) { messages <- content })
+	require.NoError(t, err)
+	for _, variable := range variables {
+		name, value, _ := strings.Cut(variable, "=")
 		t.Setenv(name, value)
 	}
 	return messages

@@ -14,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"alcove/server/dev/binary"
+	"alcove/server/dev/fake"
 	"alcove/server/internal/apptest"
 	"alcove/server/internal/httpapi/api"
 )
@@ -81,11 +82,9 @@ func TestServe_KeepsAcknowledgedBookingsAndTheirMailAfterSIGKILL(t *testing.T) {
 	var recipients sync.Map
 	alcove, err := binary.Build(t.Context(), t.TempDir())
 	require.NoError(t, err)
-	variables := []string{"ALCOVE_DATA_DIR=" + fixture.Config.DataDirectory}
-	for name, value := range apptest.StartSMTPServer(t, func(recipient, _ string) { recipients.Store(recipient, true) }) {
-		variables = append(variables, name+"="+value)
-	}
-	alcove = alcove.WithEnvironment(variables...)
+	smtpVariables, err := fake.StartSMTPServer(t.Context(), func(recipient, _ string) { recipients.Store(recipient, true) })
+	require.NoError(t, err)
+	alcove = alcove.WithEnvironment(append(smtpVariables, "ALCOVE_DATA_DIR="+fixture.Config.DataDirectory)...)
 
 	var acknowledged []api.Booking
 	for range killCount {

@@ -1,33 +1,32 @@
-package apptest
+package fake
 
 import (
+	"context"
 	"io"
 	"log"
 	"net"
-	"testing"
 
 	"github.com/emersion/go-smtp"
-	"github.com/stretchr/testify/require"
 )
 
-// StartSMTPServer accepts every message on a loopback port until the test ends, and passes each
-// complete one to onMessage. It returns the ALCOVE_SMTP_* variables that select the server.
-func StartSMTPServer(t *testing.T, onMessage func(recipient, content string)) map[string]string {
-	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+// StartSMTPServer accepts every message on a loopback port until ctx ends, and passes each complete
+// one to onMessage. It returns the ALCOVE_SMTP_* variables that select the server, each as NAME=value.
+func StartSMTPServer(ctx context.Context, onMessage func(recipient, content string)) ([]string, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{onMessage: onMessage}, nil
 	}))
 	server.ErrorLog = log.New(io.Discard, "", 0)
 	go func() { _ = server.Serve(listener) }() // Serve returns when the listener closes.
-	t.Cleanup(func() { require.NoError(t, listener.Close()) })
+	context.AfterFunc(ctx, func() { _ = listener.Close() })
 
 	host, port, err := net.SplitHostPort(listener.Addr().String())
-	require.NoError(t, err)
-	return map[string]string{
-		"ALCOVE_SMTP_HOST": host, "ALCOVE_SMTP_PORT": port, "ALCOVE_SMTP_SECURITY": "none", "ALCOVE_SMTP_FROM": "alcove@example.org",
-	}
+	return []string{
+		"ALCOVE_SMTP_HOST=" + host, "ALCOVE_SMTP_PORT=" + port, "ALCOVE_SMTP_SECURITY=none", "ALCOVE_SMTP_FROM=alcove@example.org",
+	}, err
 }
 
 type smtpSession struct {
