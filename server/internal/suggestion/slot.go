@@ -18,7 +18,7 @@ const (
 	// An occupied room without a booking is proposed from the last quarter hour within
 	// assumedOccupancy, because a sensor cannot tell when it will be vacant.
 	assumedOccupancy = 30 * time.Minute
-	quarterHour      = 15 * time.Minute
+	startTimeStep    = 15 * time.Minute
 )
 
 // slot is a space that is free from start to end.
@@ -69,7 +69,7 @@ func findSlotsFrom(db *gorm.DB, query Query, earliestStart, now time.Time) ([]sl
 		return nil, err
 	}
 
-	vacantWindow := interval{StartsAt: now.Add(assumedOccupancy).Truncate(quarterHour), EndsAt: window.EndsAt}
+	vacantWindow := interval{StartsAt: now.Add(assumedOccupancy).Truncate(startTimeStep), EndsAt: window.EndsAt}
 	var slots []slot
 	for _, room := range rooms {
 		starts := findGapStarts(busyBySpaceID[room.ID], window, query)
