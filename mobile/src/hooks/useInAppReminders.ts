@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isBefore } from '@/lib/buildingTime';
 import { listReminders, type Reminder } from '@/lib/reminders';
-import { showToast, useToastStore, type Toast } from '@/stores/toastStore';
+import { showToast, useToastStore } from '@/stores/toastStore';
 
 import { useBookings } from './useBookings';
 import { useMe } from './useMe';
@@ -13,7 +13,7 @@ import { useReminderActions } from './useReminderActions';
 import { useReminderFormatter } from './useReminderSchedule';
 
 /** Shows each due reminder once as a toast, when the device may not show notifications. */
-export function useInAppReminders(): void {
+export function useInAppReminders(onRunningLate: (bookingId: string) => void): void {
   const { t } = useTranslation();
   const now = useNow();
   const { permission } = useNotificationPermission();
@@ -26,11 +26,22 @@ export function useInAppReminders(): void {
 
   const showReminder = useEffectEvent((reminder: Reminder) => {
     const { category, booking, deadline } = reminder;
-    const action: Toast['action'] =
-      category === 'meetingEnding'
-        ? { label: t('booking.extend.action'), onPress: () => extend({ bookingId: booking.id, deadline }) }
-        : { label: t('booking.checkIn.action'), onPress: () => checkIn(booking.id) };
-    showToast({ message: `${booking.space.name}: ${formatReminder(reminder)}`, action });
+    const message = `${booking.space.name}: ${formatReminder(reminder)}`;
+    if (category === 'meetingEnding') {
+      showToast({
+        message,
+        action: {
+          label: t('booking.extend.action'),
+          onPress: () => extend({ bookingId: booking.id, deadline }),
+        },
+      });
+    } else {
+      showToast({
+        message,
+        action: { label: t('booking.checkIn.action'), onPress: () => checkIn(booking.id) },
+        secondaryAction: { label: t('booking.runningLate.action'), onPress: () => onRunningLate(booking.id) },
+      });
+    }
   });
 
   useEffect(() => {

@@ -1,9 +1,16 @@
 import { create } from 'zustand';
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface Toast {
   message: string;
   tone?: 'success' | 'error' | 'info';
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  /** With it, both actions get a row below the message. */
+  secondaryAction?: ToastAction;
 }
 
 export const useToastStore = create<{ toast: Toast | null }>()(() => ({ toast: null }));

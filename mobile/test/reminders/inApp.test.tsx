@@ -31,6 +31,18 @@ describe('without permission', () => {
     expect(await screen.findByText('You’re checked in')).toBeOnTheScreen();
   });
 
+  it('postpones the booking with "Running late" on the check-in reminder', async () => {
+    const { id } = await arrangeReservation();
+    await setClock(toOfficeTime('10:12'));
+    const { user, apiUser } = await renderSignedInApp('/settings');
+
+    await pressButton(user, 'Running late');
+    await pressButton(user, /^30 min later/);
+
+    await screen.findByText('Booking updated');
+    expect(new Date((await apiUser.getBooking(id)).start)).toEqual(new Date(toOfficeTime('10:45')));
+  });
+
   it('shows a reminder only once', async () => {
     await arrangeMeeting();
     await setClock(toOfficeTime('10:50'));

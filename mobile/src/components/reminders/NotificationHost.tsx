@@ -17,13 +17,13 @@ function openBooking(bookingId: string): void {
 
 /** Schedules reminders, shows notices and carries out the user's responses, during a licensed session. */
 export function NotificationHost(): ReactElement | null {
+  const [lateBookingId, setLateBookingId] = useState<string | null>(null);
   useReminderSchedule();
-  useInAppReminders();
+  useInAppReminders(setLateBookingId);
   useNotices();
   const { push } = useDeviceServices();
   const { extend, checkIn } = useReminderActions();
   const now = useNow();
-  const [lateBookingId, setLateBookingId] = useState<string | null>(null);
   const lateBooking = useBookings().data?.find(({ id }) => id === lateBookingId);
 
   const handleExtendAction = useEffectEvent((reminder: ReminderData) => {

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -7,7 +8,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } 
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { dismissToast, useToastStore, type Toast } from '@/stores/toastStore';
+import { dismissToast, useToastStore, type Toast, type ToastAction } from '@/stores/toastStore';
 import { shadows } from '@/theme/colors';
 import { durationsMs } from '@/theme/tokens';
 
@@ -25,10 +26,30 @@ const styles = StyleSheet.create({
   spacer: { flexShrink: 1, pointerEvents: 'none' },
 });
 
-function ToastPill({ message, tone = 'info', action }: Toast): ReactElement {
+function ActionButton({ label, onPress }: ToastAction): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      className="min-h-12 shrink justify-center active:opacity-60"
+      onPress={() => {
+        dismissToast();
+        onPress();
+      }}
+    >
+      <Text variant="control" tone="on-inverse" className="underline">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+function ToastPill({ message, tone = 'info', action, secondaryAction }: Toast): ReactElement {
   return (
     <View
-      className="max-w-full flex-row items-center gap-4 rounded-sheet bg-inverse px-4"
+      className={clsx(
+        'max-w-full rounded-sheet bg-inverse px-4',
+        !secondaryAction && 'flex-row items-center gap-4',
+      )}
       style={shadows.floating}
     >
       <Pressable
@@ -42,18 +63,15 @@ function ToastPill({ message, tone = 'info', action }: Toast): ReactElement {
         </Text>
       </Pressable>
       {action && (
-        <Pressable
-          role="button"
-          className="min-h-12 max-w-[45%] justify-center active:opacity-60"
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
+        <View
+          className={clsx(
+            'flex-row flex-wrap justify-end gap-x-6',
+            secondaryAction ? '-mt-2' : 'max-w-[45%]',
+          )}
         >
-          <Text variant="control" tone="on-inverse" className="underline">
-            {action.label}
-          </Text>
-        </Pressable>
+          {secondaryAction && <ActionButton {...secondaryAction} />}
+          <ActionButton {...action} />
+        </View>
       )}
     </View>
   );
