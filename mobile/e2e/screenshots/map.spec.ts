@@ -21,6 +21,10 @@ test('room sheet', async ({ app, page, capture }) => {
   await app.openSignedIn('/map');
   await openFloorPlan(page, 'Floor 2');
   await clickRoom(page, 'Fjord');
+  await expect(page.getByRole('button', { name: 'Check in' })).toBeVisible();
+  await capture('map/own-room-sheet');
+
+  await clickButton(page, 'Book another time');
   await expect(page.getByRole('button', { name: 'Book now' })).toBeVisible();
   await capture('map/room-sheet');
 });

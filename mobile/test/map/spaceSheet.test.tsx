@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, renderSpaceSheet } from '../booking/bookingSteps';
+import { arrangeBooking, pressButton, renderSpaceSheet } from '../booking/bookingSteps';
 import { findSpace, showSpaceList, tapRoom } from '../mapSteps';
 import { setFlightMode } from '../network';
-import { toOfficeTime, users } from '../office';
+import { today, toOfficeTime, users } from '../office';
 import { pickValue } from '../pickerSteps';
 import { renderSignedInApp, server } from '../renderApp';
 
@@ -106,4 +106,34 @@ it('has no form for a closed space', async () => {
 
   expect(screen.getByText('This space can’t be booked at the moment.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book now' })).toBeNull();
+});
+
+describe('with an own booking in the time window', () => {
+  it('checks in instead of offering to book', async () => {
+    await arrangeBooking('Desk 1.01', { date: today });
+    const { user } = await renderSpaceSheet('Desk 1.01');
+
+    await pressButton(user, 'Check in');
+
+    expect(await screen.findByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Book now' })).toBeNull();
+  });
+
+  it('opens the booking', async () => {
+    await arrangeBooking('Aspen', buildMeeting('09:30', '10:30'));
+    const { user } = await renderSpaceSheet('Aspen');
+
+    await pressButton(user, 'View booking');
+
+    expect(await screen.findByRole('heading', { name: 'Budget review' })).toBeOnTheScreen();
+  });
+
+  it('proposes the next day for another booking of a desk', async () => {
+    await arrangeBooking('Desk 1.01', { date: today });
+    const { user } = await renderSpaceSheet('Desk 1.01');
+
+    await pressButton(user, 'Book another day');
+
+    expect(await screen.findByRole('button', { name: 'Date, Tomorrow' })).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BookingForm } from '@/components/booking/BookingForm';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,6 +11,7 @@ import { toSpaceSummary } from '@/lib/spaceSummary';
 import type { Schemas } from '@/types/api';
 
 import { EquipmentList } from './EquipmentList';
+import { SpaceBooking } from './SpaceBooking';
 import { SpaceClosureButton } from './SpaceClosureButton';
 import { SpaceHeader } from './SpaceHeader';
 import { SpaceTimeline } from './SpaceTimeline';
@@ -38,7 +38,7 @@ export function SpaceSheet({ state, floor, building, timeWindow, onClose }: Spac
       <EquipmentList equipment={state.space.equipment} />
       <SpaceTimeline space={space} selectedRange={formRange} />
       {space.bookable ? (
-        <BookingForm space={space} initialRange={timeWindow} onRangeChange={setFormRange} />
+        <SpaceBooking space={space} timeWindow={timeWindow} onRangeChange={setFormRange} />
       ) : (
         <Notice tone="neutral" message={t('errors.space_not_bookable')} />
       )}

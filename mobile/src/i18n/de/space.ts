@@ -33,6 +33,11 @@ export const space: Translations['space'] = {
     showFewer: 'Weniger anzeigen',
     offline: 'Geh online, um die Buchungen dieses Tages zu sehen.',
   },
+  ownBooking: {
+    view: 'Buchung ansehen',
+    bookOtherTime: 'Andere Zeit buchen',
+    bookOtherDay: 'Anderen Tag buchen',
+  },
   search: {
     title: 'Suche',
     label: 'Raum, Platz oder Schließfach',

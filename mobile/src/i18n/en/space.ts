@@ -31,6 +31,11 @@ export const space = {
     showFewer: 'Show fewer',
     offline: 'Go online to see this day’s bookings.',
   },
+  ownBooking: {
+    view: 'View booking',
+    bookOtherTime: 'Book another time',
+    bookOtherDay: 'Book another day',
+  },
   search: {
     title: 'Search',
     label: 'Room, desk or locker',

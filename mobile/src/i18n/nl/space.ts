@@ -33,6 +33,11 @@ export const space: Translations['space'] = {
     showFewer: 'Toon minder',
     offline: 'Ga online om de boekingen van deze dag te zien.',
   },
+  ownBooking: {
+    view: 'Boeking bekijken',
+    bookOtherTime: 'Andere tijd boeken',
+    bookOtherDay: 'Andere dag boeken',
+  },
   search: {
     title: 'Zoeken',
     label: 'Ruimte, bureau of kluisje',
