@@ -111,7 +111,7 @@ it('switches to another floor', async () => {
 });
 
 describe('Find my desk', () => {
-  it('zooms in on the floor of the desk', async () => {
+  it('zooms in on the desk and names it', async () => {
     const { user, apiUser } = await renderPlan();
     await apiUser.createBooking('Desk 2.01', { date: today });
     await waitForStoredText('Desk 2.01');
@@ -121,6 +121,7 @@ describe('Find my desk', () => {
     await layOutPlan();
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled());
+    expect(screen.getByText('Desk 2.01')).toBeOnTheScreen();
   });
 
   it('opens the Map from Home', async () => {
@@ -140,6 +141,17 @@ describe('Find my desk', () => {
     await user.press(screen.getByRole('button', { name: 'Find my desk' }));
 
     expect(await screen.findByText('No desk booked today')).toBeOnTheScreen();
+  });
+
+  it('leads to a proposed desk when none is booked', async () => {
+    const { user, apiUser } = await renderPlan();
+    await apiUser.createBooking('Aspen', meeting);
+    await waitForStoredText('checkInClosesAt');
+    await user.press(screen.getByRole('button', { name: 'Find my desk' }));
+
+    await user.press(await screen.findByRole('button', { name: 'Book desk' }));
+
+    expect(await screen.findByRole('button', { name: 'Book and check in' })).toBeOnTheScreen();
   });
 });
 

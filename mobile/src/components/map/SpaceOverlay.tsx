@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useStatusFormatter } from '@/components/space/useStatusFormatter';
-import type { MarkerSpacing } from '@/lib/planGeometry';
+import { getArea, type MarkerSpacing } from '@/lib/planGeometry';
 import { getDepartmentLabelBounds, getPlanLayout } from '@/lib/planLayout';
 import type { SpaceState } from '@/lib/spaceStatus';
 import { toScreenPoint, type PlanFrame, type Point, type Viewport } from '@/lib/viewport';
@@ -11,6 +11,7 @@ import type { ThemeColors } from '@/theme/colors';
 import type { Schemas } from '@/types/api';
 
 import { DepartmentLabel } from './DepartmentLabel';
+import { HighlightLabel } from './HighlightLabel';
 import { openSpaceSheet } from './mapNavigation';
 import { RoomLabel } from './RoomLabel';
 import { SpaceShapes } from './SpaceShapes';
@@ -71,6 +72,14 @@ export function SpaceOverlay(props: SpaceOverlayProps): ReactElement {
               onActivate={() => openSpaceSheet(state.space.id)}
             />
           ),
+      )}
+      {highlightedSpace && !getArea(highlightedSpace) && (
+        <HighlightLabel
+          name={highlightedSpace.name}
+          center={projectPoint(highlightedSpace)}
+          size={frame.size}
+          colors={colors}
+        />
       )}
     </View>
   );

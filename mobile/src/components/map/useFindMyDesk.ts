@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { openQuickBooking } from '@/components/suggestions/suggestionNavigation';
 import { useBookings } from '@/hooks/useBookings';
 import { useNow } from '@/hooks/useNow';
 import { findTodaysDeskBooking } from '@/lib/deskBooking';
 import { getErrorMessage } from '@/lib/errorMessage';
 import { showToast } from '@/stores/toastStore';
 
-import { showBookingOnMap, showSpaceTypeOnMap } from './mapNavigation';
+import { showBookingOnMap } from './mapNavigation';
 
 /** Returns the handler that opens the Map on today's desk, or says that there is none. */
 export function useFindMyDesk(): () => void {
@@ -21,7 +22,7 @@ export function useFindMyDesk(): () => void {
     } else if (bookings) {
       showToast({
         message: t('map.noDeskToday'),
-        action: { label: t('dashboard.bookDesk'), onPress: () => showSpaceTypeOnMap('desk') },
+        action: { label: t('dashboard.bookDesk'), onPress: () => openQuickBooking('desk') },
       });
     } else if (error) {
       showToast({ message: getErrorMessage(error), tone: 'error' });
