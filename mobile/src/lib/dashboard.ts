@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-import { getExpectedArrival, isActiveBooking } from './bookingStatus';
+import { getEffectiveStatus, getExpectedArrival, isActiveBooking } from './bookingStatus';
 import { getLocalDate, getLocalTime, type Instant, type LocalDate } from './buildingTime';
 import { groupIntoSections, type Section } from './sections';
 
@@ -24,6 +24,12 @@ export function removePastDays(bookings: Booking[], now: Instant): Booking[] {
   return bookings.filter(
     ({ end, space }) => getLocalDate(end, space.timezone) >= getLocalDate(now, space.timezone),
   );
+}
+
+/** Keeps the order, except that ended bookings follow those that the user can still act on. */
+export function moveEndedBookingsLast(bookings: Booking[], now: Instant): Booking[] {
+  const hasEnded = (booking: Booking): boolean => getEffectiveStatus(booking, now) === 'checkedOut';
+  return [...bookings.filter((booking) => !hasEnded(booking)), ...bookings.filter(hasEnded)];
 }
 
 /** Groups by the date in each booking's building. The section for `today` is first, even if empty. */

@@ -22,6 +22,27 @@ it('hides "Book desk" without a desk licence', async () => {
   expect(screen.queryByRole('button', { name: 'Book desk' })).toBeNull();
 });
 
+it('leads to the lockers without a booking', async () => {
+  const { user } = await renderSignedInApp();
+  await screen.findByText('No bookings yet');
+
+  await pressButton(user, 'Lockers');
+
+  expect(await screen.findByRole('heading', { name: 'Lockers' })).toBeOnTheScreen();
+});
+
+it('lists an ended meeting after the later ones', async () => {
+  await arrangeBooking('Aspen', { ...createRoomRequest('09:00', '09:30', 'Meeting 1'), checkIn: true });
+  await arrangeBooking('Aspen', createRoomRequest('11:00', '12:00', 'Meeting 2'));
+  await arrangeBooking('Aspen', createRoomRequest('13:00', '14:00', 'Meeting 3'));
+  await setClock(toOfficeTime('10:00'));
+
+  await renderSignedInApp();
+
+  const titles = await screen.findAllByText(/^Meeting \d/);
+  expect(titles.map(({ props }) => props.children)).toEqual(['Meeting 2', 'Meeting 3', 'Meeting 1']);
+});
+
 it('groups bookings by day', async () => {
   await arrangeBooking('Desk 1.01', { date: today });
   await arrangeBooking('Desk 1.02', { date: '2027-01-13' });

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-import { useBookingShortcuts, useWeekPlanShortcut } from './useBookingShortcuts';
+import { useBookingShortcuts, useLockersShortcut, useWeekPlanShortcut } from './useBookingShortcuts';
 
 export function NoBookings(): ReactElement {
   const { t } = useTranslation();
   const shortcuts = useBookingShortcuts();
   const weekPlanShortcut = useWeekPlanShortcut();
+  const lockersShortcut = useLockersShortcut();
   return (
     <EmptyState title={t('dashboard.emptyTitle')} message={t('dashboard.emptyMessage')}>
       <View className="flex-row flex-wrap gap-2.5">
@@ -23,7 +24,10 @@ export function NoBookings(): ReactElement {
           />
         ))}
       </View>
-      {weekPlanShortcut && <Button {...weekPlanShortcut} variant="text" size="medium" />}
+      <View className="flex-row flex-wrap justify-center">
+        {weekPlanShortcut && <Button {...weekPlanShortcut} variant="text" size="medium" />}
+        {lockersShortcut && <Button {...lockersShortcut} variant="text" size="medium" />}
+      </View>
     </EmptyState>
   );
 }

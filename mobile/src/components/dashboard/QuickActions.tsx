@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
-import { openLockers } from '@/components/lockers/lockerNavigation';
 import { useFindMyDesk } from '@/components/map/useFindMyDesk';
 import { IconTile } from '@/components/ui/IconTile';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -13,7 +11,7 @@ import { useLicences } from '@/hooks/useMe';
 import { shadows } from '@/theme/colors';
 import { compactMaxFontScale } from '@/theme/tokens';
 
-import { useBookingShortcuts, type Shortcut } from './useBookingShortcuts';
+import { useBookingShortcuts, useLockersShortcut, type Shortcut } from './useBookingShortcuts';
 
 function QuickAction({ label, icon, onPress }: Shortcut): ReactElement {
   return (
@@ -35,6 +33,7 @@ export function QuickActions(): ReactElement {
   const { t } = useTranslation();
   const { canBookDesks } = useLicences();
   const shortcuts = useBookingShortcuts();
+  const lockersShortcut = useLockersShortcut();
   const findMyDesk = useFindMyDesk();
   return (
     <View className="flex-row gap-2">
@@ -42,13 +41,7 @@ export function QuickActions(): ReactElement {
         <QuickAction key={shortcut.label} {...shortcut} />
       ))}
       {canBookDesks && <QuickAction label={t('map.myDesk')} icon={LocateFixed} onPress={findMyDesk} />}
-      {canBookDesks && (
-        <QuickAction
-          label={t('dashboard.lockers')}
-          icon={spaceTypeIcons.locker}
-          onPress={() => openLockers()}
-        />
-      )}
+      {lockersShortcut && <QuickAction {...lockersShortcut} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
+import { openLockers } from '@/components/lockers/lockerNavigation';
 import { openQuickBooking, openWeekPlanner } from '@/components/suggestions/suggestionNavigation';
 import { useLicences } from '@/hooks/useMe';
 
@@ -18,6 +19,15 @@ export function useWeekPlanShortcut(): Shortcut | undefined {
   const { canBookDesks } = useLicences();
   return canBookDesks
     ? { label: t('weekPlan.title'), icon: CalendarDays, onPress: openWeekPlanner }
+    : undefined;
+}
+
+/** Undefined without a desk licence. */
+export function useLockersShortcut(): Shortcut | undefined {
+  const { t } = useTranslation();
+  const { canBookDesks } = useLicences();
+  return canBookDesks
+    ? { label: t('dashboard.lockers'), icon: spaceTypeIcons.locker, onPress: () => openLockers() }
     : undefined;
 }
 
