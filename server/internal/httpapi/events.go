@@ -10,7 +10,6 @@ import (
 	"github.com/labstack/echo/v5"
 
 	"alcove/server/internal/apperror"
-	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
 )
 
@@ -41,14 +40,17 @@ func (server *Server) streamEvents(c *echo.Context) error {
 		return apperror.InvalidRequest.Errorf("%s", err)
 	}
 	socket.SetReadLimit(socketBufferBytes)
-	ctx := context.WithoutCancel(c.Request().Context())
-	actor, err := server.authenticateSocket(ctx, socket)
+	ctx, cancel := context.WithCancelCause(context.WithoutCancel(c.Request().Context()))
+	ctx, subscription, err := server.subscribeSocket(ctx, socket)
 	if err != nil {
+		cancel(err)
 		closeSocket(socket, err)
 		return nil
 	}
 	// Returning frees the request's buffers and its stack, which the database query has grown.
-	go func() { closeSocket(socket, server.serveSocket(ctx, socket, actor)) }()
+	// Closing the socket ends the reader, and so the subscription.
+	go func() { cancel(readUntilDisconnected(socket)) }()
+	go func() { closeSocket(socket, writeEvents(ctx, socket, subscription)) }()
 	return nil
 }
 
@@ -59,26 +61,31 @@ func closeSocket(socket *websocket.Conn, cause error) {
 	_ = socket.Close()
 }
 
-// serveSocket returns the cause for closing socket.
-func (server *Server) serveSocket(ctx context.Context, socket *websocket.Conn, actor model.Actor) error {
-	ctx, cancel := context.WithCancelCause(ctx)
-	defer cancel(nil)
-	go func() { cancel(readUntilDisconnected(socket)) }()
+// subscribeSocket subscribes the user whose token is the first message, as Hub.Subscribe does.
+func (server *Server) subscribeSocket(ctx context.Context, socket *websocket.Conn) (context.Context, *realtime.Subscription, error) {
+	token, err := readToken(socket)
+	if err != nil {
+		return nil, nil, err
+	}
+	actor, err := server.authorizeToken(ctx, token, accessLicensed)
+	if err != nil {
+		return nil, nil, err
+	}
 	ctx, subscription := server.Hub.Subscribe(ctx, actor)
-	return writeEvents(ctx, socket, subscription)
+	// A revocation since the first check has found no subscription to end.
+	_, err = server.authorizeToken(ctx, token, accessLicensed)
+	return ctx, subscription, err
 }
 
-func (server *Server) authenticateSocket(ctx context.Context, socket *websocket.Conn) (model.Actor, error) {
+func readToken(socket *websocket.Conn) (string, error) {
 	var message struct {
 		Token string `json:"token"`
 	}
 	if err := socket.SetReadDeadline(time.Now().Add(socketAuthenticationTimeout)); err != nil {
-		return model.Actor{}, err
+		return "", err
 	}
-	if err := socket.ReadJSON(&message); err != nil {
-		return model.Actor{}, err
-	}
-	return server.authorizeToken(ctx, message.Token, accessLicensed)
+	err := socket.ReadJSON(&message)
+	return message.Token, err
 }
 
 // readUntilDisconnected processes pongs and discards other messages.
