@@ -78,6 +78,10 @@ func (db *DB) connect() error {
 	if db.writer.session, err = openSession(connection, true); err != nil {
 		return err
 	}
+	// Savepoints would otherwise write their journal to a temporary file. Migrations, which sort whole tables, still may.
+	if err := db.writer.session.Exec("PRAGMA temp_store = MEMORY").Error; err != nil {
+		return err
+	}
 	db.reader, err = openSession(db.readPool, true)
 	return err
 }
