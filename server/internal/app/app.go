@@ -100,7 +100,7 @@ func (app *App) wireServices(ctx context.Context) (err error) {
 	app.Colleagues = colleague.NewService(app.DB, app.Clock)
 	app.Occupancy = occupancy.NewService(app.DB, app.Clock, app.Hub)
 	app.Stickers = sticker.NewService(app.DB, app.Config.PublicURL)
-	app.Importer = importer.NewService(app.DB, app.Bookings, app.Offboarding)
+	app.Importer = importer.NewService(app.DB, app.Clock, app.Bookings, app.Offboarding)
 	app.Calendars = calendar.NewService(app.DB, app.Clock, app.Bookings, app.Logger)
 	app.Webhooks = webhook.NewService(app.DB, app.Clock, app.Logger)
 

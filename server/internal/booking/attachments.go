@@ -21,7 +21,7 @@ const hasAttachmentsCondition = `(EXISTS (SELECT 1 FROM visitors WHERE booking_i
 // AddVisitor invites a visitor to an active room booking of actor.
 func (service *Service) AddVisitor(ctx context.Context, actor model.Actor, bookingID string, input visitor.Input) (model.Visitor, error) {
 	return service.visitors.InviteToBooking(ctx, actor, bookingID, input, func(tx *gorm.DB, now time.Time) (model.Booking, error) {
-		booking, err := GetOwnBooking(tx, actor, bookingID, now)
+		booking, err := getOwnBooking(tx, actor, bookingID, now)
 		if err != nil {
 			return model.Booking{}, err
 		}

@@ -38,7 +38,7 @@ type TimelineEntry struct {
 func (service *Service) ListBusyIntervals(ctx context.Context, actor model.Actor, floorID string, start, end time.Time) ([]BusyInterval, error) {
 	if !end.After(start) || end.Sub(start) > maxAvailabilityWindow {
 		return nil, apperror.InvalidRequest.Errorf("end %s must be after start %s, by at most %d days",
-			formatTime(end), formatTime(start), maxAvailabilityDays)
+			localtime.FormatInstant(end), localtime.FormatInstant(start), maxAvailabilityDays)
 	}
 	db := service.db.Read(ctx)
 	query := db.Table("bookings").

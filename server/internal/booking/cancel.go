@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
@@ -22,7 +23,7 @@ func (service *Service) CancelBooking(ctx context.Context, actor model.Actor, bo
 			return booking, err
 		}
 		if booking.Status == model.BookingCheckedOut {
-			return model.Booking{}, ErrNotActive.Errorf("booking ended at %s", formatTime(booking.EndsAt))
+			return model.Booking{}, ErrNotActive.Errorf("booking ended at %s", localtime.FormatInstant(booking.EndsAt))
 		}
 		if err := service.cancelBooking(tx, &booking); err != nil || actor.IsUser(booking.UserID) {
 			return booking, err

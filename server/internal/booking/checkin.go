@@ -62,7 +62,7 @@ func (service *Service) ReleaseOverdueBookings(ctx context.Context) error {
 
 func markCheckedIn(booking *model.Booking, now time.Time) error {
 	if now.Before(booking.CheckInOpensAt) {
-		return ErrCheckInNotOpen.Errorf("check-in opens at %s", formatTime(booking.CheckInOpensAt))
+		return ErrCheckInNotOpen.Errorf("check-in opens at %s", localtime.FormatInstant(booking.CheckInOpensAt))
 	}
 	booking.Status = model.BookingCheckedIn
 	booking.CheckedInAt = new(now.Truncate(time.Second))
@@ -71,7 +71,7 @@ func markCheckedIn(booking *model.Booking, now time.Time) error {
 
 func requireActive(booking model.Booking) error {
 	if booking.Status == model.BookingReleased {
-		return ErrReleased.Errorf("booking was released at %s", formatTime(booking.CheckInClosesAt))
+		return ErrReleased.Errorf("booking was released at %s", localtime.FormatInstant(booking.CheckInClosesAt))
 	}
 	if !booking.Status.IsActive() {
 		return ErrNotActive.Errorf("booking has status %s", booking.Status)

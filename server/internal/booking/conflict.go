@@ -11,7 +11,7 @@ import (
 )
 
 // checkAvailability returns an error unless booking may hold its space for its schedule.
-func checkAvailability(db *gorm.DB, booking model.Booking, held Interval, now time.Time) error {
+func checkAvailability(db *gorm.DB, booking model.Booking, previous Interval, now time.Time) error {
 	if err := requireBookable(booking.Space); err != nil {
 		return err
 	}
@@ -20,10 +20,10 @@ func checkAvailability(db *gorm.DB, booking model.Booking, held Interval, now ti
 			return err
 		}
 	}
-	isTaken, err := hasOverlap(db, booking, held, now)
+	isTaken, err := hasOverlap(db, booking, previous, now)
 	if isTaken {
 		return ErrConflict.Errorf("space is booked between %s and %s",
-			formatTime(booking.StartsAt), formatTime(booking.EndsAt))
+			localtime.FormatInstant(booking.StartsAt), localtime.FormatInstant(booking.EndsAt))
 	}
 	return err
 }
@@ -35,12 +35,12 @@ func requireBookable(space model.SpaceSummary) error {
 	return nil
 }
 
-// hasOverlap ignores overlaps within held, the interval that booking has had so far: an event from
+// hasOverlap ignores overlaps within previous, the interval that booking has had so far: an event from
 // the calendar of its room may have arrived there since.
-func hasOverlap(db *gorm.DB, booking model.Booking, held Interval, now time.Time) (bool, error) {
+func hasOverlap(db *gorm.DB, booking model.Booking, previous Interval, now time.Time) (bool, error) {
 	return database.HasRows(db.Table("bookings").
 		Where("space_id = ? AND (max(starts_at, ?) < ? OR min(ends_at, ?) > ?)",
-			booking.SpaceID, booking.StartsAt, held.Start, booking.EndsAt, held.End).
+			booking.SpaceID, booking.StartsAt, previous.Start, booking.EndsAt, previous.End).
 		Scopes(model.FilterBlockingBookings(booking.StartsAt, booking.EndsAt, now)))
 }
 

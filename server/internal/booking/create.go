@@ -129,7 +129,7 @@ func setTitle(booking *model.Booking, title string) error {
 }
 
 func (service *Service) replaceReleasedBooking(tx *gorm.DB, actor model.Actor, releasedID string, replacement model.Booking, now time.Time) error {
-	released, err := GetOwnBooking(tx, actor, releasedID, now)
+	released, err := getOwnBooking(tx, actor, releasedID, now)
 	if err != nil {
 		return err
 	}
@@ -157,6 +157,6 @@ func findPreviousResult(db *gorm.DB, actor model.Actor, idempotencyKey, checksum
 	if previous.RequestChecksum != checksum {
 		return model.Booking{}, false, ErrIdempotencyKeyReused.Errorf("Idempotency-Key was used with a different request body")
 	}
-	previous, err = GetOwnBooking(db, actor, previous.ID, now)
+	previous, err = getOwnBooking(db, actor, previous.ID, now)
 	return previous, true, err
 }

@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
@@ -40,7 +41,7 @@ func (service *Service) ExtendBooking(ctx context.Context, actor model.Actor, bo
 			return err
 		}
 		if isTaken {
-			return ErrExtensionBlocked.Errorf("room is booked before %s", formatTime(booking.EndsAt))
+			return ErrExtensionBlocked.Errorf("room is booked before %s", localtime.FormatInstant(booking.EndsAt))
 		}
 		return service.saveBooking(tx, booking)
 	})
@@ -54,7 +55,7 @@ func checkExtensionRules(booking model.Booking, currentEnd, now time.Time) error
 	case booking.Space.Type != model.SpaceRoom || now.Before(booking.StartsAt):
 		return ErrNotRunning.Errorf("only a running room booking can be extended")
 	case !booking.EndsAt.Equal(currentEnd):
-		return ErrVersionConflict.Errorf("currentEnd %s is not the end %s", formatTime(currentEnd), formatTime(booking.EndsAt))
+		return ErrVersionConflict.Errorf("currentEnd %s is not the end %s", localtime.FormatInstant(currentEnd), localtime.FormatInstant(booking.EndsAt))
 	case GetRemainingExtensionCount(booking) == 0:
 		return ErrExtensionLimit.Errorf("a booking can be extended %d times, to at most %.0f hours",
 			maxExtensionCount, maxRoomLength.Hours())

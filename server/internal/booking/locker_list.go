@@ -55,7 +55,7 @@ func (service *Service) ListLockers(ctx context.Context, actor model.Actor, floo
 	}
 	var nearBooking model.Booking
 	if nearBookingID != "" {
-		nearBooking, err = GetOwnBooking(db, actor, nearBookingID, now)
+		nearBooking, err = getOwnBooking(db, actor, nearBookingID, now)
 	} else {
 		nearBooking, err = findCurrentBooking(db, actor, floorID, localtime.GetDayOf(now, location), now)
 	}

@@ -13,15 +13,15 @@ import (
 // GetBooking returns a booking of actor.
 func (service *Service) GetBooking(ctx context.Context, actor model.Actor, bookingID string) (model.Booking, error) {
 	db, now := service.db.Read(ctx), service.clock.Now()
-	booking, err := GetOwnBooking(db, actor, bookingID, now)
+	booking, err := getOwnBooking(db, actor, bookingID, now)
 	if err != nil {
 		return model.Booking{}, err
 	}
 	return withAttachments(db, booking)
 }
 
-// GetOwnBooking returns a booking of actor with its space and its effective status at now.
-func GetOwnBooking(db *gorm.DB, actor model.Actor, bookingID string, now time.Time) (model.Booking, error) {
+// getOwnBooking returns a booking of actor with its space and its effective status at now.
+func getOwnBooking(db *gorm.DB, actor model.Actor, bookingID string, now time.Time) (model.Booking, error) {
 	return getBooking(db.Where("bookings.user_id = ?", actor.UserID), actor, bookingID, now)
 }
 

@@ -136,7 +136,7 @@ func (resolver scanResolver) resolveAvailability() ScanResult {
 	if !resolver.space.Bookable {
 		return ScanResult{Outcome: ScanNotBookable}
 	}
-	start, bookings := truncateToMinute(resolver.now), resolver.bookings
+	start, bookings := localtime.TruncateToMinute(resolver.now), resolver.bookings
 	// A check-out blocks the rest of its minute. A locker booking has no start to postpone.
 	if len(bookings) > 0 && bookings[0].Status == model.BookingCheckedOut && resolver.space.Type != model.SpaceLocker {
 		start, bookings = bookings[0].EndsAt, bookings[1:]

@@ -35,7 +35,7 @@ type scheduler struct {
 }
 
 func newScheduler(space model.SpaceSummary, now time.Time) scheduler {
-	currentMinute := truncateToMinute(now)
+	currentMinute := localtime.TruncateToMinute(now)
 	return scheduler{space: space, currentMinute: currentMinute, earliestStart: currentMinute}
 }
 
@@ -46,15 +46,15 @@ func (scheduler scheduler) buildSchedule(times Times) (model.Schedule, error) {
 		return model.Schedule{}, err
 	}
 	if !schedule.EndsAt.After(scheduler.currentMinute) {
-		return model.Schedule{}, ErrInPast.Errorf("end %s must be in the future", formatTime(schedule.EndsAt))
+		return model.Schedule{}, ErrInPast.Errorf("end %s must be in the future", localtime.FormatInstant(schedule.EndsAt))
 	}
 	if !schedule.EndsAt.After(schedule.StartsAt) {
-		return model.Schedule{}, ErrTooShort.Errorf("start %s must be before 23:59", formatTime(schedule.StartsAt))
+		return model.Schedule{}, ErrTooShort.Errorf("start %s must be before 23:59", localtime.FormatInstant(schedule.StartsAt))
 	}
 	lastDay := scheduler.getDayOf(scheduler.currentMinute).AddDays(MaxDaysAhead)
 	if !schedule.StartsAt.Before(lastDay.End()) {
 		return model.Schedule{}, ErrTooFarAhead.Errorf("start %s must be at most %d days ahead",
-			formatTime(schedule.StartsAt), MaxDaysAhead)
+			localtime.FormatInstant(schedule.StartsAt), MaxDaysAhead)
 	}
 	return schedule, nil
 }
@@ -65,12 +65,12 @@ func (scheduler scheduler) buildScheduleForType(times Times) (model.Schedule, er
 	isForDate := times.Date != nil && times.Start == nil && times.End == nil
 	switch {
 	case spaceType == model.SpaceRoom && isFromStart && times.End != nil:
-		return scheduler.buildRoomSchedule(truncateToMinute(*times.Start), truncateToMinute(*times.End))
+		return scheduler.buildRoomSchedule(localtime.TruncateToMinute(*times.Start), localtime.TruncateToMinute(*times.End))
 	case spaceType == model.SpaceDesk && isFromStart && times.End == nil:
-		start := truncateToMinute(*times.Start)
+		start := localtime.TruncateToMinute(*times.Start)
 		return scheduler.buildIntervalSchedule(start, scheduler.getDayOf(start).LastMinute()), nil
 	case spaceType == model.SpaceDesk && isForDate && times.ArrivalAt != nil:
-		return scheduler.buildWholeDayDeskSchedule(scheduler.getDay(*times.Date), truncateToMinute(*times.ArrivalAt))
+		return scheduler.buildWholeDayDeskSchedule(scheduler.getDay(*times.Date), localtime.TruncateToMinute(*times.ArrivalAt))
 	case spaceType == model.SpaceLocker && isForDate && times.ArrivalAt == nil:
 		return scheduler.buildWholeDaySchedule(scheduler.getDay(*times.Date)), nil
 	default:
@@ -82,12 +82,12 @@ func (scheduler scheduler) buildScheduleForType(times Times) (model.Schedule, er
 func (scheduler scheduler) buildRoomSchedule(start, end time.Time) (model.Schedule, error) {
 	if end.Sub(start) < minRoomLength {
 		return model.Schedule{}, ErrTooShort.Errorf("end %s must be at least %.0f minutes after start %s",
-			formatTime(end), minRoomLength.Minutes(), formatTime(start))
+			localtime.FormatInstant(end), minRoomLength.Minutes(), localtime.FormatInstant(start))
 	}
 	schedule := scheduler.buildIntervalSchedule(start, end)
 	if end.Sub(schedule.StartsAt) > maxRoomLength {
 		return model.Schedule{}, ErrTooLong.Errorf("end %s must be at most %.0f hours after start %s",
-			formatTime(end), maxRoomLength.Hours(), formatTime(schedule.StartsAt))
+			localtime.FormatInstant(end), maxRoomLength.Hours(), localtime.FormatInstant(schedule.StartsAt))
 	}
 	return schedule, nil
 }
@@ -110,7 +110,7 @@ func (scheduler scheduler) buildWholeDaySchedule(day localtime.Day) model.Schedu
 func (scheduler scheduler) buildWholeDayDeskSchedule(day localtime.Day, arrivalAt time.Time) (model.Schedule, error) {
 	if !day.Contains(arrivalAt) {
 		return model.Schedule{}, apperror.InvalidRequest.Errorf("arrivalAt %s must be on date %s in %s",
-			formatTime(arrivalAt), day, scheduler.space.Timezone)
+			localtime.FormatInstant(arrivalAt), day, scheduler.space.Timezone)
 	}
 	schedule := scheduler.buildWholeDaySchedule(day)
 	arrivalAt = localtime.GetLater(arrivalAt, scheduler.currentMinute)
@@ -130,7 +130,3 @@ func (scheduler scheduler) getDayOf(instant time.Time) localtime.Day {
 func getCheckInDeadline(expectedAt, end time.Time) time.Time {
 	return localtime.GetEarlier(expectedAt.Add(checkInGracePeriod), end)
 }
-
-func truncateToMinute(instant time.Time) time.Time { return instant.UTC().Truncate(time.Minute) }
-
-func formatTime(instant time.Time) string { return instant.UTC().Format(time.RFC3339) }

@@ -14,14 +14,12 @@ import (
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/building"
 	"alcove/server/internal/database"
+	"alcove/server/internal/idempotency"
 	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
 
 const maxSeriesBookingCount = 100
-
-// errDryRun rolls the transaction of a dry run back.
-var errDryRun = errors.New("dry run")
 
 // SeriesInput describes bookings that are each repeated weekly.
 type SeriesInput struct {
@@ -55,19 +53,16 @@ func (service *Service) CreateSeries(ctx context.Context, actor model.Actor, inp
 		return nil, err
 	}
 	results := make([]SeriesResult, len(occurrences))
-	err = service.db.Write(ctx, func(tx *gorm.DB) (err error) {
+	err = service.db.WriteUnlessDryRun(ctx, input.DryRun, func(tx *gorm.DB) (err error) {
 		now := service.clock.Now()
 		for index, occurrence := range occurrences {
 			if results[index], err = service.createOccurrence(tx, actor, occurrence, now); err != nil {
 				return err
 			}
 		}
-		if input.DryRun {
-			return errDryRun
-		}
 		return nil
 	})
-	if err != nil && !errors.Is(err, errDryRun) {
+	if err != nil {
 		return nil, err
 	}
 	return results, nil
@@ -108,7 +103,15 @@ func planSeries(db *gorm.DB, actor model.Actor, input SeriesInput, now time.Time
 	}
 
 	var occurrences []occurrence
-	for _, item := range input.Items {
+	for index, item := range input.Items {
+		if weekCount > 1 {
+			// A retry must add the dates that were refused at first to the same series.
+			checksum, err := idempotency.GetChecksum(actor.UserID, input.IdempotencyKey, index)
+			if err != nil {
+				return nil, err
+			}
+			item.seriesID = cmp.Or(checksum, model.NewID())
+		}
 		repeated, err := repeatWeekly(db, actor, item, weekCount)
 		if err != nil {
 			return nil, err
@@ -143,9 +146,6 @@ func repeatWeekly(db *gorm.DB, actor model.Actor, item CreateInput, weekCount in
 		firstDay = localtime.GetDayOf(*item.Start, space.Location())
 	default:
 		return nil, apperror.InvalidRequest.Errorf("each of items needs start or date")
-	}
-	if weekCount > 1 {
-		item.seriesID = model.NewID()
 	}
 
 	occurrences := make([]occurrence, weekCount)

@@ -15,7 +15,7 @@ func (service *Service) CancelFollowingBookings(ctx context.Context, actor model
 	var bookings []model.Booking
 	err := service.db.Write(ctx, func(tx *gorm.DB) error {
 		now := service.clock.Now()
-		first, err := GetOwnBooking(tx, actor, bookingID, now)
+		first, err := getOwnBooking(tx, actor, bookingID, now)
 		if err != nil {
 			return err
 		}

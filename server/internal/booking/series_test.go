@@ -78,6 +78,19 @@ func TestCreateSeries_ReturnsFirstResultsForRetry(t *testing.T) {
 	assert.Equal(t, first, second)
 }
 
+func TestCreateSeries_AddsDateThatSucceedsOnRetryToSameSeries(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	room := fixture.CreateRoom()
+	input, item := booking.SeriesInput{WeekCount: 2, IdempotencyKey: "key"}, fixture.NewRoomInput(room, "10:00", "11:00")
+	conflicting := fixture.BookRoom(fixture.Manager, room, "10:00", "11:00")
+	createSeries(t, fixture, input, item)
+	fixture.UpdateColumn(&model.Booking{ID: conflicting.ID}, "status", model.BookingCancelled)
+
+	results := createSeries(t, fixture, input, item)
+
+	assert.Equal(t, results[1].Booking.SeriesID, results[0].Booking.SeriesID)
+}
+
 func TestCreateSeries_PreviewsNearestDeskInPlaceOfTakenOne(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	desk := fixture.CreateDesk()

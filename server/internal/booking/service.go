@@ -60,7 +60,7 @@ func (service *Service) changeOwnBooking(
 	change func(tx *gorm.DB, booking *model.Booking, now time.Time) error,
 ) (model.Booking, error) {
 	return service.writeBooking(ctx, func(tx *gorm.DB, now time.Time) (model.Booking, error) {
-		booking, err := GetOwnBooking(tx, actor, bookingID, now)
+		booking, err := getOwnBooking(tx, actor, bookingID, now)
 		if err != nil {
 			return model.Booking{}, err
 		}

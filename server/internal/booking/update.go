@@ -55,7 +55,7 @@ func rescheduleBooking(tx *gorm.DB, booking *model.Booking, changes Times, now t
 	if isStartUnchanged(*booking, times) {
 		scheduler.earliestStart = booking.StartsAt
 	} else if booking.Status == model.BookingCheckedIn {
-		return ErrStartLocked.Errorf("start %s of a checked-in booking cannot change", formatTime(booking.StartsAt))
+		return ErrStartLocked.Errorf("start %s of a checked-in booking cannot change", localtime.FormatInstant(booking.StartsAt))
 	}
 	held := getInterval(*booking)
 	if booking.Schedule, err = scheduler.buildSchedule(times); err != nil {
@@ -82,7 +82,7 @@ func mergeTimes(booking model.Booking, changes Times) Times {
 
 func isStartUnchanged(booking model.Booking, times Times) bool {
 	if times.Start != nil {
-		return truncateToMinute(*times.Start).Equal(booking.StartsAt)
+		return localtime.TruncateToMinute(*times.Start).Equal(booking.StartsAt)
 	}
 	isWholeDay := booking.ArrivalAt != nil || booking.Space.Type == model.SpaceLocker
 	return isWholeDay && localtime.NewDay(*times.Date, booking.Space.Location()).Contains(booking.StartsAt)

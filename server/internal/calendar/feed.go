@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm"
 
 	"alcove/server/internal/account"
-	"alcove/server/internal/apperror"
 	"alcove/server/internal/database"
 	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
@@ -71,10 +70,10 @@ func getUserLicences(db *gorm.DB, userID string, now time.Time) (model.Licences,
 		return model.Licences{}, err
 	}
 	licences, err := account.GetActiveLicences(db, organisation, now)
-	if err == nil && !licences.HasAny() {
-		err = apperror.NoActiveLicence.Errorf("organisation has no active booking licence")
+	if err != nil {
+		return licences, err
 	}
-	return licences, err
+	return licences, licences.RequireAny()
 }
 
 func addFeedEvent(calendar *ics.Calendar, booking model.Booking, now time.Time) {

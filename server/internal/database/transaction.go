@@ -2,9 +2,12 @@ package database
 
 import (
 	"context"
+	"errors"
 
 	"gorm.io/gorm"
 )
+
+var errDryRun = errors.New("roll back the dry run")
 
 type writeStateKey struct{}
 
@@ -25,6 +28,20 @@ func (db *DB) Write(ctx context.Context, body func(tx *gorm.DB) error) error {
 		callback()
 	}
 	return nil
+}
+
+// WriteUnlessDryRun is Write that, for a dry run, discards the changes of body even when it succeeds.
+func (db *DB) WriteUnlessDryRun(ctx context.Context, isDryRun bool, body func(tx *gorm.DB) error) error {
+	err := db.Write(ctx, func(tx *gorm.DB) error {
+		if err := body(tx); err != nil || !isDryRun {
+			return err
+		}
+		return errDryRun
+	})
+	if errors.Is(err, errDryRun) {
+		return nil
+	}
+	return err
 }
 
 // AfterCommit runs callback once tx, which must come from Write, has committed.

@@ -133,7 +133,7 @@ func buildTemplate(db *gorm.DB, booking model.Booking) (order model.ExtraOrder, 
 
 func buildOrder(template model.ExtraOrder, catalogue []model.ServiceItem, input Input, now time.Time) (model.ExtraOrder, error) {
 	itemIndex := slices.IndexFunc(catalogue, func(item model.ServiceItem) bool { return item.ID == input.ServiceItemID })
-	if itemIndex < 0 || !catalogue[itemIndex].Active {
+	if itemIndex < 0 {
 		return model.ExtraOrder{}, apperror.InvalidRequest.Errorf("serviceItemId %q is not in the catalogue of the building", input.ServiceItemID)
 	}
 	order := template

@@ -12,7 +12,7 @@ import (
 	"alcove/server/internal/model"
 )
 
-// ListServiceItems returns the catalogue of a building, in the order in which it was imported.
+// ListServiceItems returns the items of a building that can be ordered, in the order of their import.
 func (service *Service) ListServiceItems(ctx context.Context, actor model.Actor, buildingID string) ([]model.ServiceItem, error) {
 	db := service.db.Read(ctx)
 	if _, err := getLicensedBuilding(db, actor, buildingID); err != nil {
@@ -59,7 +59,7 @@ func findOrders(query *gorm.DB, now time.Time) ([]model.ExtraOrder, error) {
 }
 
 func findServiceItems(db *gorm.DB, buildingID string) (items []model.ServiceItem, err error) {
-	err = db.Where("building_id = ?", buildingID).Order("id").Find(&items).Error
+	err = db.Where("building_id = ? AND active", buildingID).Order("id").Find(&items).Error
 	return items, err
 }
 

@@ -30,8 +30,6 @@ var accessLevelsByName = map[string]accessLevel{
 	"apiKey": accessAPIKey,
 }
 
-var errNoActiveLicence = apperror.NoActiveLicence.Errorf("organisation has no active booking licence")
-
 func parseAccessLevel(value any) (accessLevel, error) {
 	level, isKnown := accessLevelsByName[fmt.Sprint(value)]
 	if !isKnown {
@@ -79,7 +77,7 @@ func (server *Server) authorizeToken(ctx context.Context, token string, access a
 	case err != nil:
 		return model.Actor{}, err
 	case access >= accessLicensed && !actor.Licences.HasAny():
-		return model.Actor{}, errNoActiveLicence
+		return model.Actor{}, actor.Licences.RequireAny()
 	case access == accessAPIKey:
 		return model.Actor{}, apperror.Forbidden.Errorf("operation requires an API key")
 	case access >= accessManager && !actor.IsManager():

@@ -35,7 +35,7 @@ func (server *Server) authorizeAPIKey(ctx context.Context, token, onBehalfOf str
 	case !slices.Contains(allowedScopes, actor.APIKeyScope):
 		return model.Actor{}, apperror.Forbidden.Errorf("API key with scope %s may not call this operation", actor.APIKeyScope)
 	case !actor.Licences.HasAny():
-		return model.Actor{}, errNoActiveLicence
+		return model.Actor{}, actor.Licences.RequireAny()
 	case actor.APIKeyScope != model.ScopePortal:
 		return actor, nil
 	case onBehalfOf == "":

@@ -10,7 +10,7 @@ import (
 
 // ListServiceItems handles GET /buildings/{buildingId}/service-items.
 func (server *Server) ListServiceItems(ctx context.Context, request api.ListServiceItemsRequestObject) (api.ListServiceItemsResponseObject, error) {
-	items, err := server.Extras.ListActiveServiceItems(ctx, getActor(ctx), request.BuildingID)
+	items, err := server.Extras.ListServiceItems(ctx, getActor(ctx), request.BuildingID)
 	return api.ListServiceItems200JSONResponse{Items: convertItems(items, toServiceItem)}, err
 }
 

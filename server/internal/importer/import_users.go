@@ -40,7 +40,7 @@ func (run *importRun) importUsers(entries []userEntry) error {
 	if err := run.endAccess(users.deactivated); err != nil {
 		return err
 	}
-	return colleague.OptimizeIndex(run.tx)
+	return colleague.OptimizeSearchIndex(run.tx)
 }
 
 func (run *importRun) endAccess(users []model.User) error {

@@ -2,12 +2,12 @@ package importer
 
 import (
 	"context"
-	"errors"
 	"slices"
 
 	"gorm.io/gorm"
 
 	"alcove/server/internal/booking"
+	"alcove/server/internal/clock"
 	"alcove/server/internal/database"
 	"alcove/server/internal/offboarding"
 )
@@ -15,18 +15,17 @@ import (
 // enlargePageCache allows 128 MB. With SQLite's 2 MB, a large import writes and rereads each page many times.
 const enlargePageCache = "PRAGMA cache_size = -131072"
 
-var errDryRun = errors.New("roll back the dry run")
-
 // Service writes offices to the database.
 type Service struct {
 	db          *database.DB
+	clock       clock.Clock
 	bookings    *booking.Service
 	offboarding *offboarding.Service
 }
 
 // NewService returns a Service on db.
-func NewService(db *database.DB, bookings *booking.Service, offboarding *offboarding.Service) *Service {
-	return &Service{db: db, bookings: bookings, offboarding: offboarding}
+func NewService(db *database.DB, clock clock.Clock, bookings *booking.Service, offboarding *offboarding.Service) *Service {
+	return &Service{db: db, clock: clock, bookings: bookings, offboarding: offboarding}
 }
 
 // Options control an import.
@@ -68,20 +67,14 @@ func (service *Service) Import(ctx context.Context, office Office, options Optio
 		floorIDs:      map[string]string{},
 		departmentIDs: map[string]string{},
 	}
-	err := service.db.Write(ctx, func(tx *gorm.DB) error {
+	err := service.db.WriteUnlessDryRun(ctx, options.DryRun, func(tx *gorm.DB) error {
 		run.tx = tx
 		if err := tx.Exec(enlargePageCache).Error; err != nil {
 			return err
 		}
-		if err := run.importOffice(office); err != nil {
-			return err
-		}
-		if options.DryRun {
-			return errDryRun
-		}
-		return nil
+		return run.importOffice(office)
 	})
-	if err != nil && !errors.Is(err, errDryRun) {
+	if err != nil {
 		return Report{}, err
 	}
 	return run.report, nil
@@ -111,6 +104,9 @@ func (run *importRun) importOffice(office Office) error {
 		return err
 	}
 	if err := run.importUsers(office.users); err != nil {
+		return err
+	}
+	if err := run.validateRelocations(); err != nil {
 		return err
 	}
 	return run.problems.toError()

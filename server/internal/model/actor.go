@@ -12,6 +12,14 @@ type Licences struct {
 // HasAny reports whether a licence is active.
 func (licences Licences) HasAny() bool { return licences.Room || licences.Desk }
 
+// RequireAny returns a no_active_licence error unless a licence is active.
+func (licences Licences) RequireAny() error {
+	if !licences.HasAny() {
+		return apperror.NoActiveLicence.Errorf("organisation has no active booking licence")
+	}
+	return nil
+}
+
 // ListSpaceTypes returns the licensed types.
 func (licences Licences) ListSpaceTypes() []SpaceType {
 	var spaceTypes []SpaceType

@@ -12,8 +12,8 @@ import (
 type ranking struct {
 	query Query
 	// origin is the space from which distance is measured. It is the zero value when unknown.
-	origin candidate
-	habits habits
+	origin      candidate
+	preferences preferences
 }
 
 // sortSlots is the one ranking behind every suggestion. It orders by the time difference from
@@ -43,13 +43,13 @@ func (ranking ranking) getPreferenceRank(space candidate) int {
 	case ranking.query.Type == model.SpaceRoom:
 		return 0
 	default:
-		return ranking.habits.getPreferenceRank(space.ID)
+		return ranking.preferences.getPreferenceRank(space.ID)
 	}
 }
 
 // getFavouriteRank is 0 for a starred space and otherwise 1. A query near another space ignores stars.
 func (ranking ranking) getFavouriteRank(space candidate) int {
-	if ranking.query.NearSpaceID == "" && slices.Contains(ranking.habits.favouriteIDs, space.ID) {
+	if ranking.query.NearSpaceID == "" && slices.Contains(ranking.preferences.favouriteIDs, space.ID) {
 		return 0
 	}
 	return 1
@@ -76,9 +76,9 @@ func (ranking ranking) getReason(slot slot) Reason {
 	switch {
 	case !slot.start.Equal(ranking.query.Start):
 		return ReasonOtherTime
-	case !isNearOtherSpace && slices.Contains(ranking.habits.favouriteIDs, spaceID):
+	case !isNearOtherSpace && slices.Contains(ranking.preferences.favouriteIDs, spaceID):
 		return ReasonFavourite
-	case !isNearOtherSpace && spaceID == ranking.habits.mostUsedID:
+	case !isNearOtherSpace && spaceID == ranking.preferences.mostUsedID:
 		return ReasonMostUsed
 	case spaceID == ranking.query.NearSpaceID:
 		return ReasonRequested

@@ -42,7 +42,7 @@ func findSlots(db *gorm.DB, query Query, now time.Time) (slots []slot, freeCount
 	}
 	switch isRoom := query.Type == model.SpaceRoom; {
 	case isRoom && query.SpaceID != "":
-		slots, err = findSlotsFrom(db, query, localtime.GetLater(query.Start.Add(-maxAdvance), now.Truncate(time.Minute)), now)
+		slots, err = findSlotsFrom(db, query, localtime.GetLater(query.Start.Add(-maxAdvance), localtime.TruncateToMinute(now)), now)
 	case isRoom && len(freeSpaces) == 0:
 		slots, err = findSlotsFrom(db, query, query.Start, now)
 	default:

@@ -34,7 +34,7 @@ type Query struct {
 	// MinCapacity and Equipment exclude the spaces that lack them.
 	MinCapacity int
 	Equipment   []string
-	// NearSpaceID ranks by distance to that space instead of by the user's habits.
+	// NearSpaceID ranks by distance to that space instead of by the user's preferences.
 	NearSpaceID string
 	// SpaceID asks for the free times of that room that are nearest to Start.
 	SpaceID string
@@ -88,12 +88,12 @@ func ListSuggestions(db *gorm.DB, actor model.Actor, query Query, now time.Time)
 	if err := actor.Licences.RequireSpaceType(query.Type); err != nil {
 		return Result{}, err
 	}
-	query.End = query.End.UTC().Truncate(time.Minute)
-	query.length = query.End.Sub(query.Start.Truncate(time.Minute))
-	query.Start = localtime.GetLater(query.Start, now).UTC().Truncate(time.Minute)
+	query.End = localtime.TruncateToMinute(query.End)
+	query.length = query.End.Sub(localtime.TruncateToMinute(query.Start))
+	query.Start = localtime.TruncateToMinute(localtime.GetLater(query.Start, now))
 	if length := query.End.Sub(query.Start); length <= 0 || length > model.MaxBookingLength {
 		return Result{}, apperror.InvalidRequest.Errorf("end %s must be after start and now, by at most %.0f hours",
-			query.End.Format(time.RFC3339), model.MaxBookingLength.Hours())
+			localtime.FormatInstant(query.End), model.MaxBookingLength.Hours())
 	}
 
 	ranking, err := loadRanking(db, actor, query, localtime.GetDayOf(query.Start, building.Location()), now)

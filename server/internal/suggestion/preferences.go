@@ -15,8 +15,8 @@ import (
 // usageWindow bounds the history that decides the most used desk.
 const usageWindow = 90 * 24 * time.Hour
 
-// habits are a user's preferred spaces in one building.
-type habits struct {
+// preferences are a user's preferred spaces in one building.
+type preferences struct {
 	// favouriteIDs are the starred spaces of the requested type, most used first.
 	favouriteIDs []string
 	// mostUsedID is the desk that the user has booked most often, or empty.
@@ -24,22 +24,22 @@ type habits struct {
 }
 
 // getPreferenceRank orders the favourites, then the most used desk, then all other spaces.
-func (habits habits) getPreferenceRank(spaceID string) int {
-	if index := slices.Index(habits.favouriteIDs, spaceID); index >= 0 {
+func (preferences preferences) getPreferenceRank(spaceID string) int {
+	if index := slices.Index(preferences.favouriteIDs, spaceID); index >= 0 {
 		return index
 	}
-	if spaceID == habits.mostUsedID {
-		return len(habits.favouriteIDs)
+	if spaceID == preferences.mostUsedID {
+		return len(preferences.favouriteIDs)
 	}
-	return len(habits.favouriteIDs) + 1
+	return len(preferences.favouriteIDs) + 1
 }
 
 func loadRanking(db *gorm.DB, actor model.Actor, query Query, day localtime.Day, now time.Time) (ranking, error) {
-	habits, err := loadHabits(db, actor, query, now)
+	preferences, err := loadPreferences(db, actor, query, now)
 	if err != nil {
 		return ranking{}, err
 	}
-	ranking := ranking{query: query, habits: habits}
+	ranking := ranking{query: query, preferences: preferences}
 
 	originID := query.NearSpaceID
 	if originID == "" && query.Type != model.SpaceDesk {
@@ -47,7 +47,7 @@ func loadRanking(db *gorm.DB, actor model.Actor, query Query, day localtime.Day,
 			return ranking, err
 		}
 	}
-	originID = cmp.Or(append([]string{originID, habits.mostUsedID}, habits.favouriteIDs...)...)
+	originID = cmp.Or(originID, preferences.mostUsedID, cmp.Or(preferences.favouriteIDs...))
 	if originID != "" {
 		ranking.origin, err = database.GetOne[candidate](
 			selectCandidates(db).Where("spaces.id = ? AND floors.building_id = ?", originID, query.BuildingID), "nearSpaceId")
@@ -55,14 +55,14 @@ func loadRanking(db *gorm.DB, actor model.Actor, query Query, day localtime.Day,
 	return ranking, err
 }
 
-func loadHabits(db *gorm.DB, actor model.Actor, query Query, now time.Time) (habits, error) {
+func loadPreferences(db *gorm.DB, actor model.Actor, query Query, now time.Time) (preferences, error) {
 	var usedDeskIDs []string
 	err := selectOwnSpaceIDs(db, actor, query.BuildingID).
 		Where("bookings.starts_at > ? AND spaces.type = ? AND bookings.status NOT IN ('cancelled', 'released')",
 			now.Add(-usageWindow), model.SpaceDesk).
 		Group("spaces.id").Order("count(*) DESC, max(bookings.starts_at) DESC").Find(&usedDeskIDs).Error
 	if err != nil {
-		return habits{}, err
+		return preferences{}, err
 	}
 	var favouriteIDs []string
 	err = selectFavourites(db, actor).Select("id").
@@ -72,7 +72,7 @@ func loadHabits(db *gorm.DB, actor model.Actor, query Query, now time.Time) (hab
 	slices.SortFunc(favouriteIDs, func(first, second string) int {
 		return cmp.Compare(slices.Index(usageOrder, first), slices.Index(usageOrder, second))
 	})
-	return habits{favouriteIDs: favouriteIDs, mostUsedID: cmp.Or(usedDeskIDs...)}, err
+	return preferences{favouriteIDs: favouriteIDs, mostUsedID: cmp.Or(usedDeskIDs...)}, err
 }
 
 // findCurrentSpaceID returns the user's desk on day, else their last room before the requested
