@@ -34,7 +34,6 @@ test('time window', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: /change time/ }).click();
   await capture('map/time-window');
 
-  await pickTime(page, 'End', '15:00');
   await pickTime(page, 'Start', '14:00');
   await clickButton(page, 'Show availability');
   await capture('map/later-window');

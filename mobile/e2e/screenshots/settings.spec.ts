@@ -4,6 +4,7 @@ import type { NotificationPermission } from '@/services/device/pushService';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { clickButton } from '../support/bookingSteps';
+import { scrollToCenter } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 declare const fakeServices: FakeServices;
@@ -26,9 +27,7 @@ test('settings', async ({ app, page, capture }) => {
   await capture('settings/theme');
   await page.getByRole('radio', { name: 'Same as phone' }).click();
 
-  await page.getByText(/^Server: /).scrollIntoViewIfNeeded();
-  await page.mouse.wheel(0, 1000);
-  await capture('settings/end');
+  await capture('settings/end', () => scrollToCenter(page.getByText(/^Server: /)));
 
   await clickButton(page, 'Sign out');
   await capture('settings/sign-out');
@@ -61,7 +60,9 @@ test('notifications not yet requested', async ({ app, page, capture }) => {
   await setNotificationPermission(page, 'requestable');
   await app.openSignedIn();
   await expect(page.getByText('Never lose a booking')).toBeVisible();
-  await capture('settings/notification-offer');
+  await capture('settings/notification-offer', () =>
+    scrollToCenter(page.getByText(/^(Never lose a booking|Keine Buchung verlieren)$/)),
+  );
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await app.goOffline();

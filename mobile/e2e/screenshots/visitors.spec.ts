@@ -28,7 +28,7 @@ test('adding visitors to a new booking', async ({ app, page, capture }) => {
 
 test('a host’s visitors', async ({ app, page, capture }) => {
   await app.openSignedIn(visitorsPath);
-  await expect(page.getByText(/Nordlys · invitation sent/)).toBeVisible();
+  await expect(page.getByText('Nordlys · invitation sent')).toBeVisible();
   await capture('visitors/host-list');
 
   await clickButton(page, 'Invite visitor');

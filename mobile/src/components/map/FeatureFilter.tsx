@@ -16,7 +16,7 @@ import type { Schemas } from '@/types/api';
 
 interface FeatureFilterProps {
   spaces: Schemas['Space'][];
-  /** Shows only the chip's icon, which leaves room for the other chips. */
+  /** Hides the chip's title, which leaves room for the other chips. */
   isCompact: boolean;
 }
 
@@ -39,9 +39,12 @@ export function FeatureFilter({ spaces, isCompact }: FeatureFilterProps): ReactE
     <>
       <Chip
         icon={SlidersHorizontal}
-        label={activeCount > 0 ? t('map.filters.active', { count: activeCount }) : t('map.filters.title')}
+        label={activeCount > 0 ? String(activeCount) : t('map.filters.title')}
+        accessibilityLabel={
+          activeCount > 0 ? t('map.filters.active', { count: activeCount }) : t('map.filters.title')
+        }
         isSelected={activeCount > 0}
-        isLabelHidden={isCompact}
+        isLabelHidden={isCompact && activeCount === 0}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('map.filters.title')}>

@@ -38,6 +38,7 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
   const now = useNow();
   const isSmallScreen = useIsSmallScreen();
   const timeWindow = resolveTimeWindow(chosenWindow, now);
+  const hasLongTimeChip = isBefore(now, timeWindow.start);
   const { states, spacesQuery, availabilityQuery } = useSpaceStates(floor.id, timeWindow, timeZone);
   const spaces = spacesQuery.data;
   const matchingStates = states.filter(({ space }) => matchesFilters(space, filters));
@@ -77,8 +78,8 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
       <View className="gap-1 px-5 pb-2">
         <ChipRow isWrapping>
           <TimeWindowFilter timeWindow={timeWindow} timeZone={timeZone} />
-          <TypeFilter />
-          <FeatureFilter spaces={spaces ?? []} isCompact={isSmallScreen || isBefore(now, timeWindow.start)} />
+          <TypeFilter isCompact={isSmallScreen && hasLongTimeChip} />
+          <FeatureFilter spaces={spaces ?? []} isCompact={isSmallScreen || hasLongTimeChip} />
         </ChipRow>
         <FloorHeader
           building={building}

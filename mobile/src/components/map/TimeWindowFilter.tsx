@@ -22,7 +22,8 @@ export function TimeWindowFilter({ timeWindow, timeZone }: TimeWindowFilterProps
   const { formatDay, formatTime, formatTimeRange, formatZone } = useTimeFormatter(timeZone);
   const [isOpen, setIsOpen] = useState(false);
   const { start, end } = timeWindow;
-  const label = isBefore(now, start)
+  const isLater = isBefore(now, start);
+  const label = isLater
     ? `${formatDay(getLocalDate(start, timeZone), now)} ${formatTimeRange(start, end)}`
     : t('map.timeWindow.untilTime', { time: formatTime(end) });
 
@@ -34,7 +35,7 @@ export function TimeWindowFilter({ timeWindow, timeZone }: TimeWindowFilterProps
   return (
     <>
       <Chip
-        icon={Clock}
+        icon={isLater ? undefined : Clock}
         label={label}
         accessibilityLabel={t('map.timeWindow.change', { window: label })}
         isSelected

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,14 @@ import { useLicences } from '@/hooks/useMe';
 import { emptySpaceFilters } from '@/lib/spaceFilters';
 import { spaceTypes } from '@/lib/spaceStatus';
 import { updateMapFilters, useMapStore } from '@/stores/mapStore';
+import type { Schemas } from '@/types/api';
 
-export function TypeFilter(): ReactElement | null {
+function getTypeIcon(type: Schemas['SpaceType'] | null): LucideIcon {
+  return type ? spaceTypeIcons[type] : LayoutGrid;
+}
+
+/** `isCompact` shows the type as an icon, which leaves room for the other chips. */
+export function TypeFilter({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedType = useMapStore((state) => state.filters.type);
@@ -22,7 +29,9 @@ export function TypeFilter(): ReactElement | null {
       <Chip
         label={t(`map.types.${selectedType ?? 'all'}`)}
         isSelected={selectedType !== null}
-        hasChevron
+        icon={isCompact ? getTypeIcon(selectedType) : undefined}
+        isLabelHidden={isCompact}
+        hasChevron={!isCompact}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
@@ -32,7 +41,7 @@ export function TypeFilter(): ReactElement | null {
         options={[null, ...licensedTypes].map((type) => ({
           value: type,
           label: t(`map.types.${type ?? 'all'}`),
-          icon: type ? spaceTypeIcons[type] : LayoutGrid,
+          icon: getTypeIcon(type),
         }))}
         value={selectedType}
         // Seats and equipment chosen for one type would hide every space of another.

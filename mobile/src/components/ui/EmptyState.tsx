@@ -16,7 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
   const isSmallScreen = useIsSmallScreen();
   return (
-    <View className={isSmallScreen ? 'gap-3 py-1' : 'gap-5 py-6'}>
+    <View className={isSmallScreen ? 'gap-3.5 py-3' : 'gap-5 py-6'}>
       <AlcoveIllustration icon={icon} />
       <View className="items-center gap-1.5">
         <Text variant="heading" role="heading" className="text-center">

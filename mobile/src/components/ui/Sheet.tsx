@@ -66,7 +66,13 @@ function PresentedSheet({
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // A modal that is only unmounted stays on screen if its opening animation has not started yet.
+    return () => modal?.dismiss();
+  }, []);
+
+  useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();

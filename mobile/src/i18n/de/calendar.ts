@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 export const calendar: Translations['calendar'] = {
   sectionTitle: 'Kalender',
   title: 'Kalender-Abo',
-  summary: 'Deine Buchungen in Outlook, Google oder Apple',
+  summary: 'Für Outlook, Google oder Apple',
   create: {
     title: 'Buchungen in deinem Kalender',
     message:

@@ -1,7 +1,7 @@
 export const calendar = {
   sectionTitle: 'Calendar',
   title: 'Calendar feed',
-  summary: 'Your bookings in Outlook, Google or Apple',
+  summary: 'For Outlook, Google or Apple',
   create: {
     title: 'Bookings in your calendar',
     message:

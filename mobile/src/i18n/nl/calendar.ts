@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 export const calendar: Translations['calendar'] = {
   sectionTitle: 'Agenda',
   title: 'Agenda-abonnement',
-  summary: 'Je boekingen in Outlook, Google of Apple',
+  summary: 'Voor Outlook, Google of Apple',
   create: {
     title: 'Boekingen in je agenda',
     message:
