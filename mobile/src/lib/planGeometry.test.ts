@@ -1,4 +1,4 @@
-import { buildDeskGrid, buildRoom, buildSpace } from '../../test/spaceBuilders';
+import { buildDeskGrid, buildRoom, buildSpace } from '../../test/support/spaceBuilders';
 import { findSpaceAtPoint, getMarkerSpacing, getMaxZoom, isPointInPolygon } from './planGeometry';
 
 describe('findSpaceAtPoint', () => {

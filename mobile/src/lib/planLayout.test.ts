@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-import { buildDeskGrid, buildRoom } from '../../test/spaceBuilders';
+import { buildDeskGrid, buildRoom } from '../../test/support/spaceBuilders';
 import { getMarkerSpacing } from './planGeometry';
 import { getDepartmentLabelBounds, getPlanLayout } from './planLayout';
 import { getFittedViewport } from './viewport';

@@ -1,4 +1,4 @@
-import { buildSpace } from '../../test/spaceBuilders';
+import { buildSpace } from '../../test/support/spaceBuilders';
 import { getSpaceStates, sortSpaceStates, type FloorAvailability } from './spaceStatus';
 
 const toTimestamp = (time: string) => `2027-01-12T${time}:00Z`;

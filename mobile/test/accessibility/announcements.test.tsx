@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { injectFault, setFlightMode } from '../network';
-import { renderSignedInApp } from '../renderApp';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, setFlightMode } from '../support/network';
+import { renderSignedInApp } from '../support/renderApp';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { listRequests } from '../network';
-import { users } from '../office';
-import { renderApp, renderSignedInApp, server, services, type RenderedApp } from '../renderApp';
 import { testPassword } from '../server/DevServer';
-import { findDashboard } from '../signInSteps';
+import { pressButton } from '../support/controlSteps';
+import { listRequests } from '../support/network';
+import { users } from '../support/office';
+import { renderApp, renderSignedInApp, server, services, type User } from '../support/renderApp';
+import { findDashboard } from './signInSteps';
 
-async function submitPasskeyForm(user: RenderedApp['user'], password = testPassword): Promise<void> {
+async function submitPasskeyForm(user: User, password = testPassword): Promise<void> {
   await pressButton(user, 'Add a passkey');
   await user.paste(await screen.findByLabelText('Passkey name'), 'Work phone');
   await user.paste(screen.getByLabelText('Password'), password);

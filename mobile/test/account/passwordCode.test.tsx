@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { injectFault } from '../network';
-import { users } from '../office';
-import { renderApp, server, type RenderedApp } from '../renderApp';
 import { ApiUser } from '../server/ApiUser';
-import { findDashboard } from '../signInSteps';
-
-type User = RenderedApp['user'];
+import { pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { users } from '../support/office';
+import { renderApp, server, type User } from '../support/renderApp';
+import { findDashboard } from './signInSteps';
 
 const { email } = users.employee;
 const newPassword = 'three plain words';

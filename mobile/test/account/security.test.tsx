@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { users } from '../office';
-import { renderSignedInApp, server, type RenderedApp } from '../renderApp';
 import { ApiUser } from '../server/ApiUser';
 import { testPassword } from '../server/DevServer';
+import { pressButton } from '../support/controlSteps';
+import { users } from '../support/office';
+import { renderSignedInApp, server, type User } from '../support/renderApp';
 
 const newPassword = 'three plain words';
 
-async function changePassword(user: RenderedApp['user'], currentPassword: string): Promise<void> {
+async function changePassword(user: User, currentPassword: string): Promise<void> {
   await pressButton(user, 'Change password');
   await user.paste(await screen.findByLabelText('Current password'), currentPassword);
   await user.paste(screen.getByLabelText('New password'), newPassword);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { toOfficeTime, users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, setClock } from '../renderApp';
-import { arrangeBooking, createRoomRequest, pressButton } from './bookingSteps';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, setClock } from '../support/renderApp';
+import { arrangeBooking, createRoomRequest } from './bookingSteps';
 
 async function renderMeetingDetail() {
   const booking = await arrangeBooking('Aspen', createRoomRequest('10:00', '11:00', 'Planning'));
@@ -111,7 +111,7 @@ it('explains a link to a booking that does not exist', async () => {
 it('leads from a booking that does not exist to the Dashboard', async () => {
   const { user } = await renderSignedInApp('/bookings/unknown');
 
-  await user.press(await screen.findByRole('button', { name: 'Go back' }));
+  await pressButton(user, 'Go back');
 
   expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
 });

@@ -1,16 +1,10 @@
-import { screen } from '@testing-library/react-native';
-
 import type { Schemas } from '@/types/api';
 
-import { toOfficeTime, users } from '../office';
-import { renderSignedInApp, server, type RenderedApp, type SignedInApp } from '../renderApp';
+import { openSpaceFromList } from '../map/mapSteps';
+import { toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server, type SignedInApp } from '../support/renderApp';
 
-type User = RenderedApp['user'];
 type Request = Omit<Schemas['BookingRequest'], 'spaceId'>;
-
-export async function pressButton(user: User, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 export function createRoomRequest(startTime: string, endTime: string, title?: string): Request {
   return { start: toOfficeTime(startTime), end: toOfficeTime(endTime), title };
@@ -25,9 +19,8 @@ export async function arrangeBooking(
 }
 
 /** Starts the app on the Map and opens the Space sheet of `spaceName` from the list view. */
-export async function renderSpaceSheet(spaceName: string): Promise<SignedInApp> {
-  const app = await renderSignedInApp('/map');
-  await pressButton(app.user, 'Show as list');
-  await pressButton(app.user, new RegExp(`^${spaceName}, `));
+export async function renderSpaceSheet(spaceName: string, account?: { email: string }): Promise<SignedInApp> {
+  const app = await renderSignedInApp('/map', account);
+  await openSpaceFromList(app.user, spaceName);
   return app;
 }

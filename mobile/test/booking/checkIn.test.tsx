@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { setFlightMode } from '../network';
-import { today, toOfficeTime, users } from '../office';
-import { renderSignedInApp, setClock } from '../renderApp';
-import { arrangeBooking, createRoomRequest, pressButton } from './bookingSteps';
+import { pressButton } from '../support/controlSteps';
+import { setFlightMode } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, setClock } from '../support/renderApp';
+import { arrangeBooking, createRoomRequest } from './bookingSteps';
 
 async function renderReservedMeeting() {
   const booking = await arrangeBooking('Aspen', createRoomRequest('10:00', '11:00', 'Planning'));

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectRoomColor, findSpace, openSpaceFromList, tapRoom } from '../mapSteps';
-import { injectFault } from '../network';
-import { today, toOfficeTime, users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { pressEnabledButton } from '../quickBooking/quickBookingSteps';
-import { renderSignedInApp } from '../renderApp';
-import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
-import { findDashboard } from '../signInSteps';
-import { arrangeBooking, createRoomRequest, pressButton, renderSpaceSheet } from './bookingSteps';
+import { findDashboard } from '../account/signInSteps';
+import { expectRoomColor, findSpace, openSpaceFromList, tapRoom } from '../map/mapSteps';
+import { pickValue, pressButton, pressEnabledButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderSignedInApp } from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
+import { arrangeBooking, createRoomRequest, renderSpaceSheet } from './bookingSteps';
 
 async function renderSheetFromPlan(roomName: string) {
   const app = await renderSignedInApp('/map');

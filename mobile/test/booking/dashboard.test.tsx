@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 
-import { injectFault } from '../network';
-import { today, toOfficeTime, users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, setClock } from '../renderApp';
-import { arrangeBooking, createRoomRequest, pressButton } from './bookingSteps';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, setClock } from '../support/renderApp';
+import { arrangeBooking, createRoomRequest } from './bookingSteps';
 
 it('acceptance check 2: shows "No bookings yet" and both book buttons to a new user', async () => {
   await renderSignedInApp();

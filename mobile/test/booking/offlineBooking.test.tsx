@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listRequests, setFlightMode } from '../network';
-import { pressButton, renderSpaceSheet } from './bookingSteps';
+import { pressButton } from '../support/controlSteps';
+import { listRequests, setFlightMode } from '../support/network';
+import { renderSpaceSheet } from './bookingSteps';
 
 async function confirmBookingInFlightMode() {
   const app = await renderSpaceSheet('Aspen');

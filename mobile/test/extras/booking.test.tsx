@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { arrangeBooking, createRoomRequest, pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { injectFault } from '../network';
-import { toOfficeTime } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, setClock } from '../renderApp';
+import { arrangeBooking, createRoomRequest, renderSpaceSheet } from '../booking/bookingSteps';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { toOfficeTime } from '../support/office';
+import { renderSignedInApp, setClock } from '../support/renderApp';
 import { enterContact, jonas } from '../visitors/visitorSteps';
 import { addSixCoffees, arrangeOrder, confirmOrder } from './extraSteps';
 

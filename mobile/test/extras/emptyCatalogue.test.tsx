@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
-import { users } from '../office';
-import { renderSignedInApp } from '../renderApp';
+import { users } from '../support/office';
+import { renderSignedInApp } from '../support/renderApp';
 
 it('offers a way back instead of "Order" in a building without extras', async () => {
   const booking = await arrangeBooking('Willow', createRoomRequest('14:00', '15:00'), users.roomsOnly);

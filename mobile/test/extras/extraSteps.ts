@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/types/api';
 
-import { createRoomRequest, pressButton } from '../booking/bookingSteps';
-import { users } from '../office';
-import { server, type RenderedApp } from '../renderApp';
+import { createRoomRequest } from '../booking/bookingSteps';
+import { pressButton } from '../support/controlSteps';
+import { users } from '../support/office';
+import { server, type User } from '../support/renderApp';
 
-export async function addSixCoffees(user: RenderedApp['user']): Promise<void> {
+export async function addSixCoffees(user: User): Promise<void> {
   await pressButton(user, 'Add Coffee');
   await user.paste(screen.getByLabelText('Coffee'), '6');
 }

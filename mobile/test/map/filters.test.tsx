@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { findSpace, showSpaceList } from '../mapSteps';
-import { listRequests } from '../network';
-import { toOfficeTime, users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, server } from '../renderApp';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { listRequests } from '../support/network';
+import { toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server } from '../support/renderApp';
+import { findSpace, showSpaceList } from './mapSteps';
 
 async function renderList() {
   const app = await renderSignedInApp('/map');
@@ -20,7 +20,7 @@ function listSpaceNames() {
 it('filters by type', async () => {
   const { user } = await renderList();
 
-  await user.press(screen.getByRole('button', { name: 'All types' }));
+  await pressButton(user, 'All types');
   await user.press(screen.getByRole('radio', { name: 'Lockers' }));
 
   expect(listSpaceNames()).toEqual(['Locker 11', 'Locker 12']);
@@ -30,9 +30,9 @@ it('filters by type', async () => {
 it('filters by capacity', async () => {
   const { user } = await renderList();
 
-  await user.press(screen.getByRole('button', { name: 'Filters' }));
-  await user.press(screen.getByRole('button', { name: '4 or more' }));
-  await user.press(screen.getByRole('button', { name: 'Show 2 spaces' }));
+  await pressButton(user, 'Filters');
+  await pressButton(user, '4 or more');
+  await pressButton(user, 'Show 2 spaces');
 
   expect(listSpaceNames()).toEqual(['Aspen', 'Birch']);
 });
@@ -40,21 +40,21 @@ it('filters by capacity', async () => {
 it('requires every chosen piece of equipment', async () => {
   const { user } = await renderList();
 
-  await user.press(screen.getByRole('button', { name: 'Filters' }));
-  await user.press(screen.getByRole('button', { name: 'Monitor' }));
-  await user.press(screen.getByRole('button', { name: 'Standing desk' }));
+  await pressButton(user, 'Filters');
+  await pressButton(user, 'Monitor');
+  await pressButton(user, 'Standing desk');
 
   expect(listSpaceNames()).toEqual(['Desk 1.02']);
 });
 
 it('offers to clear filters that match nothing', async () => {
   const { user } = await renderList();
-  await user.press(screen.getByRole('button', { name: 'Filters' }));
-  await user.press(screen.getByRole('button', { name: 'Monitor' }));
-  await user.press(screen.getByRole('button', { name: 'Whiteboard' }));
-  await user.press(screen.getByRole('button', { name: 'Show 0 spaces' }));
+  await pressButton(user, 'Filters');
+  await pressButton(user, 'Monitor');
+  await pressButton(user, 'Whiteboard');
+  await pressButton(user, 'Show 0 spaces');
 
-  await user.press(screen.getByRole('button', { name: 'Clear filters' }));
+  await pressButton(user, 'Clear filters');
 
   expect(listSpaceNames()).toHaveLength(9);
 });
@@ -82,11 +82,11 @@ describe('time window', () => {
   it('colours another time of the day without a request', async () => {
     await bookAspenAsColleague();
     const { user } = await renderList();
-    await user.press(screen.getByRole('button', { name: 'Now–10:00, change time' }));
+    await pressButton(user, 'Now–10:00, change time');
     await pickValue(user, 'Start', '14:00');
     const requestCount = listRequests().length;
 
-    await user.press(screen.getByRole('button', { name: 'Show availability' }));
+    await pressButton(user, 'Show availability');
 
     expect(await findSpace('Aspen', 'Booked until 15:00')).toBeOnTheScreen();
     expect(screen.getByText('Today 14:00–15:00')).toBeOnTheScreen();
@@ -97,10 +97,10 @@ describe('time window', () => {
     await bookAspenAsColleague('2027-01-13');
     const { user } = await renderList();
 
-    await user.press(screen.getByRole('button', { name: /change time/ }));
+    await pressButton(user, /change time/);
     await pickValue(user, 'Date', '2027-01-13');
     await pickValue(user, 'End', '17:00');
-    await user.press(screen.getByRole('button', { name: 'Show availability' }));
+    await pressButton(user, 'Show availability');
 
     expect(await findSpace('Aspen', 'Booked from 14:00')).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('time window', () => {
   it('refuses a window in the past', async () => {
     const { user } = await renderList();
 
-    await user.press(screen.getByRole('button', { name: /change time/ }));
+    await pressButton(user, /change time/);
     await pickValue(user, 'Start', '07:00');
 
     expect(screen.getByRole('alert')).toHaveTextContent('That time has passed. Pick a later one.');

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { arrangeBooking } from '../booking/bookingSteps';
-import { expectRoomColor, findSpace, layOutPlan, showSpaceList, tapPlan } from '../mapSteps';
-import { injectFault, setFlightMode } from '../network';
-import { today, toOfficeTime, users } from '../office';
-import { closeApp, renderApp, renderSignedInApp, server, setClock } from '../renderApp';
-import { waitForStoredText } from '../storage';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, setFlightMode } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { closeApp, renderApp, renderSignedInApp, server, setClock } from '../support/renderApp';
+import { waitForStoredText } from '../support/storage';
+import { expectRoomColor, findSpace, layOutPlan, showSpaceList, tapPlan } from './mapSteps';
 
 const meeting = { start: toOfficeTime('09:00'), end: toOfficeTime('10:30') };
 
@@ -95,7 +96,7 @@ it('zooms in on a double tap', async () => {
 it('zooms with buttons', async () => {
   const { user } = await renderPlan();
 
-  await user.press(screen.getByRole('button', { name: 'Zoom in' }));
+  await pressButton(user, 'Zoom in');
 
   await waitFor(async () => expect(await findSpace('Birch')).toHaveStyle({ width: 260 }));
 });
@@ -103,7 +104,7 @@ it('zooms with buttons', async () => {
 it('switches to another floor', async () => {
   const { user } = await renderPlan();
 
-  await user.press(screen.getByRole('button', { name: 'Floor 1, switch floor' }));
+  await pressButton(user, 'Floor 1, switch floor');
   await user.press(screen.getByRole('radio', { name: /Floor 2/ }));
 
   expect(await screen.findByText('1 desk and 1 room free')).toBeOnTheScreen();
@@ -116,7 +117,7 @@ describe('Find my desk', () => {
     await apiUser.createBooking('Desk 2.01', { date: today });
     await waitForStoredText('Desk 2.01');
 
-    await user.press(screen.getByRole('button', { name: 'Find my desk' }));
+    await pressButton(user, 'Find my desk');
     await screen.findByLabelText('Plan of Floor 2');
     await layOutPlan();
 
@@ -128,7 +129,7 @@ describe('Find my desk', () => {
     await arrangeBooking('Desk 2.01', { date: today }, users.employee);
     const { user } = await renderSignedInApp();
 
-    await user.press(await screen.findByRole('button', { name: 'My desk' }));
+    await pressButton(user, 'My desk');
 
     expect(await screen.findByLabelText('Plan of Floor 2')).toBeOnTheScreen();
   });
@@ -138,7 +139,7 @@ describe('Find my desk', () => {
     await apiUser.createBooking('Desk 2.01', { date: '2027-01-13' });
     await waitForStoredText('Desk 2.01');
 
-    await user.press(screen.getByRole('button', { name: 'Find my desk' }));
+    await pressButton(user, 'Find my desk');
 
     expect(await screen.findByText('No desk booked today')).toBeOnTheScreen();
   });
@@ -147,9 +148,9 @@ describe('Find my desk', () => {
     const { user, apiUser } = await renderPlan();
     await apiUser.createBooking('Aspen', meeting);
     await waitForStoredText('checkInClosesAt');
-    await user.press(screen.getByRole('button', { name: 'Find my desk' }));
+    await pressButton(user, 'Find my desk');
 
-    await user.press(await screen.findByRole('button', { name: 'Book desk' }));
+    await pressButton(user, 'Book desk');
 
     expect(await screen.findByRole('button', { name: 'Book and check in' })).toBeOnTheScreen();
   });
@@ -179,7 +180,7 @@ describe('without data', () => {
     expect(await findSpace('Aspen', 'Unknown')).toBeOnTheScreen();
     removeFault();
 
-    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton(user, 'Retry');
 
     expect(await findSpace('Aspen', 'Free')).toBeOnTheScreen();
   });

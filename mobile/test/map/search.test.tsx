@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { injectFault, setFlightMode } from '../network';
-import { renderSignedInApp, type RenderedApp } from '../renderApp';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, setFlightMode } from '../support/network';
+import { renderSignedInApp, type User } from '../support/renderApp';
 
-async function searchSpaces(user: RenderedApp['user'], text: string) {
-  await user.press(await screen.findByRole('button', { name: 'Search spaces' }));
+async function searchSpaces(user: User, text: string) {
+  await pressButton(user, 'Search spaces');
   await user.paste(await screen.findByLabelText('Room, desk or locker'), text);
 }
 

@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, createRoomRequest, pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { openSpaceFromList } from '../mapSteps';
-import { users } from '../office';
-import { renderSignedInApp, server } from '../renderApp';
+import { arrangeBooking, createRoomRequest, renderSpaceSheet } from '../booking/bookingSteps';
+import { pressButton } from '../support/controlSteps';
+import { users } from '../support/office';
+import { server } from '../support/renderApp';
 
 const meeting = createRoomRequest('14:00', '15:00');
-
-async function renderManagerSheet(spaceName: string) {
-  const { user } = await renderSignedInApp('/map', users.manager);
-  await openSpaceFromList(user, spaceName);
-  return user;
-}
 
 async function closeAspen() {
   const manager = await server.signIn(users.manager);
@@ -26,7 +20,7 @@ async function listEmployeeBookings() {
 describe('a manager on the Space sheet', () => {
   it('cancels a booking from the timeline', async () => {
     await arrangeBooking('Aspen', meeting);
-    const user = await renderManagerSheet('Aspen');
+    const { user } = await renderSpaceSheet('Aspen', users.manager);
 
     await pressButton(user, 'Cancel booking 14:00–15:00');
     await pressButton(user, 'Yes, cancel it');
@@ -37,7 +31,7 @@ describe('a manager on the Space sheet', () => {
 
   it('closes a space, which cancels its bookings', async () => {
     await arrangeBooking('Aspen', meeting);
-    const user = await renderManagerSheet('Aspen');
+    const { user } = await renderSpaceSheet('Aspen', users.manager);
 
     await pressButton(user, 'Close this space');
     await pressButton(user, 'Yes, close it');
@@ -48,7 +42,7 @@ describe('a manager on the Space sheet', () => {
 
   it('reopens a space', async () => {
     await closeAspen();
-    const user = await renderManagerSheet('Aspen');
+    const { user } = await renderSpaceSheet('Aspen', users.manager);
 
     await pressButton(user, 'Reopen this space');
 
@@ -56,7 +50,7 @@ describe('a manager on the Space sheet', () => {
   });
 
   it('cannot reopen a space that an import retired', async () => {
-    await renderManagerSheet('Desk 1.04');
+    await renderSpaceSheet('Desk 1.04', users.manager);
 
     expect(await screen.findByText(/only a new import can bring it back/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Reopen this space' })).not.toBeOnTheScreen();

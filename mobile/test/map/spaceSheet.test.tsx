@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { findSpace, showSpaceList, tapRoom } from '../mapSteps';
-import { setFlightMode } from '../network';
-import { today, toOfficeTime, users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, server } from '../renderApp';
+import { arrangeBooking, renderSpaceSheet } from '../booking/bookingSteps';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { setFlightMode } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server } from '../support/renderApp';
+import { findSpace, showSpaceList, tapRoom } from './mapSteps';
 
 function buildMeeting(start: string, end: string, date?: string) {
   return { title: 'Budget review', start: toOfficeTime(start, date), end: toOfficeTime(end, date) };
@@ -25,7 +25,7 @@ it('shows the details and the status of a room', async () => {
 
 it('names a holder who shares their location, but not their title', async () => {
   const colleague = await server.signIn(users.colleague);
-  await colleague.callApi((api) => api.PATCH('/me', { body: { shareLocation: true } }));
+  await colleague.shareLocation();
   await colleague.createBooking('Aspen', buildMeeting('11:00', '12:00'));
   await renderSignedInApp('/map');
 
@@ -53,7 +53,7 @@ it('shows the later bookings of a busy day on request', async () => {
   await tapRoom('Aspen');
   expect(screen.queryByText('13:00–13:30')).toBeNull();
 
-  await user.press(screen.getByRole('button', { name: 'Show all 3' }));
+  await pressButton(user, 'Show all 3');
 
   expect(screen.getByText('13:00–13:30')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { openSpaceFromList } from '../mapSteps';
-import { injectFault } from '../network';
-import { users } from '../office';
-import { renderSignedInApp, server } from '../renderApp';
+import { renderSpaceSheet } from '../booking/bookingSteps';
+import { openSpaceFromList } from '../map/mapSteps';
+import { pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { users } from '../support/office';
+import { renderSignedInApp, server } from '../support/renderApp';
 import { arrangePhoto, listPhotos } from './photoSteps';
 
 it('offers deletion in the viewer only for an own photo', async () => {

@@ -32,6 +32,8 @@ export function createJpeg(size: Size, pattern: 'stripes' | 'noise' = 'stripes')
   return jpeg.encode(createBitmap(size, pattern === 'noise' ? getNoise : getStripe), 95).data;
 }
 
+export const smallJpeg = createJpeg({ width: 80, height: 60 });
+
 function decodeJpeg(bytes: Uint8Array): Bitmap {
   return jpeg.decode(bytes, { useTArray: true, maxMemoryUsageInMB: 1024 });
 }

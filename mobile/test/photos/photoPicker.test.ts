@@ -1,8 +1,13 @@
 import { File } from 'expo-file-system';
 
-import { arrangePickedFile, createJpeg, nativePicker, photoPicker, readJpegSize } from './nativeImageModules';
-
-const smallJpeg = createJpeg({ width: 80, height: 60 });
+import {
+  arrangePickedFile,
+  createJpeg,
+  nativePicker,
+  photoPicker,
+  readJpegSize,
+  smallJpeg,
+} from './nativeImageModules';
 
 async function pickFromGallery() {
   const result = await photoPicker.pickPhoto('gallery');

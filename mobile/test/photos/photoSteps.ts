@@ -3,12 +3,10 @@ import { File } from 'expo-file-system';
 
 import type { Schemas } from '@/types/api';
 
-import { pressButton } from '../booking/bookingSteps';
-import { server, services, type RenderedApp } from '../renderApp';
 import { sendTestRequest, type ApiUser } from '../server/ApiUser';
-import { arrangePickedFile, createJpeg, photoPicker } from './nativeImageModules';
-
-export const smallJpeg = createJpeg({ width: 80, height: 60 });
+import { pressButton } from '../support/controlSteps';
+import { server, services, type User } from '../support/renderApp';
+import { arrangePickedFile, photoPicker, smallJpeg } from './nativeImageModules';
 
 beforeEach(() => {
   services.photoPicker = photoPicker;
@@ -45,7 +43,7 @@ export async function downloadShownPhoto(name: string): Promise<Uint8Array> {
 }
 
 /** Goes from an open Space or department sheet to the preview. */
-export async function choosePhoto(user: RenderedApp['user'], source = 'Choose from gallery'): Promise<void> {
+export async function choosePhoto(user: User, source = 'Choose from gallery'): Promise<void> {
   await pressButton(user, 'Add photo');
   await pressButton(user, source);
   await screen.findByRole('img', { name: 'Preview of your photo' }, { timeout: 90_000 });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { layOutPlan, showSpaceList, tapPlan } from '../mapSteps';
-import { injectFault } from '../network';
-import { renderSignedInApp } from '../renderApp';
-import { shortenRequestTimeout } from '../requestTimeouts';
+import { renderSpaceSheet } from '../booking/bookingSteps';
+import { layOutPlan, showSpaceList, tapPlan } from '../map/mapSteps';
+import { pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { renderSignedInApp } from '../support/renderApp';
+import { shortenRequestTimeout } from '../support/requestTimeouts';
 import { arrangePickedFile, createJpeg, nativePicker, readJpegSize } from './nativeImageModules';
 import { choosePhoto, downloadShownPhoto, listPhotos } from './photoSteps';
 

@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { openBookingConfirmation } from '@/components/booking/bookingNavigation';
 
-import { createRoomRequest, pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { today, toOfficeTime } from '../office';
+import { createRoomRequest, renderSpaceSheet } from '../booking/bookingSteps';
 import { arrangeMeeting, waitForScheduledTimes } from '../reminders/reminderSteps';
-import { renderSignedInApp, services, setClock } from '../renderApp';
+import { pressButton } from '../support/controlSteps';
+import { today, toOfficeTime } from '../support/office';
+import { renderSignedInApp, services, setClock } from '../support/renderApp';
 import { arrangeTakenSpaces } from './quickBookingSteps';
 
 describe('a room that was just taken', () => {

@@ -1,25 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import type { Schemas } from '@/types/api';
 
 import { arrangeBooking } from '../booking/bookingSteps';
-import { users } from '../office';
-import { server, type RenderedApp } from '../renderApp';
 import type { ApiUser } from '../server/ApiUser';
-
-type User = RenderedApp['user'];
+import { users } from '../support/office';
+import { server } from '../support/renderApp';
 
 export const bookableDeskNames = ['Desk 1.01', 'Desk 1.02', 'Desk 1.03', 'Desk 2.01'];
-
-/** Waits while the button is disabled, as it is until a suggestion or preview has loaded. */
-export async function pressEnabledButton(user: User, name: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function chooseOption(user: User, chipTitle: string, option: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name: new RegExp(`^${chipTitle}, `) }));
-  await user.press(await screen.findByRole('radio', { name: new RegExp(`^${option}`) }));
-}
 
 export async function arrangeFavourite(spaceName: string): Promise<void> {
   const apiUser = await server.signIn(users.employee);

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, createRoomRequest, pressButton } from '../booking/bookingSteps';
-import { today } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp } from '../renderApp';
-import { reportReadings } from '../sensors';
-import { arrangeTakenSpaces, chooseOption, pressEnabledButton } from './quickBookingSteps';
+import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
+import { reportReadings } from '../occupancy/sensorSteps';
+import { chooseOption, pickValue, pressButton, pressEnabledButton } from '../support/controlSteps';
+import { today } from '../support/office';
+import { renderSignedInApp } from '../support/renderApp';
+import { arrangeTakenSpaces } from './quickBookingSteps';
 
 it('books the smallest room near the own desk for 30 minutes in two presses', async () => {
   await arrangeBooking('Desk 1.01', { date: today });

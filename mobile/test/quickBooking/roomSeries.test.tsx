@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createRoomRequest, pressButton } from '../booking/bookingSteps';
-import { injectFault, listRequests, setFlightMode } from '../network';
-import { toOfficeTime, users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, server } from '../renderApp';
-import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
-import { arrangeTakenSpaces, chooseOption, listBookedDates, pressEnabledButton } from './quickBookingSteps';
+import { createRoomRequest } from '../booking/bookingSteps';
+import { chooseOption, pickValue, pressButton, pressEnabledButton } from '../support/controlSteps';
+import { injectFault, listRequests, setFlightMode } from '../support/network';
+import { toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server } from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
+import { arrangeTakenSpaces, listBookedDates } from './quickBookingSteps';
 
 /** Repeats Cedar on Tuesdays at 14:00. */
 async function renderRepeat(weekCount: number) {

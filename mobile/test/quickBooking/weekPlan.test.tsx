@@ -1,21 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, pressButton } from '../booking/bookingSteps';
-import { injectFault } from '../network';
-import { users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, type RenderedApp } from '../renderApp';
-import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
+import { arrangeBooking } from '../booking/bookingSteps';
+import { chooseOption, pickValue, pressButton, pressEnabledButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { users } from '../support/office';
+import { renderSignedInApp, type User } from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
 import {
   arrangeFavourite,
   arrangeTakenSpaces,
   bookableDeskNames,
-  chooseOption,
   listBookedDates,
-  pressEnabledButton,
 } from './quickBookingSteps';
 
-async function toggleDays(user: RenderedApp['user'], ...weekdays: string[]) {
+async function toggleDays(user: User, ...weekdays: string[]) {
   for (const weekday of weekdays) {
     await user.press(await screen.findByRole('checkbox', { name: new RegExp(`^${weekday}`) }));
   }

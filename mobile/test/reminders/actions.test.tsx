@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { ReminderData } from '@/services/device/pushService';
 
-import { arrangeBooking, createRoomRequest, pressButton } from '../booking/bookingSteps';
-import { setFlightMode, setServerAvailable } from '../network';
-import { toOfficeTime, users } from '../office';
-import { closeApp, renderApp, renderSignedInApp, server, services, setClock } from '../renderApp';
+import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
 import type { ApiUser } from '../server/ApiUser';
-import { waitForStoredText } from '../storage';
+import { pressButton } from '../support/controlSteps';
+import { setFlightMode, setServerAvailable } from '../support/network';
+import { toOfficeTime, users } from '../support/office';
+import { closeApp, renderApp, renderSignedInApp, server, services, setClock } from '../support/renderApp';
+import { waitForStoredText } from '../support/storage';
 import { arrangeMeeting, arrangeReservation, waitForScheduledTimes } from './reminderSteps';
 
 async function expectMeetingEnd(apiUser: ApiUser, bookingId: string, expectedTime: string) {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { toOfficeTime, users } from '../office';
-import { renderSignedInApp, server, services, setClock } from '../renderApp';
+import { pressButton } from '../support/controlSteps';
+import { toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server, services, setClock } from '../support/renderApp';
 import { arrangeMeeting, arrangeReservation, waitForScheduledTimes } from './reminderSteps';
 
 const offerTitle = 'Never lose a booking';
@@ -96,9 +96,7 @@ it('shows a cancellation by a manager as a toast that opens the booking', async 
   await screen.findByText('Salary review');
   const manager = await server.signIn(users.manager);
 
-  await manager.callApi((api) =>
-    api.POST('/bookings/{bookingId}/cancel', { params: { path: { bookingId } } }),
-  );
+  await manager.cancelBooking(bookingId);
 
   expect(await screen.findByText(/An office manager cancelled your booking of Aspen/)).toBeOnTheScreen();
   await pressButton(user, 'View');

@@ -4,8 +4,8 @@ import type { Schemas } from '@/types/api';
 
 import type { FakePushService } from '../../dev/fakes/FakePushService';
 import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
-import { toOfficeTime } from '../office';
-import { services, setClock } from '../renderApp';
+import { toOfficeTime } from '../support/office';
+import { services, setClock } from '../support/renderApp';
 
 /** The employee has booked Aspen from 10:00 to 11:00 and not checked in. */
 export function arrangeReservation(): Promise<Schemas['Booking']> {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { setFlightMode } from '../network';
-import { toOfficeTime } from '../office';
+import { pressButton } from '../support/controlSteps';
+import { setFlightMode } from '../support/network';
+import { toOfficeTime } from '../support/office';
 import {
   closeApp,
   renderApp,
@@ -11,8 +11,8 @@ import {
   services,
   setAppState,
   setClock,
-} from '../renderApp';
-import { waitForStoredText } from '../storage';
+} from '../support/renderApp';
+import { waitForStoredText } from '../support/storage';
 import { arrangeMeeting, arrangeReservation, waitForScheduledTimes } from './reminderSteps';
 
 function returnToForeground() {
@@ -58,9 +58,7 @@ it('cancels the reminder of a booking that was cancelled elsewhere', async () =>
   const { apiUser } = await renderSignedInApp();
   await waitForScheduledTimes('10:10');
 
-  await apiUser.callApi((api) =>
-    api.POST('/bookings/{bookingId}/cancel', { params: { path: { bookingId } } }),
-  );
+  await apiUser.cancelBooking(bookingId);
 
   await waitForScheduledTimes();
 });

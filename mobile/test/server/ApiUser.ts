@@ -50,6 +50,16 @@ export class ApiUser {
     return this.callApi((api) => api.POST('/bookings', { body: { spaceId: space.id, ...request } }));
   }
 
+  async cancelBooking(bookingId: string): Promise<void> {
+    await this.callApi((api) =>
+      api.POST('/bookings/{bookingId}/cancel', { params: { path: { bookingId } } }),
+    );
+  }
+
+  async shareLocation(): Promise<void> {
+    await this.callApi((api) => api.PATCH('/me', { body: { shareLocation: true } }));
+  }
+
   async listBookings(): Promise<Schemas['Booking'][]> {
     return (await this.callApi((api) => api.GET('/bookings'))).items;
   }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, createRoomRequest, pressButton, renderSpaceSheet } from '../booking/bookingSteps';
-import { toOfficeTime } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, server, setClock } from '../renderApp';
+import { arrangeBooking, createRoomRequest, renderSpaceSheet } from '../booking/bookingSteps';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { toOfficeTime } from '../support/office';
+import { renderSignedInApp, server, setClock } from '../support/renderApp';
 import { arrangeVisitor, enterContact, jonas, listEmployeeVisitors } from './visitorSteps';
 
 const meeting = createRoomRequest('10:00', '11:00', 'Supplier review');

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../booking/bookingSteps';
-import { injectFault, setFlightMode } from '../network';
-import { users } from '../office';
-import { pickValue } from '../pickerSteps';
-import { renderSignedInApp, restartServer, server } from '../renderApp';
-import { restoreRequestTimeout, shortenRequestTimeout } from '../requestTimeouts';
+import { pickValue, pressButton } from '../support/controlSteps';
+import { injectFault, setFlightMode } from '../support/network';
+import { users } from '../support/office';
+import { renderSignedInApp, restartServer, server } from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
 import { arrangeVisitor, enterContact, jonas, listEmployeeVisitors, markArrived } from './visitorSteps';
 
 const visitorsPath = '/people?segment=visitors';

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeBooking, createRoomRequest, pressButton } from '../booking/bookingSteps';
-import { injectFault } from '../network';
-import { toOfficeTime, users } from '../office';
-import { renderSignedInApp, setClock } from '../renderApp';
+import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
+import { pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, setClock } from '../support/renderApp';
 import { arrangeVisitor, enterContact, jonas, listEmployeeVisitors, markArrived } from './visitorSteps';
 
 function renderReception() {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/types/api';
 
-import { toOfficeTime, users } from '../office';
-import { server, type RenderedApp } from '../renderApp';
+import { toOfficeTime, users } from '../support/office';
+import { server, type User } from '../support/renderApp';
 
 export const jonas = { name: 'Jonas Berg', company: 'Nordlys', email: 'jonas@nordlys.example' };
 
@@ -13,10 +13,7 @@ const fieldLabels = {
   email: 'E-mail for the invitation (optional)',
 };
 
-export async function enterContact(
-  user: RenderedApp['user'],
-  contact: Partial<Schemas['VisitorContact']>,
-): Promise<void> {
+export async function enterContact(user: User, contact: Partial<Schemas['VisitorContact']>): Promise<void> {
   for (const field of ['name', 'company', 'email'] as const) {
     const value = contact[field];
     if (value !== undefined) await user.paste(await screen.findByLabelText(fieldLabels[field]), value);

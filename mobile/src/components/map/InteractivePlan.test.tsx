@@ -10,8 +10,8 @@ import type { SpaceStatus } from '@/lib/spaceStatus';
 import { updateMap, useMapStore } from '@/stores/mapStore';
 import { themeColors } from '@/theme/colors';
 
-import { layOutPlan, tapPlan } from '../../../test/mapSteps';
-import { buildDeskGrid } from '../../../test/spaceBuilders';
+import { layOutPlan, tapPlan } from '../../../test/map/mapSteps';
+import { buildDeskGrid } from '../../../test/support/spaceBuilders';
 import { InteractivePlan } from './InteractivePlan';
 
 jest.mock('react-native-svg', () => {

@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { reportUncaughtErrors } from '@/services/crashReporter';
 
-import { pressButton } from '../booking/bookingSteps';
-import { injectFault } from '../network';
-import { users } from '../office';
-import { closeApp, renderApp, renderSignedInApp, server, services } from '../renderApp';
-import { shortenRequestTimeout } from '../requestTimeouts';
-import { findDashboard } from '../signInSteps';
+import { findDashboard } from '../account/signInSteps';
+import { pressButton } from '../support/controlSteps';
+import { injectFault } from '../support/network';
+import { users } from '../support/office';
+import { closeApp, renderApp, renderSignedInApp, server, services } from '../support/renderApp';
+import { shortenRequestTimeout } from '../support/requestTimeouts';
 
 const errorMessage = `no passkey for ${users.employee.email}`;
 

@@ -2,11 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
-import { pressButton } from './booking/bookingSteps';
-import { users } from './office';
-import { renderApp, renderSignedInApp, services, setAppState } from './renderApp';
+import { findDashboard, submitSignInForm } from '../account/signInSteps';
+import { pressButton } from '../support/controlSteps';
+import { users } from '../support/office';
+import { renderApp, renderSignedInApp, services, setAppState } from '../support/renderApp';
 import { getStickerUrl, waitForCamera } from './scanSteps';
-import { findDashboard, submitSignInForm } from './signInSteps';
 
 describe('camera', () => {
   it('turns the torch on', async () => {

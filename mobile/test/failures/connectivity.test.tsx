@@ -2,8 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { injectFault, setFlightMode, setServerAvailable } from './network';
-import { toOfficeTime, users } from './office';
+import { findDashboard } from '../account/signInSteps';
+import { injectFault, setFlightMode, setServerAvailable } from '../support/network';
+import { toOfficeTime, users } from '../support/office';
 import {
   closeApp,
   renderApp,
@@ -12,10 +13,9 @@ import {
   setAppState,
   setClock,
   storeSession,
-} from './renderApp';
-import { restoreRequestTimeout, shortenRequestTimeout } from './requestTimeouts';
-import { findDashboard } from './signInSteps';
-import { waitForStoredText } from './storage';
+} from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
+import { waitForStoredText } from '../support/storage';
 
 const banner = 'Offline, read only';
 const meeting = { title: 'Budget review', start: toOfficeTime('10:00'), end: toOfficeTime('11:00') };

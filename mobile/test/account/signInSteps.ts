@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import type { RenderedApp } from './renderApp';
-import { testPassword } from './server/DevServer';
+import { testPassword } from '../server/DevServer';
+import { pressButton } from '../support/controlSteps';
+import type { User } from '../support/renderApp';
 
 type Element = ReturnType<typeof screen.getByRole>;
 
 const homeTab = { name: 'Home', selected: true };
 
-export async function submitSignInForm(
-  user: RenderedApp['user'],
-  email: string,
-  password = testPassword,
-): Promise<void> {
+export async function submitSignInForm(user: User, email: string, password = testPassword): Promise<void> {
   await user.paste(await screen.findByLabelText('Work e-mail'), email);
   await user.paste(screen.getByLabelText('Password'), password);
-  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressButton(user, 'Sign in');
 }
 
 export function findDashboard(): Promise<Element> {

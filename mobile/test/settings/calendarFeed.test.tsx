@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
-import { arrangeBooking, createRoomRequest, pressButton } from './booking/bookingSteps';
-import { renderSignedInApp, server, type RenderedApp } from './renderApp';
-import { sendTestRequest } from './server/ApiUser';
+import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
+import { sendTestRequest } from '../server/ApiUser';
+import { pressButton } from '../support/controlSteps';
+import { renderSignedInApp, server, type RenderedApp } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

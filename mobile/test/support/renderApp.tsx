@@ -14,15 +14,17 @@ import { sessionStorageKey } from '@/services/sessionPersistence';
 import { refreshClock } from '@/stores/clockStore';
 import type { SessionState } from '@/stores/sessionStore';
 
-import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
+import type { ApiUser } from '../server/ApiUser';
+import { DevServer } from '../server/DevServer';
+import { resetStores } from '../setup/zustand';
 import { resetNetwork } from './network';
 import { officeDirectories, toOfficeTime, users } from './office';
-import type { ApiUser } from './server/ApiUser';
-import { DevServer } from './server/DevServer';
-import { resetStores } from './setup/zustand';
+
+export type User = ReturnType<typeof userEvent.setup>;
 
 export interface RenderedApp {
-  user: ReturnType<typeof userEvent.setup>;
+  user: User;
 }
 
 export interface SignedInApp extends RenderedApp {
@@ -30,7 +32,7 @@ export interface SignedInApp extends RenderedApp {
   apiUser: ApiUser;
 }
 
-const routes = getMockContext(path.resolve(__dirname, '../src/app'));
+const routes = getMockContext(path.resolve(__dirname, '../../src/app'));
 
 /** The current test's server. */
 export let server: DevServer;

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-import { server } from './renderApp';
+import { server } from '../support/renderApp';
 
 /** Reports readings as the sensor gateway of the licensed test office. */
 export async function reportReadings(...items: Schemas['SensorReading'][]): Promise<void> {

@@ -1,8 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 
-import type { RequestPattern } from './server/requestPattern';
-import { networkState, type Fault } from './setup/networkAdapter';
+import type { RequestPattern } from '../server/requestPattern';
+import { networkState, type Fault } from '../setup/networkAdapter';
 
 /** Requests of the app since the test began, each as `METHOD /path`. */
 export function listRequests(): string[] {

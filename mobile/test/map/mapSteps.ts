@@ -6,7 +6,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { Point } from '@/lib/viewport';
 import { themeColors, type ColorName } from '@/theme/colors';
 
-import type { RenderedApp } from './renderApp';
+import { pressButton } from '../support/controlSteps';
+import type { User } from '../support/renderApp';
 
 /** Gives the plan the size of the test office's viewBox, so that screen points equal plan units. */
 export async function layOutPlan(): Promise<void> {
@@ -38,12 +39,12 @@ export async function tapRoom(name: string): Promise<void> {
   await screen.findByRole('heading', { name });
 }
 
-export async function showSpaceList(user: RenderedApp['user']): Promise<void> {
-  await user.press(await screen.findByRole('button', { name: 'Show as list' }));
+export async function showSpaceList(user: User): Promise<void> {
+  await pressButton(user, 'Show as list');
 }
 
 /** Switches to the list and opens the Space sheet of any type of space. */
-export async function openSpaceFromList(user: RenderedApp['user'], name: string): Promise<void> {
+export async function openSpaceFromList(user: User, name: string): Promise<void> {
   await showSpaceList(user);
   await user.press(await findSpace(name));
 }

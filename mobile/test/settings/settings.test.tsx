@@ -4,11 +4,12 @@ import { Linking, Platform } from 'react-native';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-import { setFlightMode } from './network';
-import { users } from './office';
-import { renderSignedInApp, server, services, setAppState } from './renderApp';
-import type { ApiUser } from './server/ApiUser';
-import { waitForStoredText } from './storage';
+import type { ApiUser } from '../server/ApiUser';
+import { pressButton } from '../support/controlSteps';
+import { setFlightMode } from '../support/network';
+import { users } from '../support/office';
+import { renderSignedInApp, server, services, setAppState } from '../support/renderApp';
+import { waitForStoredText } from '../support/storage';
 
 function waitForSavedUser(apiUser: ApiUser, expected: object) {
   return waitFor(async () => expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject(expected));
@@ -75,14 +76,30 @@ it('stores the chosen theme', async () => {
   expect(usePreferencesStore.getState().theme).toBe('dark');
 });
 
-it('applies a chosen language to the app, the server and the notification buttons', async () => {
-  const { apiUser, selectOption } = await openSettings();
+describe('a chosen language', () => {
+  async function chooseDutch() {
+    const app = await openSettings();
+    await app.selectOption(/Language/, 'Nederlands');
+    return app;
+  }
 
-  await selectOption(/Language/, 'Nederlands');
+  it('applies to the screens', async () => {
+    await chooseDutch();
 
-  expect(await screen.findByRole('heading', { name: 'Instellingen' })).toBeOnTheScreen();
-  await waitForSavedUser(apiUser, { language: 'nl' });
-  expect(services.push.labels?.actions.checkIn).toBe('Inchecken');
+    expect(await screen.findByRole('heading', { name: 'Instellingen' })).toBeOnTheScreen();
+  });
+
+  it('is sent to the server', async () => {
+    const { apiUser } = await chooseDutch();
+
+    await waitForSavedUser(apiUser, { language: 'nl' });
+  });
+
+  it('applies to the notification buttons', async () => {
+    await chooseDutch();
+
+    await waitFor(() => expect(services.push.labels?.actions.checkIn).toBe('Inchecken'));
+  });
 });
 
 it('sends a language that was chosen offline after reconnecting', async () => {
@@ -109,7 +126,7 @@ it('asks for the notification permission', async () => {
   await services.push.setPermission('requestable');
   const { user } = await openSettings();
 
-  await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton(user, 'Turn on');
 
   expect(await screen.findByText('On')).toBeOnTheScreen();
 });
@@ -118,7 +135,7 @@ it('opens the phone’s settings after a refusal, and notices the change on retu
   await services.push.setPermission('denied');
   const { user } = await openSettings();
 
-  await user.press(await screen.findByRole('button', { name: /phone’s settings/ }));
+  await pressButton(user, /phone’s settings/);
   setAppState('background');
   await services.push.setPermission('granted');
   setAppState('active');
@@ -135,7 +152,7 @@ describe('on a phone that restricts exact alarms', () => {
   it('leads to the phone’s setting', async () => {
     const { user } = await openSettings();
 
-    await user.press(await screen.findByRole('button', { name: /On-time reminders/ }));
+    await pressButton(user, /On-time reminders/);
 
     expect(services.push.openExactAlarmSettings).toHaveBeenCalled();
   });
@@ -153,8 +170,8 @@ describe('on a phone that restricts exact alarms', () => {
 it('signs out after confirmation', async () => {
   const { user, apiUser } = await openSettings();
 
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
-  await user.press(await screen.findByRole('button', { name: 'Yes, sign out' }));
+  await pressButton(user, 'Sign out');
+  await pressButton(user, 'Yes, sign out');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   await waitFor(() => expect(apiUser.listBookings()).rejects.toThrow('401'));

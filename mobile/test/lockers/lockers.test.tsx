@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './booking/bookingSteps';
-import { setFlightMode } from './network';
-import { today, toOfficeTime, users } from './office';
-import { renderApp, renderSignedInApp, server, setClock, storeSession } from './renderApp';
+import { pressButton } from '../support/controlSteps';
+import { setFlightMode } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderApp, renderSignedInApp, server, setClock, storeSession } from '../support/renderApp';
 
 it.each([
   ['Desk 1.01', ['Locker 12', 'Locker 11']],

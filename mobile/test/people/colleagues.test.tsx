@@ -1,14 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { findSpace, showSpaceList } from './mapSteps';
-import { injectFault, setFlightMode } from './network';
-import { today, toOfficeTime, users } from './office';
-import { renderSignedInApp, server, setClock, type SignedInApp } from './renderApp';
-import type { ApiUser } from './server/ApiUser';
+import { findSpace, showSpaceList } from '../map/mapSteps';
+import type { ApiUser } from '../server/ApiUser';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, setFlightMode } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server, setClock, type SignedInApp } from '../support/renderApp';
 
 async function signInSharingColleague(): Promise<ApiUser> {
   const colleague = await server.signIn(users.colleague);
-  await colleague.callApi((api) => api.PATCH('/me', { body: { shareLocation: true } }));
+  await colleague.shareLocation();
   return colleague;
 }
 
@@ -72,7 +73,7 @@ describe('search', () => {
     const { user } = await searchColleagues('carlos');
     await screen.findByText(/^Desk 7\.01 · .* · Pacific Tower$/);
 
-    await user.press(screen.getByRole('button', { name: 'Show on map: Carlos Núñez' }));
+    await pressButton(user, 'Show on map: Carlos Núñez');
 
     await showSpaceList(user);
     expect(await findSpace('Desk 7.01', 'Booked')).toBeOnTheScreen();
@@ -102,7 +103,7 @@ describe('invitation to share', () => {
   it('turns sharing on and disappears', async () => {
     const { user, apiUser } = await renderSignedInApp('/people');
 
-    await user.press(await screen.findByRole('button', { name: 'Share my location' }));
+    await pressButton(user, 'Share my location');
 
     expect(await screen.findByText('Colleagues can now find you')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText('Let colleagues find you')).not.toBeOnTheScreen());

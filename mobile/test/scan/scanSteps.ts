@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { services } from './renderApp';
+import { services } from '../support/renderApp';
 
 export function getStickerUrl(tagCode: string): string {
   return `https://stickers.example.org/s/${tagCode}`;

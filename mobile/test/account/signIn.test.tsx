@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { injectFault, listRequests, setServerAvailable } from './network';
-import { users } from './office';
-import { closeApp, renderApp, server } from './renderApp';
-import { testPassword } from './server/DevServer';
+import { testPassword } from '../server/DevServer';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, listRequests, setServerAvailable } from '../support/network';
+import { users } from '../support/office';
+import { closeApp, renderApp, server } from '../support/renderApp';
 import { findDashboard, queryDashboard, submitSignInForm } from './signInSteps';
 
 const httpsOnly = { allowedProtocols: ['https:'] } as const;
@@ -22,7 +23,7 @@ describe('acceptance check 1: licence check', () => {
     const { user } = await renderApp();
     await submitSignInForm(user, users.unlicensed.email);
 
-    await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+    await pressButton(user, 'Sign out');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
@@ -68,7 +69,7 @@ describe('password sign-in', () => {
   it('names the empty fields and sends nothing', async () => {
     const { user } = await renderApp();
 
-    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+    await pressButton(user, 'Sign in');
 
     expect(await screen.findByText('Enter your work e-mail.')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
@@ -96,7 +97,7 @@ describe('server address', () => {
     const { user } = await renderApp('/', { allowedProtocols: ['http:'] });
 
     await user.paste(screen.getByLabelText('Server address'), server.url);
-    await user.press(screen.getByRole('button', { name: 'Connect' }));
+    await pressButton(user, 'Connect');
     await submitSignInForm(user, users.employee.email);
 
     expect(await findDashboard()).toBeOnTheScreen();
@@ -106,9 +107,9 @@ describe('server address', () => {
     const config = { defaultUrl: 'https://office.example.org', allowedProtocols: ['http:'] } as const;
     const { user } = await renderApp('/', config);
 
-    await user.press(screen.getByRole('button', { name: 'Change server, now office.example.org' }));
+    await pressButton(user, 'Change server, now office.example.org');
     await user.paste(screen.getByLabelText('Server address'), server.url);
-    await user.press(screen.getByRole('button', { name: 'Connect' }));
+    await pressButton(user, 'Connect');
     await screen.findByText(server.url);
     await closeApp();
     await renderApp('/', config);
@@ -120,7 +121,7 @@ describe('server address', () => {
     const { user } = await renderApp('/', httpsOnly);
 
     await user.paste(screen.getByLabelText('Server address'), server.url);
-    await user.press(screen.getByRole('button', { name: 'Connect' }));
+    await pressButton(user, 'Connect');
 
     expect(await screen.findByText(/Enter a secure \(https\) address/)).toBeOnTheScreen();
     expect(listRequests()).toEqual([]);
@@ -131,7 +132,7 @@ describe('server address', () => {
     injectFault('GET /healthz', { status: 200 });
 
     await user.paste(screen.getByLabelText('Server address'), server.url);
-    await user.press(screen.getByRole('button', { name: 'Connect' }));
+    await pressButton(user, 'Connect');
 
     expect(await screen.findByText('No Alcove server answers at this address.')).toBeOnTheScreen();
   });
@@ -140,7 +141,7 @@ describe('server address', () => {
 it('leads from an unknown link back to the start', async () => {
   const { user } = await renderApp('/no-such-screen');
 
-  await user.press(screen.getByRole('button', { name: 'Go to Home' }));
+  await pressButton(user, 'Go to Home');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -3,14 +3,12 @@ import path from 'node:path';
 import { toInstant, type LocalDate, type LocalTime } from '@/lib/buildingTime';
 
 export const officeDirectories = ['licensed', 'rooms-only', 'unlicensed'].map((name) =>
-  path.join(__dirname, 'offices', name),
+  path.join(__dirname, '../offices', name),
 );
 
 export const users = {
   employee: { email: 'emma@example.org', displayName: 'Emma Visser' },
   colleague: { email: 'carlos@example.org', displayName: 'Carlos Núñez' },
-  secondColleague: { email: 'chloe@example.org', displayName: 'Chloé Martin' },
-  thirdColleague: { email: 'david@example.org', displayName: 'David Okoro' },
   manager: { email: 'mira@example.org', displayName: 'Mira Hofmann' },
   /** In an organisation with only a room licence, which expires after 2027-01-31. */
   roomsOnly: { email: 'robin@example.com', displayName: 'Robin Smit' },

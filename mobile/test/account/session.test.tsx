@@ -4,11 +4,18 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/hooks/useAuth';
 import { queryClient } from '@/services/queryClient';
 
-import { injectFault, listRequests, setFlightMode } from './network';
-import { toOfficeTime, users } from './office';
-import { closeApp, renderApp, renderSignedInApp, setAppState, setClock, storeSession } from './renderApp';
+import { injectFault, listRequests, setFlightMode } from '../support/network';
+import { toOfficeTime, users } from '../support/office';
+import {
+  closeApp,
+  renderApp,
+  renderSignedInApp,
+  setAppState,
+  setClock,
+  storeSession,
+} from '../support/renderApp';
+import { readStorage, waitForStoredText } from '../support/storage';
 import { findDashboard, queryDashboard, submitSignInForm } from './signInSteps';
-import { readStorage, waitForStoredText } from './storage';
 
 const signedOutMessage = 'You’ve been signed out. Please sign in again.';
 

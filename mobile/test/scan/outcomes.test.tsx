@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRoomRequest, pressButton } from './booking/bookingSteps';
-import { injectFault, listRequests, setFlightMode } from './network';
-import { today, toOfficeTime, users } from './office';
-import { renderSignedInApp, server } from './renderApp';
+import { findDashboard } from '../account/signInSteps';
+import { createRoomRequest } from '../booking/bookingSteps';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, listRequests, setFlightMode } from '../support/network';
+import { today, toOfficeTime, users } from '../support/office';
+import { renderSignedInApp, server } from '../support/renderApp';
 import { scanSticker, waitForCamera } from './scanSteps';
-import { findDashboard } from './signInSteps';
 
 const deskTag = 'test-tag-desk-101';
 const roomTag = 'test-tag-room-aspen';

@@ -4,10 +4,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { callApi } from '@/services/apiClient';
 import { queryClient } from '@/services/queryClient';
 
-import { injectFault, listRequests, setServerAvailable } from './network';
-import { renderSignedInApp } from './renderApp';
-import { restoreRequestTimeout, shortenRequestTimeout } from './requestTimeouts';
-import { findDashboard } from './signInSteps';
+import { findDashboard } from '../account/signInSteps';
+import { pressButton } from '../support/controlSteps';
+import { injectFault, listRequests, setServerAvailable } from '../support/network';
+import { renderSignedInApp } from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
 
 /** Stands for any write of the app: they all share the client and the mutation defaults. */
 function shareLocation(onSuccess = jest.fn()) {
@@ -38,7 +39,7 @@ it('completes a timed-out write through the Retry toast', async () => {
   removeFault();
   restoreRequestTimeout();
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   await waitFor(() => expect(onSuccess).toHaveBeenCalledTimes(1));
   expect(await apiUser.callApi((api) => api.GET('/me'))).toMatchObject({ shareLocation: true });
