@@ -1,21 +1,12 @@
-import type { TFunction } from 'i18next';
-
 import type { Schemas } from '@/types/api';
 
 import type { BookingPeriod } from './bookingRequest';
 import { getEffectiveStatus, getExpectedArrival } from './bookingStatus';
 import { getLocalDate, getMinutesBetween, isBefore, type Instant } from './buildingTime';
 import { joinDetails } from './text';
-import type { TimeFormatter } from './timeFormatter';
+import type { TextContext } from './textContext';
 
 type Booking = Schemas['Booking'];
-
-export interface BookingTextContext {
-  t: TFunction;
-  /** For the time zone of the booking's building. */
-  formatter: TimeFormatter;
-  now: Date;
-}
 
 export function getBookingTitle({ title, space }: { title?: string; space: { name: string } }): string {
   return title || space.name;
@@ -27,17 +18,14 @@ export function getCheckOutKeyPrefix({ space }: Booking): 'booking.returnLocker'
 }
 
 /** "10:00–11:00", "All day" or "From 13:00" */
-export function formatPeriod(period: BookingPeriod, { t, formatter }: BookingTextContext): string {
+export function formatPeriod(period: BookingPeriod, { t, formatter }: TextContext): string {
   if (period.space.type === 'room') return formatter.formatTimeRange(period.start, period.end);
   if (period.space.type === 'locker' || period.arrivalAt) return t('time.allDay');
   return t('booking.from', { time: formatter.formatTime(period.start) });
 }
 
 /** "Today · 1 hour · Amsterdam time" */
-export function formatPeriodDetails(
-  period: BookingPeriod,
-  { t, formatter, now }: BookingTextContext,
-): string {
+export function formatPeriodDetails(period: BookingPeriod, { t, formatter, now }: TextContext): string {
   const { space, start, end, arrivalAt } = period;
   return joinDetails(
     formatter.formatDay(getLocalDate(start, space.timezone), now),
@@ -48,10 +36,7 @@ export function formatPeriodDetails(
 }
 
 /** What the check-in rule means for `booking` now, or undefined if it no longer applies. */
-export function formatCheckInHint(
-  booking: Booking,
-  { t, formatter, now }: BookingTextContext,
-): string | undefined {
+export function formatCheckInHint(booking: Booking, { t, formatter, now }: TextContext): string | undefined {
   const status = getEffectiveStatus(booking, now);
   const closingTime = formatter.formatTime(booking.checkInClosesAt);
   if (status === 'released') return t('booking.hint.released', { time: closingTime });
@@ -63,7 +48,7 @@ export function formatCheckInHint(
 }
 
 /** "Up next · starts in 9 min" or "Now · ends in 10 min", for an active booking. */
-export function formatCountdown(booking: Booking, { t, formatter, now }: BookingTextContext): string {
+export function formatCountdown(booking: Booking, { t, formatter, now }: TextContext): string {
   const { space } = booking;
   const arrival = booking.status === 'checkedIn' ? booking.start : getExpectedArrival(booking);
   const date = getLocalDate(arrival, space.timezone);

@@ -1,13 +1,13 @@
 import type { Schemas } from '@/types/api';
 
-import type { BookingTextContext } from './bookingText';
 import { getLocalDate, type Instant } from './buildingTime';
 import { joinDetails } from './text';
+import type { TextContext } from './textContext';
 
 type Visitor = Schemas['Visitor'];
 
 /** "10:00", "On site since 08:52" or "08:00–09:10" */
-export function formatVisitTime(visitor: Visitor, { t, formatter, now }: BookingTextContext): string {
+export function formatVisitTime(visitor: Visitor, { t, formatter, now }: TextContext): string {
   const { expectedAt, arrivedAt, leftAt, timezone } = visitor;
   if (!arrivedAt) return formatter.formatTime(expectedAt);
 
@@ -24,7 +24,7 @@ export function formatVisitTime(visitor: Visitor, { t, formatter, now }: Booking
 }
 
 /** "Nordlys · invitation sent". The invitation matters only while the visitor is expected. */
-export function formatHostDetails(visitor: Visitor, { t }: BookingTextContext): string {
+export function formatHostDetails(visitor: Visitor, { t }: TextContext): string {
   const { company, status, invitationStatus } = visitor;
   return joinDetails(
     company,

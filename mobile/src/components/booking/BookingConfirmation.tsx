@@ -41,7 +41,7 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
   }
 
   if (series.results)
-    return <SeriesResult title={space.name} timezone={space.timezone} items={series.results} />;
+    return <SeriesResult title={space.name} timeZone={space.timezone} items={series.results} />;
 
   return (
     <Screen

@@ -8,16 +8,16 @@ import { showBookingOnMap } from '@/components/map/mapNavigation';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { BookingVisitors } from '@/components/visitors/BookingVisitors';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
-import { formatCheckInHint, formatCountdown, getBookingTitle } from '@/lib/bookingText';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getEffectiveStatus } from '@/lib/bookingStatus';
+import { formatCheckInHint, formatCountdown, getBookingTitle } from '@/lib/bookingText';
 import type { Schemas } from '@/types/api';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { BookingSummary } from './BookingSummary';
 
 export function BookingDetail({ booking }: { booking: Schemas['Booking'] }): ReactElement {
-  const textContext = useBookingTextContext(booking.space);
+  const textContext = useTextContext(booking.space.timezone);
   const isMeetingCheckedIn =
     booking.space.type === 'room' && getEffectiveStatus(booking, textContext.now) === 'checkedIn';
   const hint = isMeetingCheckedIn

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import type { BookingPeriod } from '@/lib/bookingRequest';
 import { formatPeriod, formatPeriodDetails } from '@/lib/bookingText';
 import { joinDetails } from '@/lib/text';
@@ -17,7 +17,7 @@ interface BookingSummaryProps {
 
 export function BookingSummary({ period, onPressTime, onPressSpace }: BookingSummaryProps): ReactElement {
   const { space } = period;
-  const textContext = useBookingTextContext(space);
+  const textContext = useTextContext(space.timezone);
   return (
     <ListGroup>
       <ListRow

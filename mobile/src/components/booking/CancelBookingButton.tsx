@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/navigation/ScreenHeader';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { CancelScopeChoice, type CancelScope } from '@/components/series/CancelScopeChoice';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useCancelBooking } from '@/hooks/useBookingMutations';

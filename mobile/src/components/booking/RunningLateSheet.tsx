@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUpdateBooking } from '@/hooks/useBookingMutations';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getDelayedPeriod, getRequestTimes, type BookingPeriod } from '@/lib/bookingRequest';
 import { getExpectedArrival } from '@/lib/bookingStatus';
 import { formatPeriod } from '@/lib/bookingText';
@@ -21,7 +21,7 @@ interface RunningLateSheetProps {
 }
 
 export function RunningLateSheet({ booking, isOpen, onClose }: RunningLateSheetProps): ReactElement {
-  const textContext = useBookingTextContext(booking.space);
+  const textContext = useTextContext(booking.space.timezone);
   const { t, formatter, now } = textContext;
   const { mutate: updateBooking, isPending } = useUpdateBooking(booking);
   const options = delayOptionsMinutes

@@ -5,7 +5,7 @@ import { openBookingDetail } from '@/components/booking/bookingNavigation';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
 import { ListRow } from '@/components/ui/ListRow';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getBookingActions } from '@/lib/bookingStatus';
 import { formatCheckInHint, getBookingTitle } from '@/lib/bookingText';
 import type { Schemas } from '@/types/api';
@@ -19,7 +19,7 @@ export function BookingRow({
   booking: Schemas['Booking'];
   isToday: boolean;
 }): ReactElement {
-  const textContext = useBookingTextContext(booking.space);
+  const textContext = useTextContext(booking.space.timezone);
   const detailLine = useBookingDetailLine(booking);
   const hint = isToday ? formatCheckInHint(booking, textContext) : undefined;
   const actions = getBookingActions(booking, textContext.now).filter((action) => action !== 'checkOut');

@@ -9,7 +9,7 @@ import { showBookingOnMap } from '@/components/map/mapNavigation';
 import { Button } from '@/components/ui/Button';
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Text } from '@/components/ui/Text';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getBookingActions, getExpectedArrival } from '@/lib/bookingStatus';
 import { formatCheckInHint, formatCountdown, getBookingTitle } from '@/lib/bookingText';
 import { isBefore } from '@/lib/buildingTime';
@@ -23,7 +23,7 @@ const buttonLayout = { size: 'medium', className: 'grow' } as const;
 
 /** The current or next booking, with the two actions that matter most now. */
 export function FeaturedBookingCard({ booking }: { booking: Schemas['Booking'] }): ReactElement {
-  const textContext = useBookingTextContext(booking.space);
+  const textContext = useTextContext(booking.space.timezone);
   const { t, now } = textContext;
   const detailLine = useBookingDetailLine(booking);
   const isEarly = isBefore(now, getExpectedArrival(booking));

@@ -1,5 +1,5 @@
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
+import { useTextContext } from '@/hooks/useTextContext';
 import { formatPeriod } from '@/lib/bookingText';
 import { joinDetails } from '@/lib/text';
 import { removeCancelledVisitors } from '@/lib/visitorList';
@@ -8,7 +8,7 @@ import type { Schemas } from '@/types/api';
 /** "14:00–14:45 · Dune · Floor 2". The building and its zone appear only for another building's booking. */
 export function useBookingDetailLine(booking: Schemas['Booking']): string {
   const { space } = booking;
-  const textContext = useBookingTextContext(space);
+  const textContext = useTextContext(space.timezone);
   const isInOtherBuilding = useCurrentBuilding()?.id !== space.buildingId;
   const visitorCount = removeCancelledVisitors(booking.visitors).length;
 

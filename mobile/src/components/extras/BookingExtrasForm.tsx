@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/navigation/ScreenHeader';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { useDiscardGuard } from '@/components/navigation/useDiscardGuard';
 import { useAddExtras } from '@/hooks/useExtraMutations';
 import type { Schemas } from '@/types/api';

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BookingCaption } from '@/components/booking/BookingCaption';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { Screen } from '@/components/navigation/Screen';
-import { navigateBack, ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';

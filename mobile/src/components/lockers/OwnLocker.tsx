@@ -9,14 +9,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getBookingActions, isActiveBooking } from '@/lib/bookingStatus';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
 
 export function OwnLocker({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { space } = booking;
-  const { t, now } = useBookingTextContext(space);
+  const { t, now } = useTextContext(space.timezone);
   if (!isActiveBooking(booking, now)) {
     return <Notice tone="mine" message={t('lockers.returned', { name: space.name })} />;
   }

@@ -8,8 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { hasErrorCode } from '@/services/apiError';
 
+import { navigateBack } from './navigateBack';
 import { Screen } from './Screen';
-import { navigateBack, ScreenHeader } from './ScreenHeader';
+import { ScreenHeader } from './ScreenHeader';
 
 interface QueryScreenProps<Data> {
   title: string;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,16 +6,12 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 
+import { navigateBack } from './navigateBack';
+
 interface ScreenHeaderProps {
   title: string;
   trailing?: ReactNode;
   onBack?: () => void;
-}
-
-/** A screen opened by a link has no history to return to, so this falls back to the first screen. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function ScreenHeader({ title, trailing, onBack = navigateBack }: ScreenHeaderProps): ReactElement {

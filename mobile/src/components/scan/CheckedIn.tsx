@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { openLockers } from '@/components/lockers/lockerNavigation';
 import { Button } from '@/components/ui/Button';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useCanAddLocker } from '@/hooks/useLockers';
+import { useTextContext } from '@/hooks/useTextContext';
 import type { Schemas } from '@/types/api';
 
 import { ScanMessage } from './ScanMessage';
@@ -12,7 +12,7 @@ import { finishScan } from './scanSteps';
 
 export function CheckedIn({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { name, type } = booking.space;
-  const { t, formatter } = useBookingTextContext(booking.space);
+  const { t, formatter } = useTextContext(booking.space.timezone);
   const canAddLocker = useCanAddLocker(booking);
 
   function showLockers(): void {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { useUpdateBooking } from '@/hooks/useBookingMutations';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import type { Schemas } from '@/types/api';
 
 import { InstantBookingOffer, type OfferProps } from './InstantBookingOffer';
@@ -16,7 +16,7 @@ export function EarlyStartOffer({
   ...offerProps
 }: OfferProps & { booking: Schemas['Booking'] }): ReactElement {
   const { space, offer, onStale } = offerProps;
-  const { t, formatter } = useBookingTextContext(space);
+  const { t, formatter } = useTextContext(space.timezone);
   const { mutate: updateBooking, isPending } = useUpdateBooking(booking);
   const [isBookingSeparately, setIsBookingSeparately] = useState(false);
   if (isBookingSeparately) return <InstantBookingOffer {...offerProps} />;

@@ -6,7 +6,7 @@ import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { useCreateBooking } from '@/hooks/useBookingMutations';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getRequestTimes } from '@/lib/bookingRequest';
 import { getMinutesBetween } from '@/lib/buildingTime';
 import type { Schemas } from '@/types/api';
@@ -22,7 +22,7 @@ export interface OfferProps extends Pick<Schemas['ScanResult'], 'space' | 'busyF
 }
 
 export function InstantBookingOffer({ space, offer, busyFrom, onStale }: OfferProps): ReactElement {
-  const { t, formatter } = useBookingTextContext(space);
+  const { t, formatter } = useTextContext(space.timezone);
   const { mutate: createBooking, data: booking, isPending } = useCreateBooking();
   const latestEnd = offer.ends.at(-1) ?? offer.start;
   const [end, setEnd] = useState(latestEnd);

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { openLockers } from '@/components/lockers/lockerNavigation';
 import { showSpaceTypeOnMap } from '@/components/map/mapNavigation';
 import { Button } from '@/components/ui/Button';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
-import type { BookingTextContext } from '@/lib/bookingText';
+import { useTextContext } from '@/hooks/useTextContext';
+import type { TextContext } from '@/lib/textContext';
 import { updateMap } from '@/stores/mapStore';
 import { updatePreferences } from '@/stores/preferencesStore';
 import { endScan } from '@/stores/scanStore';
@@ -20,7 +20,7 @@ type ScanResult = Schemas['ScanResult'];
 
 function formatReason(
   { outcome, space: { name, type }, booking, busyFrom, busyUntil }: ScanResult,
-  { t, formatter: { formatTime } }: BookingTextContext,
+  { t, formatter: { formatTime } }: TextContext,
 ): { title: string; message: string } {
   if (booking) {
     const times = { start: formatTime(booking.start), time: formatTime(booking.checkInOpensAt) };
@@ -57,7 +57,7 @@ function showAlternatives({ type, floorId, buildingId }: Schemas['SpaceSummary']
 /** Says why the user cannot use the scanned space now, and leads to the others of its type. */
 export function SpaceUnavailable(result: ScanResult): ReactElement {
   const { space, outcome } = result;
-  const textContext = useBookingTextContext(space);
+  const textContext = useTextContext(space.timezone);
   const isEarly = outcome === 'tooEarly';
 
   return (

@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { OfflineBanner } from '@/components/navigation/OfflineBanner';
-import { navigateBack } from '@/components/navigation/ScreenHeader';
 import { useBottomMargin } from '@/components/navigation/useContentBottomInset';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';

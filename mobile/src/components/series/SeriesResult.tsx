@@ -11,7 +11,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { formatCheckInHint, formatPeriod } from '@/lib/bookingText';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
@@ -22,7 +22,7 @@ type SeriesItem = Schemas['SeriesItem'];
 
 interface SeriesResultProps {
   title: string;
-  timezone: string;
+  timeZone: string;
   items: SeriesItem[];
 }
 
@@ -40,8 +40,8 @@ function getOutcome({ booking, code }: SeriesItem): (typeof outcomes)[number] {
 }
 
 /** Reports every date of a saved series or week plan, the refused ones first. */
-export function SeriesResult({ title, timezone, items }: SeriesResultProps): ReactElement {
-  const textContext = useBookingTextContext({ timezone });
+export function SeriesResult({ title, timeZone, items }: SeriesResultProps): ReactElement {
+  const textContext = useTextContext(timeZone);
   const { t } = textContext;
   const refusals = items.filter(({ code }) => code);
   const summary = joinDetails(

@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCreateBooking } from '@/hooks/useBookingMutations';
 import { useBooking } from '@/hooks/useBookings';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { canCheckInAtOnce, getRequestTimes } from '@/lib/bookingRequest';
 import { addMinutes, getLaterInstant } from '@/lib/buildingTime';
 import { clearBlockedExtension, useBlockedExtensionStore } from '@/stores/blockedExtensionStore';
@@ -21,7 +21,7 @@ import { defaultDurationMinutes, DurationChips } from './DurationChips';
 import { NearbySpaces } from './NearbySpaces';
 
 function FollowUpRooms({ meeting }: { meeting: Schemas['Booking'] }): ReactElement {
-  const { t, formatter, now } = useBookingTextContext(meeting.space);
+  const { t, formatter, now } = useTextContext(meeting.space.timezone);
   const { mutate, isPending } = useCreateBooking();
   const [durationMinutes, setDurationMinutes] = useState(defaultDurationMinutes);
   const start = getLaterInstant(meeting.end, now);

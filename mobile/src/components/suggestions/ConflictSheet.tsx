@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { canCheckInAtOnce, getRequestPeriod, type BookingDraft } from '@/lib/bookingRequest';
 import { moveDraftToSpace, moveDraftToTime } from '@/lib/suggestions';
 
@@ -28,7 +28,7 @@ export function ConflictSheet({
   onEditTime,
   ...sheetProps
 }: ConflictSheetProps): ReactElement {
-  const { t, formatter, now } = useBookingTextContext(draft.space);
+  const { t, formatter, now } = useTextContext(draft.space.timezone);
   const period = getRequestPeriod(draft.space, draft.request);
   const isRoom = draft.space.type === 'room';
 

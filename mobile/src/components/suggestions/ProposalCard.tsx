@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import type { BookingPeriod } from '@/lib/bookingRequest';
 import { formatPeriod, formatPeriodDetails } from '@/lib/bookingText';
 import { formatSpaceDetails } from '@/lib/suggestions';
@@ -17,7 +17,7 @@ import { formatSpaceDetails } from '@/lib/suggestions';
 /** The booking that the main button makes, with the `reason` why its space was suggested. */
 export function ProposalCard({ period, reason }: { period: BookingPeriod; reason: string }): ReactElement {
   const { space } = period;
-  const textContext = useBookingTextContext(space);
+  const textContext = useTextContext(space.timezone);
   useAnnouncement(`${space.name}, ${reason}`);
   return (
     <ListGroup>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
 import { useBookings } from '@/hooks/useBookings';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getWholeDayRange } from '@/lib/bookingRequest';
 import { getLaterInstant, getLocalDate, getLocalTime, toInstant } from '@/lib/buildingTime';
 import { createDeskRequest, listDeskBookings, proposeDeskDate } from '@/lib/deskBooking';
@@ -30,7 +30,7 @@ export function QuickDeskBooking({
   colleagueName,
 }: QuickDeskBookingProps): ReactElement {
   const { timezone } = building;
-  const { t, formatter, now } = useBookingTextContext(building);
+  const { t, formatter, now } = useTextContext(timezone);
   const today = getLocalDate(now, timezone);
   const { data: bookings = [] } = useBookings();
   const [chosenDate, setChosenDate] = useState(() =>

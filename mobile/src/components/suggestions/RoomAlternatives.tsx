@@ -7,8 +7,8 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SheetFooter } from '@/components/ui/SheetContent';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useSuggestions } from '@/hooks/useSuggestions';
+import { useTextContext } from '@/hooks/useTextContext';
 import type { BookingPeriod } from '@/lib/bookingRequest';
 import { getLocalDate } from '@/lib/buildingTime';
 import type { Schemas } from '@/types/api';
@@ -35,7 +35,7 @@ export function RoomAlternatives({
 }: RoomAlternativesProps): ReactElement {
   const { space, start, end } = period;
   const { name, buildingId, timezone } = space;
-  const { t, formatter, now } = useBookingTextContext(space);
+  const { t, formatter, now } = useTextContext(timezone);
   const { data, isLoading } = useSuggestions({
     buildingId,
     type: 'room',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { formatPeriod } from '@/lib/bookingText';
 import { getLocalDate } from '@/lib/buildingTime';
 import { formatSpaceDetails } from '@/lib/suggestions';
@@ -19,7 +19,7 @@ interface SuggestionRowProps {
 
 export function SuggestionRow({ suggestion, actionLabel, ...buttonProps }: SuggestionRowProps): ReactElement {
   const { space, reason, start } = suggestion;
-  const textContext = useBookingTextContext(space);
+  const textContext = useTextContext(space.timezone);
   const { t, formatter, now } = textContext;
   const day = formatter.formatDay(getLocalDate(start, space.timezone), now);
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { isActiveBooking } from '@/lib/bookingStatus';
 import { joinDetails } from '@/lib/text';
 import { sortVisitorsByStatus } from '@/lib/visitorList';
@@ -14,7 +14,7 @@ import { VisitorsSection } from './VisitorsSection';
 
 export function BookingVisitors({ booking }: { booking: Schemas['Booking'] }): ReactElement | null {
   const { t } = useTranslation();
-  const textContext = useBookingTextContext(booking.space);
+  const textContext = useTextContext(booking.space.timezone);
   if (booking.space.type !== 'room') return null;
 
   const addAction = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
+import { useTextContext } from '@/hooks/useTextContext';
 import { joinDetails } from '@/lib/text';
 import { formatHostDetails, formatVisitTime } from '@/lib/visitorText';
 import type { Schemas } from '@/types/api';
@@ -10,7 +10,7 @@ import { VisitorRow } from './VisitorRow';
 
 /** A visitor in their host's list. The building and its zone appear only for another building's visit. */
 export function HostRow({ visitor }: { visitor: Schemas['Visitor'] }): ReactElement {
-  const textContext = useBookingTextContext(visitor);
+  const textContext = useTextContext(visitor.timezone);
   const isInOtherBuilding = useCurrentBuilding()?.id !== visitor.buildingId;
   const details = joinDetails(
     formatVisitTime(visitor, textContext),

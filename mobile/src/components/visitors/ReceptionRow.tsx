@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { joinDetails } from '@/lib/text';
 import { getNextStatus } from '@/lib/visitorStatus';
 import { formatVisitTime } from '@/lib/visitorText';
@@ -12,7 +12,7 @@ import { VisitorRow } from './VisitorRow';
 
 /** A visitor in the building's list. The button is beside the row, where screen readers reach it. */
 export function ReceptionRow({ visitor }: { visitor: Schemas['Visitor'] }): ReactElement {
-  const textContext = useBookingTextContext(visitor);
+  const textContext = useTextContext(visitor.timezone);
   const { t, now } = textContext;
   const nextStatus = getNextStatus(visitor, now);
   const details = joinDetails(

@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { Screen } from '@/components/navigation/Screen';
-import { navigateBack, ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useDiscardGuard } from '@/components/navigation/useDiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -11,8 +11,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
 import { useMe } from '@/hooks/useMe';
+import { useTextContext } from '@/hooks/useTextContext';
 import { getLocalDate } from '@/lib/buildingTime';
 import { joinDetails } from '@/lib/text';
 import { isRoomReleased } from '@/lib/visitorStatus';
@@ -22,7 +22,7 @@ import type { Schemas } from '@/types/api';
 import { VisitorStatusBadge } from './VisitorStatusBadge';
 
 export function VisitorDetail({ visitor }: { visitor: Schemas['Visitor'] }): ReactElement {
-  const textContext = useBookingTextContext(visitor);
+  const textContext = useTextContext(visitor.timezone);
   const { t, formatter, now } = textContext;
   const isHost = useMe().data?.id === visitor.hostId;
   const { bookingId, expectedAt, email, invitationStatus } = visitor;

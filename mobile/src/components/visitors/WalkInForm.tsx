@@ -2,14 +2,15 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { Screen } from '@/components/navigation/Screen';
-import { navigateBack, ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useDiscardGuard } from '@/components/navigation/useDiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useRegisterWalkIn } from '@/hooks/useVisitorMutations';
-import { walkInSchema, toContactFormValues, type WalkInFormValues } from '@/lib/visitorForm';
+import { toContactFormValues, walkInSchema, type WalkInFormValues } from '@/lib/visitorForm';
 import type { Schemas } from '@/types/api';
 
 import { ContactFields } from './ContactFields';

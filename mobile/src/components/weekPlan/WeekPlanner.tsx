@@ -78,7 +78,7 @@ function WeekForm({ building, isSaving, onSave }: WeekFormProps): ReactElement {
       }
     >
       <View>
-        <WeekSwitcher weekStart={weekStart} timezone={building.timezone} onChange={changeWeek} />
+        <WeekSwitcher weekStart={weekStart} timeZone={building.timezone} onChange={changeWeek} />
         <ChipRow isWrapping>
           <DeskChip
             buildingId={building.id}
@@ -119,7 +119,7 @@ export function WeekPlanner({ building }: { building: Schemas['Building'] }): Re
   const { t } = useTranslation();
   const { mutate, isPending, data: results } = useSaveSeries();
   return results ? (
-    <SeriesResult title={t('weekPlan.title')} timezone={building.timezone} items={results} />
+    <SeriesResult title={t('weekPlan.title')} timeZone={building.timezone} items={results} />
   ) : (
     <WeekForm building={building} isSaving={isPending} onSave={mutate} />
   );

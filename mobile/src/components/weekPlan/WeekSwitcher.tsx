@@ -5,14 +5,14 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useBookingTextContext } from '@/hooks/useBookingTextContext';
+import { useTextContext } from '@/hooks/useTextContext';
 import { bookingHorizonDays } from '@/lib/bookingRequest';
 import { addDays, getLocalDate, type LocalDate } from '@/lib/buildingTime';
 import type { TimeFormatter } from '@/lib/timeFormatter';
 
 interface WeekSwitcherProps {
   weekStart: LocalDate;
-  timezone: string;
+  timeZone: string;
   onChange: (weekStart: LocalDate) => void;
 }
 
@@ -27,9 +27,9 @@ function formatDateRange(first: LocalDate, last: LocalDate, { formatDate }: Time
   );
 }
 
-export function WeekSwitcher({ weekStart, timezone, onChange }: WeekSwitcherProps): ReactElement {
-  const { t, formatter, now } = useBookingTextContext({ timezone });
-  const today = getLocalDate(now, timezone);
+export function WeekSwitcher({ weekStart, timeZone, onChange }: WeekSwitcherProps): ReactElement {
+  const { t, formatter, now } = useTextContext(timeZone);
+  const today = getLocalDate(now, timeZone);
   const friday = addDays(weekStart, 4);
 
   return (
