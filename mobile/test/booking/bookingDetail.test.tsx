@@ -47,6 +47,18 @@ it('keeps the input when the edited time is taken', async () => {
   expect(screen.getByRole('button', { name: 'Start, 13:00' })).toBeOnTheScreen();
 });
 
+it('warns before saving when the edited time is taken', async () => {
+  await arrangeBooking('Aspen', createRoomRequest('13:00', '14:00'), users.colleague);
+  const { user } = await renderMeetingDetail();
+  await pressButton(user, 'Edit booking');
+  await screen.findByText('13:00–14:00');
+  expect(screen.queryByText(/^Already booked/)).toBeNull();
+
+  await pickValue(user, 'End', '13:30');
+
+  expect(await screen.findByText(/^Already booked/)).toBeOnTheScreen();
+});
+
 it('changes only the end of a running meeting', async () => {
   const { user } = await renderMeetingDetail();
   await setClock(toOfficeTime('10:05'));
@@ -89,6 +101,16 @@ it('cancels after a confirmation and returns to the Dashboard', async () => {
   await pressButton(user, 'Yes, cancel it');
 
   expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
+});
+
+it('says that a cancellation affects the visitors', async () => {
+  const visitors = [{ name: 'Jonas Berg' }];
+  const booking = await arrangeBooking('Aspen', { ...createRoomRequest('10:00', '11:00'), visitors });
+  const { user } = await renderSignedInApp(`/bookings/${booking.id}`);
+
+  await pressButton(user, 'Cancel booking');
+
+  expect(screen.getByText(/Reception will no longer expect your visitors/)).toBeOnTheScreen();
 });
 
 it('keeps the booking when the user declines to cancel', async () => {

@@ -2,11 +2,14 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetFooter } from '@/components/ui/SheetContent';
 import type { BookingFormValues } from '@/lib/bookingForm';
 import type { Schemas } from '@/types/api';
 
 import { BookingFields } from './BookingFields';
 import { BookingFormProvider } from './BookingFormProvider';
+import { FormTimeline } from './FormTimeline';
+import { TakenTimeNotice } from './TakenTimeNotice';
 
 interface BookingFormSheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -16,7 +19,8 @@ interface BookingFormSheetProps extends PropsWithChildren {
   leading?: ReactNode;
   space: Schemas['SpaceSummary'];
   initialValues: BookingFormValues;
-  isStartLocked?: boolean;
+  /** Undefined for a booking that is not saved yet. */
+  editedBooking?: Schemas['Booking'];
   submitLabel: string;
   isSubmitting?: boolean;
   onSubmit: (values: BookingFormValues) => void;
@@ -26,7 +30,7 @@ interface BookingFormSheetProps extends PropsWithChildren {
 export function BookingFormSheet({
   space,
   initialValues,
-  isStartLocked,
+  editedBooking,
   submitLabel,
   isSubmitting,
   onSubmit,
@@ -39,8 +43,12 @@ export function BookingFormSheet({
         {({ submitForm }) => (
           <>
             {children}
-            <BookingFields space={space} isStartLocked={isStartLocked} />
-            <Button label={submitLabel} isLoading={isSubmitting} onPress={() => void submitForm()} />
+            {space.type === 'room' && <FormTimeline space={space} />}
+            <BookingFields space={space} isStartLocked={editedBooking?.status === 'checkedIn'} />
+            <TakenTimeNotice space={space} editedBooking={editedBooking} />
+            <SheetFooter>
+              <Button label={submitLabel} isLoading={isSubmitting} onPress={() => void submitForm()} />
+            </SheetFooter>
           </>
         )}
       </BookingFormProvider>

@@ -9,6 +9,8 @@ import { useCancelBooking } from '@/hooks/useBookingMutations';
 import { useCancelFollowingBookings } from '@/hooks/useBookingSeries';
 import { useNow } from '@/hooks/useNow';
 import { isActiveBooking } from '@/lib/bookingStatus';
+import { removeCancelledExtras } from '@/lib/extras';
+import { countVisitors } from '@/lib/visitorList';
 import type { Schemas } from '@/types/api';
 
 /** Stays mounted after the cancellation, because a mutation calls back only a mounted caller. */
@@ -20,6 +22,12 @@ export function CancelBookingButton({ booking }: { booking: Schemas['Booking'] }
   const { mutate, isPending } = cancellations[scope];
   if (!isActiveBooking(booking, now)) return null;
 
+  const sentences = [
+    t('booking.cancel.message', { name: booking.space.name }),
+    removeCancelledExtras(booking.extras).length > 0 && t('booking.cancel.extrasMessage'),
+    countVisitors(booking.visitors ?? [], 'expected') > 0 && t('booking.cancel.visitorsMessage'),
+  ];
+
   return (
     <ConfirmButton
       label={t('booking.cancel.action')}
@@ -29,7 +37,7 @@ export function CancelBookingButton({ booking }: { booking: Schemas['Booking'] }
         icon: CalendarX,
         isDestructive: true,
         title: t('booking.cancel.title'),
-        message: t('booking.cancel.message', { name: booking.space.name }),
+        message: sentences.filter(Boolean).join(' '),
         confirmLabel: t('booking.cancel.confirm'),
         cancelLabel: t('booking.cancel.keep'),
         isLoading: isPending,

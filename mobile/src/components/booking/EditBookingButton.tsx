@@ -38,7 +38,7 @@ export function EditBookingButton({ booking }: { booking: Schemas['Booking'] }):
           subtitle={booking.space.name}
           space={booking.space}
           initialValues={initialValues}
-          isStartLocked={booking.status === 'checkedIn'}
+          editedBooking={booking}
           submitLabel={t('common.save')}
           isSubmitting={isPending}
           onSubmit={(values) =>

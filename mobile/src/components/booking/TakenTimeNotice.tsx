@@ -10,14 +10,22 @@ import { getFormPeriod, type BookingFormValues } from '@/lib/bookingForm';
 import { getLaterInstant, hasOverlap } from '@/lib/buildingTime';
 import type { Schemas } from '@/types/api';
 
-/** Warns when a new booking's times overlap a known one. It blocks nothing: a conflict offers alternatives. */
-export function TakenTimeNotice({ space }: { space: Schemas['SpaceSummary'] }): ReactElement | null {
+interface TakenTimeNoticeProps {
+  space: Schemas['SpaceSummary'];
+  /** The booking that the form changes, which cannot overlap itself. */
+  editedBooking?: Schemas['Booking'];
+}
+
+/** Warns when the form's times overlap a known booking. It blocks nothing: a conflict offers alternatives. */
+export function TakenTimeNotice({ space, editedBooking }: TakenTimeNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
   const { values, isValid } = useFormikContext<BookingFormValues>();
   const { data: entries = [] } = useSpaceTimeline(space, values.date);
   const { start, end } = getFormPeriod(space, values);
   const range = { start: getLaterInstant(start, now), end };
-  if (!isValid || !entries.some((entry) => hasOverlap(entry, range))) return null;
+  // Entries from the map's cache have no `bookingId`, and no two of a space share a start.
+  const isTaken = entries.some((entry) => entry.start !== editedBooking?.start && hasOverlap(entry, range));
+  if (!isValid || !isTaken) return null;
   return <Notice tone="booked" icon={CalendarX} message={t('booking.form.taken')} />;
 }

@@ -40,6 +40,8 @@ export const booking: Translations['booking'] = {
     action: 'Buchung stornieren',
     title: 'Diese Buchung stornieren?',
     message: '{{name}} wird für andere frei.',
+    extrasMessage: 'Deine Extras werden ebenfalls storniert.',
+    visitorsMessage: 'Der Empfang erwartet deine Gäste nicht mehr, und Einladungen werden zurückgezogen.',
     confirm: 'Ja, stornieren',
     keep: 'Buchung behalten',
     done: 'Buchung storniert',

@@ -38,6 +38,8 @@ export const booking = {
     action: 'Cancel booking',
     title: 'Cancel this booking?',
     message: '{{name}} becomes free for others.',
+    extrasMessage: 'Your extras are cancelled too.',
+    visitorsMessage: 'Reception will no longer expect your visitors, and invitations are withdrawn.',
     confirm: 'Yes, cancel it',
     keep: 'Keep booking',
     done: 'Booking cancelled',

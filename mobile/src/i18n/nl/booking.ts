@@ -40,6 +40,8 @@ export const booking: Translations['booking'] = {
     action: 'Boeking annuleren',
     title: 'Deze boeking annuleren?',
     message: '{{name}} komt vrij voor anderen.',
+    extrasMessage: 'Je extra’s worden ook geannuleerd.',
+    visitorsMessage: 'De receptie verwacht je bezoekers niet meer en uitnodigingen worden ingetrokken.',
     confirm: 'Ja, annuleren',
     keep: 'Boeking behouden',
     done: 'Boeking geannuleerd',

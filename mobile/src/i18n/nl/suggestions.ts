@@ -32,7 +32,7 @@ export const suggestions: Translations['suggestions'] = {
     people: 'Personen',
     peopleCount_one: '{{count}} persoon',
     peopleCount_other: '{{count}} personen',
-    addDetails: 'Details toevoegen',
+    addDetails: 'Meer details',
     emptyTitle: 'Geen geschikte ruimte',
     emptyMessage: 'Probeer minder personen of minder voorzieningen.',
   },
