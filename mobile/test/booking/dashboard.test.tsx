@@ -43,6 +43,14 @@ it('lists an ended meeting after the later ones', async () => {
   expect(titles.map(({ props }) => props.children)).toEqual(['Meeting 2', 'Meeting 3', 'Meeting 1']);
 });
 
+it('says by when to check in to a whole-day desk', async () => {
+  await arrangeBooking('Desk 1.01', { date: today, arrivalAt: toOfficeTime('10:00') });
+
+  await renderSignedInApp();
+
+  expect(await screen.findByText('Check in by 10:15')).toBeOnTheScreen();
+});
+
 it('groups bookings by day', async () => {
   await arrangeBooking('Desk 1.01', { date: today });
   await arrangeBooking('Desk 1.02', { date: '2027-01-13' });

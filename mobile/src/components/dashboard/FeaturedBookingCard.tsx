@@ -28,7 +28,9 @@ export function FeaturedBookingCard({ booking }: { booking: Schemas['Booking'] }
   const detailLine = useBookingDetailLine(booking);
   const isEarly = isBefore(now, getExpectedArrival(booking));
   const actions = getBookingActions(booking, now).filter((action) => !(action === 'runningLate' && isEarly));
-  const hint = actions.length === 0 ? formatCheckInHint(booking, textContext) : undefined;
+  // A whole-day desk shows no times, so only the hint tells when it is released.
+  const hint =
+    actions.length === 0 || booking.arrivalAt ? formatCheckInHint(booking, textContext) : undefined;
 
   return (
     <View className="rounded-card" style={shadows.accent}>
