@@ -5,7 +5,7 @@ import { createRoomRequest } from '../booking/bookingSteps';
 import { pressButton } from '../support/controlSteps';
 import { injectFault, listRequests, setFlightMode } from '../support/network';
 import { today, toOfficeTime, users } from '../support/office';
-import { renderSignedInApp, server } from '../support/renderApp';
+import { renderSignedInApp, server, setClock } from '../support/renderApp';
 import { scanSticker, waitForCamera } from './scanSteps';
 
 const deskTag = 'test-tag-desk-101';
@@ -48,6 +48,20 @@ it('asks before it checks out', async () => {
 
   await findDashboard();
   expect(await apiUser.getBooking(booking.id)).toMatchObject({ status: 'checkedOut' });
+});
+
+it('resumes a released meeting with its title, end and visitors', async () => {
+  const { user, apiUser } = await renderSignedInApp('/scan');
+  const visitors = [{ name: 'Jonas Berg' }];
+  await apiUser.createBooking('Aspen', { ...createRoomRequest('09:30', '10:30', 'Planning'), visitors });
+  await setClock(toOfficeTime('09:50'));
+
+  await scanSticker(roomTag);
+  await screen.findByText(/^Your booking was released at 09:45/);
+  await pressButton(user, 'Book and check in');
+
+  await screen.findByText('Aspen is yours until 10:30.');
+  expect(await apiUser.listBookings()).toMatchObject([{ title: 'Planning', status: 'checkedIn', visitors }]);
 });
 
 it('starts a later booking now and checks in', async () => {

@@ -6,9 +6,11 @@ import { spaceTypeIcons } from '@/components/booking/spaceTypeIcons';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { useCreateBooking } from '@/hooks/useBookingMutations';
+import { useBookings } from '@/hooks/useBookings';
 import { useTextContext } from '@/hooks/useTextContext';
 import { getRequestTimes } from '@/lib/bookingRequest';
 import { getMinutesBetween } from '@/lib/buildingTime';
+import { findMissedBooking, listOfferEnds } from '@/lib/scanOffer';
 import type { Schemas } from '@/types/api';
 
 import { CheckedIn } from './CheckedIn';
@@ -22,15 +24,23 @@ export interface OfferProps extends Pick<Schemas['ScanResult'], 'space' | 'busyF
 }
 
 export function InstantBookingOffer({ space, offer, busyFrom, onStale }: OfferProps): ReactElement {
-  const { t, formatter } = useTextContext(space.timezone);
+  const { t, formatter, now } = useTextContext(space.timezone);
   const { mutate: createBooking, data: booking, isPending } = useCreateBooking();
-  const latestEnd = offer.ends.at(-1) ?? offer.start;
-  const [end, setEnd] = useState(latestEnd);
+  const { data: bookings = [] } = useBookings();
+  const [chosenEnd, setChosenEnd] = useState<string>();
   if (booking) return <CheckedIn booking={booking} />;
 
+  const missedBooking = findMissedBooking(bookings, space.id, now);
+  const ends = listOfferEnds(offer, missedBooking);
+  const latestEnd = ends.at(-1) ?? offer.start;
+  const end = chosenEnd ?? latestEnd;
   const period = { space, start: offer.start, end };
 
   function formatMessage(): string {
+    if (missedBooking) {
+      const time = formatter.formatTime(missedBooking.checkInClosesAt);
+      return t(space.type === 'room' ? 'scan.free.releasedRoom' : 'scan.free.releasedDesk', { time });
+    }
     if (space.type !== 'room') return t('scan.free.untilEndOfDay');
     if (!busyFrom) return t('scan.free.restOfDay');
     return t('scan.free.untilNextBooking', { time: formatter.formatTime(busyFrom) });
@@ -43,7 +53,13 @@ export function InstantBookingOffer({ space, offer, busyFrom, onStale }: OfferPr
   }
 
   function bookSpace(): void {
-    const request = { spaceId: space.id, checkIn: true, ...getRequestTimes(period) };
+    const request = {
+      spaceId: space.id,
+      title: missedBooking?.title,
+      replacesBookingId: missedBooking?.id,
+      checkIn: true,
+      ...getRequestTimes(period),
+    };
     createBooking(request, { onError: createConflictHandler(onStale) });
   }
 
@@ -56,12 +72,12 @@ export function InstantBookingOffer({ space, offer, busyFrom, onStale }: OfferPr
     >
       {space.type === 'room' && (
         <View className="flex-row flex-wrap justify-center gap-x-2">
-          {offer.ends.map((option) => (
+          {ends.map((option) => (
             <Chip
               key={option}
               label={formatOption(option)}
               isSelected={option === end}
-              onPress={() => setEnd(option)}
+              onPress={() => setChosenEnd(option)}
             />
           ))}
         </View>

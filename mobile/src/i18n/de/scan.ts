@@ -64,6 +64,9 @@ export const scan: Translations['scan'] = {
   free: {
     title: '{{name}} ist frei',
     untilEndOfDay: 'Buche jetzt für den Rest des Tages.',
+    releasedRoom:
+      'Deine Buchung wurde um {{time}} freigegeben. Buche erneut, dann bleiben Titel, Extras und Gäste erhalten.',
+    releasedDesk: 'Deine Buchung wurde um {{time}} freigegeben, aber du kannst erneut buchen.',
     restOfDay: 'Für heute gibt es keine weiteren Buchungen.',
     untilNextBooking: 'Die nächste Buchung beginnt um {{time}}.',
     until: 'Bis {{time}}',

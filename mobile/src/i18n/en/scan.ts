@@ -61,6 +61,8 @@ export const scan = {
   free: {
     title: '{{name}} is free',
     untilEndOfDay: 'Book it now and it’s yours until the end of the day.',
+    releasedRoom: 'Your booking was released at {{time}}. Book again to keep its title, extras and visitors.',
+    releasedDesk: 'Your booking was released at {{time}}, but you can book it again.',
     restOfDay: 'Nobody has booked it for the rest of the day.',
     untilNextBooking: 'The next booking starts at {{time}}.',
     until: 'Until {{time}}',

@@ -64,6 +64,9 @@ export const scan: Translations['scan'] = {
   free: {
     title: '{{name}} is vrij',
     untilEndOfDay: 'Boek nu voor de rest van de dag.',
+    releasedRoom:
+      'Je boeking is om {{time}} vrijgegeven. Boek opnieuw, dan blijven je titel, extra’s en bezoekers behouden.',
+    releasedDesk: 'Je boeking is om {{time}} vrijgegeven, maar je kunt opnieuw boeken.',
     restOfDay: 'Er zijn vandaag verder geen boekingen.',
     untilNextBooking: 'De volgende boeking begint om {{time}}.',
     until: 'Tot {{time}}',
