@@ -51,7 +51,6 @@ export function OfflineBanner(): ReactElement | null {
     <View
       accessible
       role="status"
-
       className="mx-5 mb-2 min-h-[38px] flex-row flex-wrap content-center items-center gap-x-2.5 rounded-input bg-inverse px-3.5 py-2"
     >
       <Icon icon={WifiOff} tone="on-inverse" size={17} />

@@ -36,11 +36,12 @@ async function confirmSystemPicker(date: Date) {
   await userEvent.press(screen.getByRole('button', { name: 'Done' }));
 }
 
-it("opens at the given wall-clock time in the device's zone", () => {
+it("opens at the given time in UTC, whatever the device's zone", () => {
   renderPicker({ mode: 'time', value: '14:30' });
 
-  const { value } = getSystemPickerProps();
-  expect([value.getHours(), value.getMinutes()]).toEqual([14, 30]);
+  const { value, timeZoneName } = getSystemPickerProps();
+
+  expect([value.getUTCHours(), value.getUTCMinutes(), timeZoneName]).toEqual([14, 30, 'UTC']);
 });
 
 it('allows the whole of the minimum date', () => {
@@ -50,12 +51,12 @@ it('allows the whole of the minimum date', () => {
 });
 
 it.each([
-  ['date', '2027-02-09', '2027-02-10'],
-  ['time', '14:30', '00:05'],
-] as const)('returns the picked %s as a wall-clock value', async (mode, value, expected) => {
+  ['date', '2027-02-09', new Date(2027, 1, 10, 0, 5), '2027-02-10'],
+  ['time', '14:30', new Date('2001-01-10T00:05:00Z'), '00:05'],
+] as const)('returns the picked %s as a wall-clock value', async (mode, value, pickedDate, expected) => {
   const { onSelect } = renderPicker({ mode, value });
 
-  await confirmSystemPicker(new Date(2027, 1, 10, 0, 5));
+  await confirmSystemPicker(pickedDate);
 
   expect(onSelect).toHaveBeenCalledWith(expected);
 });

@@ -1,33 +1,39 @@
-import SystemDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import SystemDateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { useLocaleSettings } from '@/hooks/useTimeFormatter';
-import { localDateFormat, localTimeFormat } from '@/lib/buildingTime';
+import { getLocalTime, localDateFormat, toInstant } from '@/lib/buildingTime';
 import type { DateTimePickerProps } from '@/services/device/dateTimePicker';
 import { useThemeColors, useThemeName } from '@/theme/useTheme';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-const valueFormats = { date: localDateFormat, time: localTimeFormat };
-// The system pickers take a Date in the device's zone. On this date, no zone skips a wall-clock time.
 const timeReferenceDate = '2001-01-10';
 
-interface PickerDates {
-  value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
-}
+type PickerOptions = Pick<AndroidNativeProps, 'value' | 'minimumDate' | 'maximumDate' | 'timeZoneName'>;
 
-function toPickerDates({ mode, value, minimumDate, maximumDate }: DateTimePickerProps): PickerDates {
+/**
+ * The system pickers take a Date. A time is picked in UTC, where none is skipped and where Hermes
+ * and the system agree on the offset. Android applies date limits in the device's zone, so a date is not.
+ */
+function toPickerOptions({ mode, value, minimumDate, maximumDate }: DateTimePickerProps): PickerOptions {
+  if (mode === 'time') return { value: toInstant(timeReferenceDate, value, 'UTC'), timeZoneName: 'UTC' };
   return {
-    value: dayjs(mode === 'date' ? `${value} 12:00` : `${timeReferenceDate} ${value}`).toDate(),
+    value: dayjs(`${value} 12:00`).toDate(),
     minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
     maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined,
   };
+}
+
+function toPickedValue(mode: DateTimePickerProps['mode'], date: Date): string {
+  return mode === 'time' ? getLocalTime(date, 'UTC') : dayjs(date).format(localDateFormat);
 }
 
 function AndroidPicker(props: DateTimePickerProps): null {
@@ -37,10 +43,10 @@ function AndroidPicker(props: DateTimePickerProps): null {
   // Opening the dialog again on a later render would reset what the user has picked so far.
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      ...toPickerDates(props),
+      ...toPickerOptions(props),
       mode,
       is24Hour: uses24HourClock,
-      onValueChange: (_event, date) => onSelect(dayjs(date).format(valueFormats[mode])),
+      onValueChange: (_event, date) => onSelect(toPickedValue(mode, date)),
       onDismiss,
     }),
   );
@@ -65,14 +71,14 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
     <Sheet isOpen title={title} onClose={onDismiss} isContentDraggable={false}>
       <View className="items-center">
         <SystemDateTimePicker
-          {...toPickerDates({ ...props, value })}
+          {...toPickerOptions({ ...props, value })}
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
           // An explicit locale would override the device's 12- or 24-hour setting.
           locale={mode === 'date' ? locale : undefined}
           accentColor={colors.primary}
           themeVariant={themeName}
-          onValueChange={(_event, date) => setValue(dayjs(date).format(valueFormats[mode]))}
+          onValueChange={(_event, date) => setValue(toPickedValue(mode, date))}
         />
       </View>
       <Button label={t('common.done')} onPress={() => onSelect(value)} />
