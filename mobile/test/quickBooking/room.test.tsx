@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { findDashboard } from '../account/signInSteps';
 import { arrangeBooking, createRoomRequest } from '../booking/bookingSteps';
 import { reportReadings } from '../occupancy/sensorSteps';
 import { chooseOption, pickValue, pressButton, pressEnabledButton } from '../support/controlSteps';
 import { today } from '../support/office';
 import { renderSignedInApp } from '../support/renderApp';
+import { enterContact, jonas } from '../visitors/visitorSteps';
 import { arrangeTakenSpaces } from './quickBookingSteps';
 
 it('books the smallest room near the own desk for 30 minutes in two presses', async () => {
@@ -72,4 +74,33 @@ it('says what to change when no room matches', async () => {
   await chooseOption(user, 'People', '20 people');
 
   expect(await screen.findByText('Try fewer people or less equipment.')).toBeOnTheScreen();
+});
+
+describe('a visitor who was added under "Add details"', () => {
+  async function renderDetails() {
+    const app = await renderSignedInApp();
+    await pressButton(app.user, 'Book room');
+    await pressEnabledButton(app.user, 'Add details');
+    await pressButton(app.user, 'Add visitors');
+    await enterContact(app.user, jonas);
+    await pressButton(app.user, 'Continue with 1 visitor');
+    await screen.findByRole('heading', { name: 'Confirm booking' });
+    return app;
+  }
+
+  it('is not discarded without a question', async () => {
+    const { user } = await renderDetails();
+
+    await pressButton(user, 'Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('is saved without a question', async () => {
+    const { user } = await renderDetails();
+
+    await pressButton(user, 'Book and check in');
+
+    expect(await findDashboard()).toBeOnTheScreen();
+  });
 });

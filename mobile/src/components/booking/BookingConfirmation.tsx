@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DraftExtras } from '@/components/extras/DraftExtras';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useDiscardGuard } from '@/components/navigation/useDiscardGuard';
 import { RepeatChip } from '@/components/series/RepeatChip';
 import { SaveSeriesButton } from '@/components/series/SaveSeriesButton';
 import { SeriesPreview } from '@/components/series/SeriesPreview';
@@ -20,6 +21,7 @@ import { getRequestPeriod, type BookingDraft } from '@/lib/bookingRequest';
 import { getBookingTitle } from '@/lib/bookingText';
 import { hasErrorCode } from '@/services/apiError';
 import { setBookingDraft } from '@/stores/bookingDraftStore';
+import { useMapStore } from '@/stores/mapStore';
 import type { Schemas } from '@/types/api';
 
 import { BookingFormSheet } from './BookingFormSheet';
@@ -28,6 +30,13 @@ import { completeBooking } from './completeBooking';
 import { ConfirmButtons } from './ConfirmButtons';
 import { SecondDeskNotice } from './SecondDeskNotice';
 
+/** Whether going back would lose changes to `draft`. The Space sheet that started a draft resumes it. */
+function useHasUnsavedInput(draft: BookingDraft): boolean {
+  const [initialDraft] = useState(draft);
+  const isResumable = useMapStore(({ selectedSpaceId }) => selectedSpaceId === draft.space.id);
+  return draft !== initialDraft && !isResumable;
+}
+
 export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactElement {
   const { t } = useTranslation();
   const createBooking = useCreateBooking(['booking_conflict']);
@@ -35,9 +44,16 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
   const series = useRoomSeries(draft);
   const { space, request } = draft;
   const period = getRequestPeriod(space, request);
+  const hasUnsavedInput = useHasUnsavedInput(draft);
+  const { discardSheet, allowLeaving } = useDiscardGuard(hasUnsavedInput && !series.results);
+
+  function finishBooking(booking: Schemas['Booking']): void {
+    allowLeaving();
+    completeBooking(booking);
+  }
 
   function saveBooking(body: Schemas['BookingRequest']): void {
-    createBooking.mutate(body, { onSuccess: completeBooking });
+    createBooking.mutate(body, { onSuccess: finishBooking });
   }
 
   if (series.results)
@@ -100,6 +116,7 @@ export function BookingConfirmation({ draft }: { draft: BookingDraft }): ReactEl
           setIsEditing(true);
         }}
       />
+      {discardSheet}
     </Screen>
   );
 }
