@@ -7,7 +7,6 @@ test('dashboard through a meeting', async ({ app, page, capture }) => {
   await app.openSignedIn();
   await expect(page.getByText('Quarterly planning')).toBeVisible();
   await capture('dashboard/content');
-  await capture('dashboard/rows', () => scrollToCenter(page.getByText('Supplier review')));
 
   await clickButton(page, 'Check in');
   await page.getByRole('alert').click();
@@ -18,6 +17,11 @@ test('dashboard through a meeting', async ({ app, page, capture }) => {
   await clickButton(page, 'Check out');
   await expect(page.getByRole('button', { name: 'Check out now' })).toBeVisible();
   await capture('dashboard/check-out');
+});
+
+test('dashboard rows', async ({ app, page, capture }) => {
+  await app.openSignedIn();
+  await capture('dashboard/rows', () => scrollToCenter(page.getByText('Supplier review')));
 });
 
 test('dashboard without a check-in', async ({ app, page, capture }) => {

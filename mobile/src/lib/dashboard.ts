@@ -26,10 +26,15 @@ export function removePastDays(bookings: Booking[], now: Instant): Booking[] {
   );
 }
 
-/** Keeps the order, except that ended bookings follow those that the user can still act on. */
-export function moveEndedBookingsLast(bookings: Booking[], now: Instant): Booking[] {
+/** By start, with ended bookings last. A whole-day desk goes before the locker that starts with it. */
+export function sortBookings(bookings: Booking[], now: Instant): Booking[] {
   const hasEnded = (booking: Booking): boolean => getEffectiveStatus(booking, now) === 'checkedOut';
-  return [...bookings.filter((booking) => !hasEnded(booking)), ...bookings.filter(hasEnded)];
+  return [...bookings].sort(
+    (first, second) =>
+      Number(hasEnded(first)) - Number(hasEnded(second)) ||
+      Date.parse(first.start) - Date.parse(second.start) ||
+      first.space.type.localeCompare(second.space.type),
+  );
 }
 
 /** Groups by the date in each booking's building. The section for `today` is first, even if empty. */

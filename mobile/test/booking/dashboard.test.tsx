@@ -67,6 +67,17 @@ it('groups bookings by day', async () => {
   ]);
 });
 
+it('lists a whole-day desk before the locker of the same day', async () => {
+  await arrangeBooking('Aspen', createRoomRequest('10:00', '11:00'));
+  await arrangeBooking('Locker 11', { date: '2027-01-13' });
+  await arrangeBooking('Desk 1.02', { date: '2027-01-13' });
+
+  await renderSignedInApp();
+
+  const titles = await screen.findAllByText(/^(Desk|Locker) \d/);
+  expect(titles.map((title) => title.props.children)).toEqual(['Desk 1.02', 'Locker 11']);
+});
+
 it('counts down to the next booking as the clock advances', async () => {
   await arrangeBooking('Aspen', createRoomRequest('10:00', '11:00'));
   await renderSignedInApp();

@@ -16,12 +16,7 @@ import { useCurrentBuilding } from '@/hooks/useCurrentBuilding';
 import { useNow } from '@/hooks/useNow';
 import { useDeviceTimeZone, useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { getLocalDate } from '@/lib/buildingTime';
-import {
-  getFeaturedBooking,
-  groupBookingsByDay,
-  moveEndedBookingsLast,
-  removePastDays,
-} from '@/lib/dashboard';
+import { getFeaturedBooking, groupBookingsByDay, removePastDays, sortBookings } from '@/lib/dashboard';
 import { longDateOptions } from '@/lib/timeFormatter';
 
 import { BookingRow } from './BookingRow';
@@ -44,7 +39,7 @@ export function Dashboard(): ReactElement {
   const weekPlanShortcut = useWeekPlanShortcut();
 
   const today = getLocalDate(now, timeZone);
-  const bookings = moveEndedBookingsLast(removePastDays(query.data ?? [], now), now);
+  const bookings = sortBookings(removePastDays(query.data ?? [], now), now);
   const featuredBooking = getFeaturedBooking(bookings, now);
   const isFeaturedToday =
     featuredBooking && getLocalDate(featuredBooking.start, featuredBooking.space.timezone) <= today;

@@ -8,7 +8,7 @@ export const errors: Translations['errors'] = {
   invalid_response: 'Der Server hat unerwartet geantwortet. Prüfe die Serveradresse.',
   invalid_request: 'Einige Angaben sind ungültig. Prüfe sie und versuch es noch einmal.',
   unauthenticated: 'Du wurdest abgemeldet. Bitte melde dich erneut an.',
-  invalid_credentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',
+  invalid_credentials: 'E-Mail oder Passwort stimmt nicht.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   invalid_passkey: 'Dieser Passkey wurde nicht akzeptiert. Verwende dein Passwort.',
   mail_unavailable: 'Dieser Server versendet keine E-Mails. Frag dein Office-Management nach einem Code.',

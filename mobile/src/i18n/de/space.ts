@@ -2,8 +2,8 @@ import type { Translations } from '../translations';
 
 export const space: Translations['space'] = {
   types: { room: 'Meetingraum', desk: 'Arbeitsplatz', locker: 'Schließfach' },
-  seats_one: '{{count}} Sitzplatz',
-  seats_other: '{{count}} Sitzplätze',
+  seats_one: '{{count}} Pers.',
+  seats_other: '{{count}} Pers.',
   status: {
     free: 'Frei',
     booked: 'Gebucht',
