@@ -145,6 +145,9 @@ export function InteractivePlan({
               </View>
             </Animated.View>
           )}
+          {viewport.zoom > 1 && (
+            <View className="inset-0 rounded-input border border-border" style={styles.layer} />
+          )}
         </View>
       </GestureDetector>
       <View className="-mr-0.5 flex-row items-center pt-2">

@@ -47,9 +47,9 @@ export function PhotoSection({ subject, subjectName }: PhotoSectionProps): React
       {hasPhotos && <PhotoCarousel subjectName={subjectName} photos={photos} />}
       <PressableScale
         onPress={() => setIsAdding(true)}
-        containerClassName={hasPhotos ? 'w-[76px]' : 'flex-1'}
+        containerClassName={hasPhotos ? 'w-20' : 'flex-1'}
         className={clsx(
-          'min-h-12 items-center justify-center gap-1.5 rounded-input border border-dashed border-outline px-0.5',
+          'min-h-12 items-center justify-center gap-1.5 rounded-input border border-dashed border-outline px-1',
           !hasPhotos && 'flex-row',
         )}
       >

@@ -29,14 +29,18 @@ export function SpaceSheet({ state, floor, building, timeWindow, onClose }: Spac
   const { t } = useTranslation();
   const space = toSpaceSummary(state.space, floor, building);
   const isManager = useIsManager();
-  const [formRange, setFormRange] = useState(timeWindow);
+  const [formRange, setFormRange] = useState<TimeRange>();
 
   return (
     <Sheet isOpen onClose={onClose}>
       <SpaceHeader space={space} state={state} />
       <PhotoSection subject={{ spaceId: space.id }} subjectName={space.name} />
       <EquipmentList equipment={state.space.equipment} />
-      <SpaceTimeline space={space} selectedRange={formRange} />
+      <SpaceTimeline
+        space={space}
+        selectedRange={formRange ?? timeWindow}
+        isRangeOutlined={formRange !== undefined}
+      />
       {space.bookable ? (
         <SpaceBooking space={space} timeWindow={timeWindow} onRangeChange={setFormRange} />
       ) : (

@@ -20,12 +20,18 @@ interface SpaceTimelineProps {
   space: Schemas['SpaceSummary'];
   /** The times in the booking form. They determine the day. */
   selectedRange: TimeRange;
+  /** Pass false while no form shows `selectedRange`. */
+  isRangeOutlined?: boolean;
 }
 
 const collapsedRowCount = 2;
 
 /** A space's day as a bar, and below it the bookings that have not ended. */
-export function SpaceTimeline({ space, selectedRange }: SpaceTimelineProps): ReactElement {
+export function SpaceTimeline({
+  space,
+  selectedRange,
+  isRangeOutlined = true,
+}: SpaceTimelineProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { formatDay } = useTimeFormatter(space.timezone);
@@ -56,7 +62,12 @@ export function SpaceTimeline({ space, selectedRange }: SpaceTimelineProps): Rea
     }
     return (
       <View className="gap-1.5">
-        <TimelineBar space={space} date={date} entries={entries} selectedRange={selectedRange} />
+        <TimelineBar
+          space={space}
+          date={date}
+          entries={entries}
+          selectedRange={isRangeOutlined ? selectedRange : undefined}
+        />
         {remainingEntries.length === 0 && <Text variant="caption">{t('space.timeline.empty')}</Text>}
         {remainingEntries.slice(0, isExpanded ? undefined : collapsedRowCount).map((entry) => (
           <TimelineRow key={entry.start} entry={entry} timeZone={space.timezone} />

@@ -22,7 +22,7 @@ interface TimelineBarProps {
   space: Schemas['SpaceSummary'];
   date: LocalDate;
   entries: Schemas['TimelineEntry'][];
-  selectedRange: TimeRange;
+  selectedRange: TimeRange | undefined;
 }
 
 // Diagonal stripes, enough for the widest bar. Each block clips them.
@@ -36,7 +36,9 @@ export function TimelineBar({ space, date, entries, selectedRange }: TimelineBar
   // Desks and lockers are booked until midnight, and an end before the start means the next day.
   // Either would outline the rest of the day.
   const hasSelection =
-    space.type === 'room' && getMinutesBetween(selectedRange.start, selectedRange.end) <= maxRoomMinutes;
+    selectedRange !== undefined &&
+    space.type === 'room' &&
+    getMinutesBetween(selectedRange.start, selectedRange.end) <= maxRoomMinutes;
   const selectedTimes = hasSelection ? [selectedRange.start, selectedRange.end] : [];
   const scale = getTimelineScale(date, space.timezone, [now, ...selectedTimes]);
   const includesNow = !isBefore(now, scale.start) && isBefore(now, scale.end);
