@@ -27,7 +27,7 @@ var (
 		NL: "Installeer de app en vul het serveradres in als de app erom vraagt. " +
 			"Tik daarna op ‘Eerste keer of wachtwoord vergeten?’, dan sturen we je een code om je wachtwoord te kiezen.",
 		DE: "Installiere die App und gib die Serveradresse ein, falls sie danach fragt. " +
-			"Tippe dann auf „Neu hier oder Passwort vergessen?“, und wir senden dir einen Code, um dein Passwort festzulegen.",
+			"Tippe dann auf „Neu oder Passwort vergessen?“, und wir senden dir einen Code, um dein Passwort festzulegen.",
 	}
 	downloadLabel = i18n.Text{EN: "Get the app", NL: "App downloaden", DE: "App herunterladen"}
 	serverLabel   = i18n.Text{EN: "Server address", NL: "Serveradres", DE: "Serveradresse"}

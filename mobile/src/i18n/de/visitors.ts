@@ -26,8 +26,8 @@ export const visitors: Translations['visitors'] = {
     cancelled: 'Der Besuch von {{name}} ist abgesagt',
   },
   mark: {
-    arrived: 'Ist da',
-    left: 'Ist weg',
+    arrived: 'Empfangen',
+    left: 'Verabschieden',
   },
   invitation: {
     pending: 'Einladung wird gesendet',
