@@ -57,7 +57,11 @@ func (machine *bookingMachine) Create(t *rapid.T) {
 }
 
 func (machine *bookingMachine) CreateSeries(t *rapid.T) {
-	input := booking.SeriesInput{Items: []booking.CreateInput{machine.drawInput(t), machine.drawInput(t)}, DryRun: rapid.Bool().Draw(t, "dryRun")}
+	input := booking.SeriesInput{
+		Items:     []booking.CreateInput{machine.drawInput(t), machine.drawInput(t)},
+		WeekCount: rapid.IntRange(1, 2).Draw(t, "weekCount"),
+		DryRun:    rapid.Bool().Draw(t, "dryRun"),
+	}
 	_, err := machine.fixture.Bookings.CreateSeries(t.Context(), machine.drawActor(t), input)
 	requireSuccessOrRefusal(t, err)
 }
@@ -101,6 +105,20 @@ func (machine *bookingMachine) Cancel(t *rapid.T) {
 	target, _ := machine.drawBooking(t)
 	_, err := machine.fixture.Bookings.CancelBooking(t.Context(), machine.drawActor(t), target.ID)
 	requireSuccessOrRefusal(t, err)
+}
+
+func (machine *bookingMachine) CancelFollowing(t *rapid.T) {
+	target, owner := machine.drawBooking(t)
+	_, err := machine.fixture.Bookings.CancelFollowingBookings(t.Context(), owner, target.ID)
+	requireSuccessOrRefusal(t, err)
+}
+
+func (machine *bookingMachine) CloseAndReopenSpace(t *rapid.T) {
+	space := rapid.SampledFrom(machine.spaces).Draw(t, "space")
+	for _, isClosed := range []bool{true, false} {
+		_, err := machine.fixture.Bookings.SetSpaceClosed(t.Context(), machine.fixture.Manager, space.ID, isClosed)
+		require.NoError(t, err)
+	}
 }
 
 func (machine *bookingMachine) Release(t *rapid.T) {

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -101,16 +102,22 @@ func TestConcurrentCheckInsAndRelease_LeaveOneHolder(t *testing.T) {
 	reserved := fixture.BookRoom(fixture.Employee, room, "09:00", "10:00")
 	input := fixture.NewRoomInput(room, "09:15", "10:00")
 	fixture.SetTime("09:14")
+	var isCheckedIn, isRebooked atomic.Bool
 
 	countConcurrentSuccesses(t, func(index int) error {
 		if index%2 == 0 {
 			_, err := fixture.Bookings.CheckIn(t.Context(), fixture.Employee, reserved.ID)
+			isCheckedIn.CompareAndSwap(false, err == nil)
 			return err
 		}
 		fixture.SetTime("09:15")
-		return errors.Join(fixture.Bookings.ReleaseOverdueBookings(t.Context()), tryCreateBooking(t, fixture, fixture.Manager, input))
+		assert.NoError(t, fixture.Bookings.ReleaseOverdueBookings(t.Context()))
+		err := tryCreateBooking(t, fixture, fixture.Manager, input)
+		isRebooked.CompareAndSwap(false, err == nil)
+		return err
 	})
 
+	assert.NotEqual(t, isCheckedIn.Load(), isRebooked.Load(), "exactly one of check-in and create must succeed")
 	assert.Len(t, listBusyIntervals(t, fixture, "09:15", "10:00"), 1)
 }
 
