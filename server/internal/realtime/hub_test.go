@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"alcove/server/internal/model"
 	"alcove/server/internal/realtime"
@@ -83,6 +84,25 @@ func TestPublishToUser_DisconnectsStalledClientWithoutBlocking(t *testing.T) {
 	}
 
 	assert.ErrorIs(t, context.Cause(ctx), realtime.ErrBufferFull)
+}
+
+func TestPublishToOrganisation_DelaysNoOneForStalledClient(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		stalledCtx, hub, _ := subscribe(t)
+		_, reader := hub.Subscribe(t.Context(), actor)
+		<-reader.Events() // The ready event.
+
+		for range 1000 {
+			hub.PublishToOrganisation(actor.OrganisationID, floorEvent)
+			synctest.Wait()
+
+			require.Len(t, reader.Events(), 1)
+			<-reader.Events()
+			time.Sleep(2 * time.Second)
+		}
+
+		assert.ErrorIs(t, context.Cause(stalledCtx), realtime.ErrBufferFull)
+	})
 }
 
 func TestCloseSession_KeepsOtherSessionsOfUser(t *testing.T) {
