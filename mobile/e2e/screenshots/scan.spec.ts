@@ -78,3 +78,11 @@ test('scan without camera access', async ({ app, page, capture }) => {
   await expect(page.getByText('NFC is off')).toBeVisible();
   await capture('scan/nfc-off');
 });
+
+test('scan of a released room', async ({ app, page, capture }) => {
+  await app.openSignedIn('/scan');
+  await app.setClock('2027-01-12T09:20:00Z');
+  await scanSticker(page, 'demo-fjord');
+  await expect(page.getByText(/^Your booking was released/)).toBeVisible();
+  await capture('scan/released');
+});
