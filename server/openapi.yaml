@@ -752,7 +752,6 @@ paths:
     post:
       operationId: cancelExtra
       summary: Cancel an own order until `changeableUntil`, or at any time if its booking was released
-      description: A manager can cancel any order at any time, and its host gets a notice.
       x-access: licensed
       parameters:
         - $ref: '#/components/parameters/ExtraId'

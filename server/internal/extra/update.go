@@ -40,18 +40,14 @@ func (service *Service) UpdateOrder(ctx context.Context, actor model.Actor, orde
 	})
 }
 
-// CancelOrder cancels an order of actor or, for a manager, of anyone. A locked order needs a manager,
-// unless its booking was released. Repeating it changes nothing.
+// CancelOrder cancels an order of actor. The order of a released booking can be cancelled even
+// when it is locked. Repeating it changes nothing.
 func (service *Service) CancelOrder(ctx context.Context, actor model.Actor, orderID string) (model.ExtraOrder, error) {
-	var filter map[string]any
-	if !actor.IsManager() {
-		filter = filterByHost(actor)
-	}
-	return service.changeOrder(ctx, actor, orderID, filter, func(order *model.ExtraOrder, now time.Time) error {
+	return service.changeOrder(ctx, actor, orderID, filterByHost(actor), func(order *model.ExtraOrder, now time.Time) error {
 		if order.Status == model.ExtraCancelled {
 			return nil
 		}
-		if order.IsLocked(now) && order.Booking.Status != model.BookingReleased && !actor.IsManager() {
+		if order.IsLocked(now) && order.Booking.Status != model.BookingReleased {
 			return newLockedError(*order)
 		}
 		markCancelled(order, now)
@@ -91,11 +87,6 @@ func (service *Service) changeOrder(
 		}
 		if err := service.saveChanges(tx, change{before: before, after: after}); err != nil {
 			return err
-		}
-		if after.Status == model.ExtraCancelled && before.Status != after.Status && !actor.IsUser(after.HostID) {
-			if err := sendCancellationNotice(tx, after); err != nil {
-				return err
-			}
 		}
 		order, err = getOrder(tx, actor, orderID, now)
 		return err

@@ -1,11 +1,8 @@
-import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useConfirmExtra } from '@/hooks/useExtraMutations';
@@ -13,7 +10,6 @@ import { formatQuantity } from '@/lib/extras';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
 
-import { CancelExtraSheet } from './CancelExtraSheet';
 import { ExtraStatusBadge } from './ExtraStatusBadge';
 import { getServiceItemIcon } from './serviceItemIcons';
 
@@ -21,7 +17,6 @@ import { getServiceItemIcon } from './serviceItemIcons';
 export function OrderRow({ extra }: { extra: Schemas['Extra'] }): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useConfirmExtra(extra);
-  const [isCancelling, setIsCancelling] = useState(false);
   const { space, status } = extra;
   const title = formatQuantity(extra.quantity, extra.serviceItem);
   const isCancelled = status === 'cancelled';
@@ -34,32 +29,18 @@ export function OrderRow({ extra }: { extra: Schemas['Extra'] }): ReactElement {
       title={title}
       subtitle={joinDetails(space.name, space.floorName, extra.hostName)}
       trailing={
-        <View className="flex-row items-center">
-          {status === 'requested' ? (
-            <Button
-              label={t('extras.orders.confirm')}
-              accessibilityLabel={`${t('extras.orders.confirm')}: ${title}, ${space.name}`}
-              variant="tinted"
-              size="small"
-              disabled={isPending}
-              onPress={() => mutate(extra.version)}
-            />
-          ) : (
-            <ExtraStatusBadge extra={extra} />
-          )}
-          {!isCancelled && (
-            <IconButton
-              icon={X}
-              variant="plain"
-              tone="booked"
-              label={`${t('extras.cancel.action')}: ${title}, ${space.name}`}
-              onPress={() => setIsCancelling(true)}
-            />
-          )}
-          {isCancelling && !isCancelled && (
-            <CancelExtraSheet extra={extra} onClose={() => setIsCancelling(false)} />
-          )}
-        </View>
+        status === 'requested' ? (
+          <Button
+            label={t('extras.orders.confirm')}
+            accessibilityLabel={`${t('extras.orders.confirm')}: ${title}, ${space.name}`}
+            variant="tinted"
+            size="small"
+            disabled={isPending}
+            onPress={() => mutate(extra.version)}
+          />
+        ) : (
+          <ExtraStatusBadge extra={extra} />
+        )
       }
       footer={
         extra.bookingStatus === 'released' &&
