@@ -1,7 +1,9 @@
 package booking
 
 import (
+	"cmp"
 	"context"
+	"slices"
 
 	"alcove/server/internal/building"
 	"alcove/server/internal/database"
@@ -22,8 +24,7 @@ const selectOwnBookings = `
 	       space.type = 'room' AND ` + hasAttachmentsCondition + `, ` + building.SpaceSummaryColumns + `
 	FROM bookings
 	JOIN space_summaries AS space ON space.id = bookings.space_id
-	WHERE user_id = ? AND starts_at > ? AND ends_at > ? AND status <> 'cancelled' AND NOT replaced
-	ORDER BY starts_at`
+	WHERE user_id = ? AND starts_at > ? AND ends_at > ? AND status <> 'cancelled' AND NOT replaced`
 
 func listOwnBookingFields(row *listedBooking) []any {
 	return append([]any{
@@ -44,6 +45,10 @@ func (service *Service) ListBookings(ctx context.Context, actor model.Actor) ([]
 	if err != nil {
 		return nil, err
 	}
+	// ORDER BY would need a sorter for the id, which orders the bookings of one start by creation.
+	slices.SortFunc(rows, func(first, second listedBooking) int {
+		return cmp.Or(first.StartsAt.Compare(second.StartsAt), cmp.Compare(first.ID, second.ID))
+	})
 
 	bookings := make([]model.Booking, 0, len(rows))
 	bookingsToLoad := map[string]*model.Booking{}

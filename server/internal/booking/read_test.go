@@ -32,6 +32,14 @@ func TestListBookings_ReturnsOwnBookingsByStart(t *testing.T) {
 	assert.Equal(t, []string{earlier.ID, later.ID}, listOwnBookingIDs(t, fixture))
 }
 
+func TestListBookings_OrdersEqualStartsByCreation(t *testing.T) {
+	fixture := apptest.NewFixture(t)
+	desk := fixture.BookDay(fixture.Employee, fixture.CreateDesk(), "2027-02-10")
+	locker := fixture.BookDay(fixture.Employee, fixture.CreateLocker(), "2027-02-10")
+
+	assert.Equal(t, []string{desk.ID, locker.ID}, listOwnBookingIDs(t, fixture))
+}
+
 func TestListBookings_StartsAtMidnightOfBuilding(t *testing.T) {
 	fixture := apptest.NewFixture(t)
 	fixture.BookDay(fixture.Employee, fixture.CreateDesk(), apptest.Today)
