@@ -35,17 +35,19 @@ func (service *Service) SearchSpaces(ctx context.Context, actor model.Actor, tex
 	if err != nil || len(prefixMatches) == maxSearchResultCount {
 		return prefixMatches, err
 	}
-	err = selectSubstringCandidates(db, text).Where("instr(search_name, ?) > 1", text).
+	err = selectSubstringCandidates(db, actor.OrganisationID, text).Where("instr(search_name, ?) > 1", text).
 		Limit(maxSearchResultCount - len(prefixMatches)).Find(&otherMatches).Error
 	slices.SortFunc(otherMatches, func(first, second model.SpaceSummary) int { return cmp.Compare(first.Name, second.Name) })
 	return append(prefixMatches, otherMatches...), err
 }
 
-func selectSubstringCandidates(db *gorm.DB, text string) *gorm.DB {
+// selectSubstringCandidates uses CROSS JOIN to keep an index of names as the outer loop.
+func selectSubstringCandidates(db *gorm.DB, organisationID, text string) *gorm.DB {
 	if len(text) < minIndexedTextLength {
-		return db
+		// spaces_by_search_name covers the subquery, so only the rows of matches are read.
+		return db.Table("(SELECT id AS match_id FROM spaces WHERE organisation_id = ? AND instr(search_name, ?))", organisationID, text).
+			Joins("CROSS JOIN space_summaries ON space_summaries.id = match_id")
 	}
-	// CROSS JOIN keeps the full-text index as the outer loop.
 	return db.Table("space_search").
 		Joins(`CROSS JOIN space_search_documents ON space_search_documents.id = space_search.rowid
 			CROSS JOIN space_summaries ON space_summaries.id = space_search_documents.space_id`).
