@@ -57,11 +57,11 @@ func rescheduleBooking(tx *gorm.DB, booking *model.Booking, changes Times, now t
 	} else if booking.Status == model.BookingCheckedIn {
 		return ErrStartLocked.Errorf("start %s of a checked-in booking cannot change", localtime.FormatInstant(booking.StartsAt))
 	}
-	held := getInterval(*booking)
+	previousInterval := getInterval(*booking)
 	if booking.Schedule, err = scheduler.buildSchedule(times); err != nil {
 		return err
 	}
-	return checkAvailability(tx, *booking, held, now)
+	return checkAvailability(tx, *booking, previousInterval, now)
 }
 
 // mergeTimes completes changes with the current times of booking.

@@ -10,11 +10,11 @@ import (
 	"strings"
 	"time"
 
-	"alcove/server/internal/httpurl"
-
 	standardwebhooks "github.com/standard-webhooks/standard-webhooks/libraries/go"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
+
+	"alcove/server/internal/httpurl"
 )
 
 const (
