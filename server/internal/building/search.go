@@ -14,8 +14,7 @@ import (
 
 const (
 	maxSearchResultCount = 50
-	// The index holds trigrams, so it cannot find shorter text.
-	minIndexedTextLength = 3
+	trigramLength        = 3
 )
 
 // SearchSpaces returns the spaces of licensed types whose name contains text. Names that
@@ -35,23 +34,22 @@ func (service *Service) SearchSpaces(ctx context.Context, actor model.Actor, tex
 	if err != nil || len(prefixMatches) == maxSearchResultCount {
 		return prefixMatches, err
 	}
-	err = selectSubstringCandidates(db, actor.OrganisationID, text).Where("instr(search_name, ?) > 1", text).
+	err = selectSubstringCandidates(db, text).Where("instr(search_name, ?) > 1", text).
 		Limit(maxSearchResultCount - len(prefixMatches)).Find(&otherMatches).Error
 	slices.SortFunc(otherMatches, func(first, second model.SpaceSummary) int { return cmp.Compare(first.Name, second.Name) })
 	return append(prefixMatches, otherMatches...), err
 }
 
-// selectSubstringCandidates uses CROSS JOIN to keep an index of names as the outer loop.
-func selectSubstringCandidates(db *gorm.DB, organisationID, text string) *gorm.DB {
-	if len(text) < minIndexedTextLength {
-		// spaces_by_search_name covers the subquery, so only the rows of matches are read.
-		return db.Table("(SELECT id AS match_id FROM spaces WHERE organisation_id = ? AND instr(search_name, ?))", organisationID, text).
-			Joins("CROSS JOIN space_summaries ON space_summaries.id = match_id")
+// selectSubstringCandidates uses CROSS JOIN to keep the index of names as the outer loop.
+func selectSubstringCandidates(db *gorm.DB, text string) *gorm.DB {
+	const joinSpaces = `CROSS JOIN space_search_documents ON space_search_documents.id = document_id
+		CROSS JOIN space_summaries ON space_summaries.id = space_search_documents.space_id`
+	if len(text) < trigramLength {
+		return db.Table("(SELECT DISTINCT doc AS document_id FROM space_search_terms WHERE term BETWEEN ? AND ?)", text, text+"\x7f").
+			Joins(joinSpaces)
 	}
-	return db.Table("space_search").
-		Joins(`CROSS JOIN space_search_documents ON space_search_documents.id = space_search.rowid
-			CROSS JOIN space_summaries ON space_summaries.id = space_search_documents.space_id`).
-		Where("space_search MATCH ?", `"`+strings.NewReplacer(`"`, `""`, "\x00", " ").Replace(text)+`"`)
+	phrase := `"` + strings.NewReplacer(`"`, `""`, "\x00", " ").Replace(text) + `"`
+	return db.Table("(SELECT rowid AS document_id FROM space_search WHERE space_search MATCH ?)", phrase).Joins(joinSpaces)
 }
 
 // OptimizeSearchIndex merges the segments that an import leaves in the name index.
