@@ -6,7 +6,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"alcove/server/internal/database"
 	"alcove/server/internal/localtime"
 	"alcove/server/internal/model"
 )
@@ -17,11 +16,11 @@ func fillDefaultArrival(db *gorm.DB, userID string, space model.SpaceSummary, ti
 	if space.Type != model.SpaceDesk || times.Date == nil || times.ArrivalAt != nil {
 		return times, nil
 	}
-	user, err := database.GetOne[model.User](db.Select("default_arrival_time").Where("id = ?", userID), "user")
-	if err != nil {
+	var defaultArrivalTime string
+	if err := db.Raw("SELECT default_arrival_time FROM users WHERE id = ?", userID).Find(&defaultArrivalTime).Error; err != nil {
 		return Times{}, err
 	}
-	timeOfDay, err := time.Parse(localtime.TimeOfDayLayout, user.DefaultArrivalTime)
+	timeOfDay, err := time.Parse(localtime.TimeOfDayLayout, defaultArrivalTime)
 	if err != nil {
 		return Times{}, fmt.Errorf("parse default arrival time: %w", err)
 	}

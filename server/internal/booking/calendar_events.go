@@ -42,7 +42,7 @@ func (service *Service) ReplaceCalendarEvents(tx *gorm.DB, room model.SpaceSumma
 			return err
 		}
 	}
-	if err := tx.CreateInBatches(added, calendarEventBatchSize).Error; err != nil {
+	if err := tx.Omit("user_id").CreateInBatches(added, calendarEventBatchSize).Error; err != nil {
 		return err
 	}
 	service.publishFloorChange(tx, room)

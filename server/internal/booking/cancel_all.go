@@ -42,7 +42,7 @@ func (service *Service) cancelUnendedBookings(
 	now := service.clock.Now()
 	bookings, err := findBookings(joinSpace(tx).
 		Where(condition, ids).
-		Where("bookings.starts_at > ? AND bookings.ends_at > ?", now.Add(-model.MaxBookingLength), now).
+		Where("bookings.starts_at > ? AND bookings.ends_at > ? AND bookings.status <> 'cancelled'", now.Add(-model.MaxBookingLength), now).
 		Order("bookings.starts_at"), now)
 	if err != nil {
 		return nil, err

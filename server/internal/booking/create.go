@@ -9,6 +9,7 @@ import (
 
 	"alcove/server/internal/apperror"
 	"alcove/server/internal/building"
+	"alcove/server/internal/database"
 	"alcove/server/internal/extra"
 	"alcove/server/internal/idempotency"
 	"alcove/server/internal/model"
@@ -147,16 +148,17 @@ func findPreviousResult(db *gorm.DB, actor model.Actor, idempotencyKey, checksum
 	if idempotencyKey == "" {
 		return model.Booking{}, false, nil
 	}
-	var previous model.Booking
+	type keyedBooking struct{ id, checksum string }
 	// SQLite uses the partial index only when the query repeats its condition.
-	err := db.Raw("SELECT id, request_checksum FROM bookings WHERE user_id = ? AND idempotency_key = ? AND idempotency_key <> ''",
-		actor.UserID, idempotencyKey).Find(&previous).Error
-	if err != nil || previous.ID == "" {
+	query := db.Raw("SELECT id, request_checksum FROM bookings WHERE user_id = ? AND idempotency_key = ? AND idempotency_key <> ''",
+		actor.UserID, idempotencyKey)
+	rows, err := database.ScanRows(query, func(row *keyedBooking) []any { return []any{&row.id, &row.checksum} })
+	if err != nil || len(rows) == 0 {
 		return model.Booking{}, false, err
 	}
-	if previous.RequestChecksum != checksum {
+	if rows[0].checksum != checksum {
 		return model.Booking{}, false, ErrIdempotencyKeyReused.Errorf("Idempotency-Key was used with a different request body")
 	}
-	previous, err = getOwnBooking(db, actor, previous.ID, now)
+	previous, err := getOwnBooking(db, actor, rows[0].id, now)
 	return previous, true, err
 }

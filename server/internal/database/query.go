@@ -25,8 +25,7 @@ func GetInOrganisation[Row any](db *gorm.DB, organisationID, id, resourceName st
 
 // HasRows reports whether query matches a row.
 func HasRows(query *gorm.DB) (bool, error) {
-	var matches []int
-	err := query.Select("1").Limit(1).Find(&matches).Error
+	matches, err := ScanRows(query.Select("1").Limit(1), func(match *int) []any { return []any{match} })
 	return len(matches) > 0, err
 }
 

@@ -55,8 +55,8 @@ type Booking struct {
 	FloorID        string
 	SpaceID        string
 	Space          SpaceSummary `gorm:"->"`
-	// UserID is empty for an event from the calendar of a room.
-	UserID string `gorm:"default:null"`
+	// UserID is empty, and stored as NULL, for an event from the calendar of a room.
+	UserID string
 	Title  string
 	Schedule
 	// RequiresCheckIn is false for a booking that is never released.

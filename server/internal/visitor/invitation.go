@@ -2,6 +2,7 @@ package visitor
 
 import (
 	"cmp"
+	"slices"
 	"strings"
 
 	"gorm.io/gorm"
@@ -91,6 +92,9 @@ func (service *Service) enqueueInvitation(tx *gorm.DB, visitor model.Visitor, ki
 }
 
 func loadInvitationStatuses(db *gorm.DB, visitors []model.Visitor) error {
+	if !slices.ContainsFunc(visitors, func(visitor model.Visitor) bool { return visitor.Email != "" }) {
+		return nil
+	}
 	statusesByKey, err := mail.GetStatuses(db, listInvitationKeys(visitors)...)
 	for index, visitor := range visitors {
 		if visitor.Email != "" {
