@@ -4,7 +4,7 @@ import { arrangeBooking, renderSpaceSheet } from '../booking/bookingSteps';
 import { pickValue, pressButton } from '../support/controlSteps';
 import { setFlightMode } from '../support/network';
 import { today, toOfficeTime, users } from '../support/office';
-import { renderSignedInApp, server } from '../support/renderApp';
+import { renderSignedInApp, server, setClock } from '../support/renderApp';
 import { findSpace, showSpaceList, tapRoom } from './mapSteps';
 
 function buildMeeting(start: string, end: string, date?: string) {
@@ -106,6 +106,16 @@ it('has no form for a closed space', async () => {
 
   expect(screen.getByText('This space can’t be booked at the moment.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book now' })).toBeNull();
+});
+
+it('keeps the form’s input when the time window advances into an own booking', async () => {
+  await arrangeBooking('Aspen', buildMeeting('10:00', '11:00'));
+  const { user } = await renderSpaceSheet('Aspen');
+  await user.paste(await screen.findByLabelText('Title'), 'Interview');
+
+  await setClock(toOfficeTime('09:01'));
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Interview');
 });
 
 describe('with an own booking in the time window', () => {

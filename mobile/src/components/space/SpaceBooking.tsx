@@ -24,9 +24,11 @@ function getNextDayRange({ end }: Schemas['Booking']): TimeRange {
 /** The booking form, or first the actions for the user's own booking of `space` in `timeWindow`. */
 export function SpaceBooking({ space, timeWindow, onRangeChange }: SpaceBookingProps): ReactElement {
   const now = useNow();
+  // `timeWindow` follows the clock, and must not replace a form that the user is filling in.
+  const [initialWindow] = useState(timeWindow);
   const ownBooking = useBookings().data?.find(
     (booking) =>
-      booking.space.id === space.id && isActiveBooking(booking, now) && hasOverlap(booking, timeWindow),
+      booking.space.id === space.id && isActiveBooking(booking, now) && hasOverlap(booking, initialWindow),
   );
   // A stored draft means that the user returns to the form from a later step.
   const [isFormRequested, setIsFormRequested] = useState(() => getBookingDraft()?.space.id === space.id);
