@@ -68,6 +68,15 @@ describe('getInitialFormValues', () => {
     });
   });
 
+  it('ends a room booking after the hour that a clock change repeats', () => {
+    const range = createRange('2027-10-31T00:30:00Z', '2027-10-31T01:30:00Z');
+
+    expect(getInitialFormValues(room, range, '09:00', range.start, [])).toMatchObject({
+      startTime: '02:30',
+      endTime: '03:30',
+    });
+  });
+
   it('proposes one hour for a room when the range exceeds 8 hours', () => {
     const range = createRange('2027-01-12T23:00:00Z', '2027-01-13T22:59:00Z');
 

@@ -72,6 +72,12 @@ function findFreeInterval(start: Instant, lengthMinutes: number, busyIntervals: 
   return findFreeInterval(conflict.end, lengthMinutes, busyIntervals);
 }
 
+/** Moves `end` past an hour that a clock change repeats, where its wall-clock time would mean the first occurrence. */
+function getUnambiguousEnd(end: Instant, timeZone: string): Date {
+  const firstOccurrence = toInstant(getLocalDate(end, timeZone), getLocalTime(end, timeZone), timeZone);
+  return addMinutes(end, getMinutesBetween(firstOccurrence, end));
+}
+
 /** The values that a new form proposes for `range`, the time window of the map. A room gets a free time. */
 export function getInitialFormValues(
   space: Space,
@@ -89,7 +95,8 @@ export function getInitialFormValues(
   const start = rangeMinutes > maxRoomMinutes ? arrival : rangeStart;
   const isValidLength = rangeMinutes >= minRoomMinutes && rangeMinutes <= maxRoomMinutes;
   const lengthMinutes = isValidLength ? rangeMinutes : defaultRoomMinutes;
-  return toFormValues({ space, ...findFreeInterval(start, lengthMinutes, busyIntervals) });
+  const interval = findFreeInterval(start, lengthMinutes, busyIntervals);
+  return toFormValues({ space, start: interval.start, end: getUnambiguousEnd(interval.end, space.timezone) });
 }
 
 export function isEndOnNextDay({ startTime, endTime }: BookingFormValues): boolean {
@@ -118,7 +125,11 @@ export function moveStartTime(
   const lengthMinutes = getMinutesBetween(start, end);
   if (lengthMinutes > maxRoomMinutes) return { ...values, startTime };
   const movedEnd = addMinutes(toInstant(values.date, startTime, space.timezone), lengthMinutes);
-  return { ...values, startTime, endTime: getLocalTime(movedEnd, space.timezone) };
+  return {
+    ...values,
+    startTime,
+    endTime: getLocalTime(getUnambiguousEnd(movedEnd, space.timezone), space.timezone),
+  };
 }
 
 function toFormRequest(space: Space, values: BookingFormValues): FormRequest {
