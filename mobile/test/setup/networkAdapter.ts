@@ -31,6 +31,8 @@ export const networkState = {
   faults: new Map<RequestPattern, Fault>(),
   requests: [] as string[],
   sockets: new Set<NodeWebSocket>(),
+  /** Each ends a request that a fault has left unanswered. */
+  rejectFunctions: [] as ((error: Error) => void)[],
 };
 
 function findFault(request: string): Fault | undefined {
@@ -45,6 +47,10 @@ function createErrorReply({ status, code }: Exclude<Fault, string>): Reply {
       code ? JSON.stringify({ title: code, status, code, detail: 'injected' }) : '<html></html>',
     ),
   };
+}
+
+function createUnsettledPromise(): Promise<never> {
+  return new Promise((_resolve, reject) => networkState.rejectFunctions.push(reject));
 }
 
 async function sendOverHttp(url: string, init: NativeRequestInit, body: Uint8Array | null): Promise<Reply> {
@@ -69,10 +75,9 @@ async function sendWithFaults(url: string, init: NativeRequestInit, body: Uint8A
   const fault = findFault(request);
   if (!fault) return sendOverHttp(url, init, body);
   if (typeof fault === 'object') return createErrorReply(fault);
-  const unsettledPromise = new Promise<never>(() => undefined);
-  if (fault === 'pending') return unsettledPromise;
+  if (fault === 'pending') return createUnsettledPromise();
   const reply = await sendOverHttp(url, init, body);
-  return fault === 'stalledBody' ? { ...reply, body: unsettledPromise } : unsettledPromise;
+  return fault === 'stalledBody' ? { ...reply, body: createUnsettledPromise() } : createUnsettledPromise();
 }
 
 class NativeResponse extends globalThis.expo.SharedObject {

@@ -33,6 +33,11 @@ export function injectFault(pattern: RequestPattern, fault: Fault): () => void {
   return () => networkState.faults.delete(pattern);
 }
 
+/** The timeout timers of unanswered requests, of up to 2 minutes, would keep Jest from exiting. */
+export function rejectPendingRequests(): void {
+  networkState.rejectFunctions.splice(0).forEach((reject) => reject(new Error('the test has ended')));
+}
+
 export function resetNetwork(): void {
   jest.mocked(NetInfo.addEventListener).mockClear();
   setFlightMode(false);

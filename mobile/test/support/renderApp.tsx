@@ -18,7 +18,7 @@ import { createFakeServices, type FakeServices } from '../../dev/fakes/createFak
 import type { ApiUser } from '../server/ApiUser';
 import { DevServer } from '../server/DevServer';
 import { resetStores } from '../setup/zustand';
-import { resetNetwork } from './network';
+import { rejectPendingRequests, resetNetwork } from './network';
 import { officeDirectories, toOfficeTime, users } from './office';
 
 export type User = ReturnType<typeof userEvent.setup>;
@@ -79,6 +79,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await closeApp();
+  rejectPendingRequests();
   await AsyncStorage.clear();
   await server.stop();
   jest.useRealTimers();
