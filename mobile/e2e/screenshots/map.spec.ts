@@ -11,7 +11,7 @@ test('plan', async ({ app, page, capture }) => {
 
   await page.getByRole('button', { name: 'Find my desk' }).click();
   await expect(page.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
-  await capture('map/my-desk');
+  await capture('map/my-desk', () => clickButton(page, /^(Find my desk|Meinen Platz finden)$/));
 
   await page.getByRole('button', { name: 'Show as list' }).click();
   await capture('map/list');

@@ -15,9 +15,11 @@ test('colleague search', async ({ app, page, capture }) => {
   await expect(page.getByText('Location hidden').first()).toBeVisible();
   await capture('people/results');
 
-  await page.getByRole('button', { name: 'Show on map: Marco Bianchi' }).click();
-  await expect(page.getByLabel(/^Plan of /)).toBeVisible();
-  await capture('people/on-map');
+  await capture('people/on-map', async () => {
+    await page.getByRole('tab', { name: /^(People|Personen)$/ }).click();
+    await page.getByRole('button', { name: /^(Show on map|Auf Karte zeigen): Marco Bianchi$/ }).click();
+    await expect(page.getByText('Desk 2.18', { exact: true })).toBeVisible();
+  });
 });
 
 test('colleague search states', async ({ app, page, capture }) => {

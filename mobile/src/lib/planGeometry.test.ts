@@ -1,5 +1,11 @@
 import { buildDeskGrid, buildRoom, buildSpace } from '../../test/support/spaceBuilders';
-import { findSpaceAtPoint, getMarkerSpacing, getMaxZoom, isPointInPolygon } from './planGeometry';
+import {
+  findSpaceAtPoint,
+  getHighlightZoom,
+  getMarkerSpacing,
+  getMaxZoom,
+  isPointInPolygon,
+} from './planGeometry';
 
 describe('findSpaceAtPoint', () => {
   const room = buildRoom(100);
@@ -52,4 +58,11 @@ it('allows enough zoom to separate dense markers', () => {
   const size = { width: 400, height: 400 };
 
   expect(getMaxZoom(spacing, { minX: 0, minY: 0, ...size }, size)).toBe(16);
+});
+
+it('zooms in on a highlighted marker until its name fits between dense markers', () => {
+  const size = { width: 400, height: 400 };
+  const frame = { bounds: { minX: 0, minY: 0, ...size }, size, maxZoom: 16 };
+
+  expect(getHighlightZoom(4, frame)).toBe(14.5);
 });

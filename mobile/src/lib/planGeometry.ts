@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 
-import { clamp, getScale, type Bounds, type Point, type Size } from './viewport';
+import { clamp, getScale, type Bounds, type PlanFrame, type Point, type Size } from './viewport';
 
 type Space = Schemas['Space'];
 
@@ -13,9 +13,11 @@ const minMarkerRadius = 3.5;
 const touchRadius = 22;
 const minTappableSpacing = 16;
 const spacingAtMaxZoom = 64;
+const spacingAtHighlightZoom = 58;
 
 const spacingSampleCount = 64;
 const maxZoomRange = { min: 4, max: 40 };
+const minHighlightZoomRatio = 0.4;
 
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
@@ -73,6 +75,12 @@ export function isTappableSpacing(screenSpacing: number): boolean {
 export function getMaxZoom(spacing: MarkerSpacing, bounds: Bounds, size: Size): number {
   const fittedSpacing = Math.min(...Object.values(spacing)) * getScale({ bounds, size }, 1);
   return clamp(spacingAtMaxZoom / fittedSpacing, maxZoomRange.min, maxZoomRange.max);
+}
+
+/** Returns a zoom at which a name fits between markers that are `spacing` plan units apart. */
+export function getHighlightZoom(spacing: number, frame: PlanFrame): number {
+  const zoom = spacingAtHighlightZoom / (spacing * getScale(frame, 1));
+  return clamp(zoom, frame.maxZoom * minHighlightZoomRatio, frame.maxZoom);
 }
 
 /**

@@ -14,8 +14,8 @@ interface HighlightLabelProps {
   colors: ThemeColors;
 }
 
-const height = 24;
-const markerDistance = 23;
+const height = 22;
+const markerDistance = 22;
 const halfWidthRange = { min: 48, max: 110 };
 
 /** Names the highlighted marker: above it, or below it at the top edge of the view. */

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import {
   findSpaceAtPoint,
   getArea,
+  getHighlightZoom,
   getMarkerSpacing,
   getMaxZoom,
   isPointInPolygon,
@@ -41,7 +42,6 @@ export interface InteractivePlanProps {
 }
 
 const unmeasuredSize: Size = { width: 1, height: 1 };
-const highlightZoomRatio = 0.4;
 /** The view is no taller than the plan, except that a wide plan keeps this height per width to zoom in. */
 const minHeightRatio = 1.2;
 
@@ -93,8 +93,8 @@ export function InteractivePlan({
     setSize({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
   }
 
-  const centerOnSpace = useEffectEvent(({ x, y }: Point) =>
-    animateTo({ centerX: x, centerY: y, zoom: frame.maxZoom * highlightZoomRatio }),
+  const centerOnSpace = useEffectEvent(({ x, y, type }: Schemas['Space']) =>
+    animateTo({ centerX: x, centerY: y, zoom: getHighlightZoom(spacing[type], frame) }),
   );
   useEffect(() => {
     if (highlightedSpace && isMeasured) centerOnSpace(highlightedSpace);
