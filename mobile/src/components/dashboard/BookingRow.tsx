@@ -29,7 +29,7 @@ export function BookingRow({
       icon={spaceTypeIcons[booking.space.type]}
       title={getBookingTitle(booking)}
       subtitle={hint ? `${detailLine}\n${hint}` : detailLine}
-      trailing={<BookingStatusBadge booking={booking} />}
+      badge={<BookingStatusBadge booking={booking} />}
       onPress={() => openBookingDetail(booking.id)}
       footer={
         actions.length > 0 &&

@@ -11,6 +11,7 @@ import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { sortSpaceStates, type SpaceState } from '@/lib/spaceStatus';
 import { joinDetails } from '@/lib/text';
@@ -30,6 +31,7 @@ export function SpaceList({ floor, states, timeZone, onRefresh }: SpaceListProps
   const { t } = useTranslation();
   const { formatStatus } = useStatusFormatter(timeZone);
   const bottomInset = useContentBottomInset();
+  const isSmallScreen = useIsSmallScreen();
   const refreshControl = useRefreshControl(onRefresh);
 
   function renderRow({ item: state, index }: { item: SpaceState; index: number }): ReactElement {
@@ -45,10 +47,10 @@ export function SpaceList({ floor, states, timeZone, onRefresh }: SpaceListProps
         <ListRow
           aria-label={`${space.name}, ${statusText}`}
           accessibilityHint={details}
-          icon={spaceTypeIcons[space.type]}
+          icon={isSmallScreen ? undefined : spaceTypeIcons[space.type]}
           title={space.name}
           subtitle={details}
-          trailing={<Badge label={statusText} tone={statusStyles[status].tone} />}
+          badge={<Badge label={statusText} tone={statusStyles[status].tone} />}
           onPress={() => openSpaceSheet(space.id)}
         />
       </ListGroupItem>

@@ -12,12 +12,14 @@ import { Text } from './Text';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Shown on the title's line, which leaves the full width to a long `subtitle`. */
+  badge?: ReactNode;
   subtitle?: string;
   subtitleTone?: ColorName;
   /** Shorthand for an `IconTile` as `leading`. */
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** Moves below the text when the row is too narrow. Defaults to a chevron if the row is pressable. */
+  /** Moves below the text when the row is too narrow. Defaults to a chevron in a pressable row without `badge`. */
   trailing?: ReactNode;
   /** Keeps `trailing` beside the text in a narrower row. */
   hasShortText?: boolean;
@@ -30,12 +32,13 @@ const rowClass = 'min-h-16 flex-row items-center gap-3 px-3.5 py-3';
 
 export function ListRow({
   title,
+  badge,
   subtitle,
   subtitleTone,
   icon,
   leading = icon && <IconTile icon={icon} />,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} tone="secondary" size={18} />,
+  trailing = onPress && !badge && <Icon icon={ChevronRight} tone="secondary" size={18} />,
   hasShortText,
   footer,
   ...accessibilityProps
@@ -45,7 +48,16 @@ export function ListRow({
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <View className={hasShortText ? 'grow basis-24' : 'grow basis-32'}>
-          <Text variant="label">{title}</Text>
+          {badge ? (
+            <View className="flex-row flex-wrap items-start gap-x-2 pb-0.5">
+              <Text variant="label" className="grow basis-20 pt-px">
+                {title}
+              </Text>
+              {badge}
+            </View>
+          ) : (
+            <Text variant="label">{title}</Text>
+          )}
           {subtitle ? (
             <Text variant="caption" tone={subtitleTone}>
               {preventDetailBreaks(subtitle)}
