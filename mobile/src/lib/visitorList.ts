@@ -12,7 +12,8 @@ export const visitorStatuses = ['expected', 'arrived', 'left', 'cancelled'] as c
 
 export interface VisitorFilters {
   status?: VisitorStatus;
-  searchText: string;
+  /** Undefined while the search field is closed. */
+  searchText?: string;
 }
 
 export function countVisitors(visitors: Visitor[], status: VisitorStatus): number {
@@ -23,7 +24,7 @@ export function removeCancelledVisitors(visitors: Visitor[] = []): Visitor[] {
   return visitors.filter(({ status }) => status !== 'cancelled');
 }
 
-export function filterVisitors(visitors: Visitor[], { status, searchText }: VisitorFilters): Visitor[] {
+export function filterVisitors(visitors: Visitor[], { status, searchText = '' }: VisitorFilters): Visitor[] {
   return visitors.filter(
     (visitor) =>
       (status === undefined || visitor.status === status) &&

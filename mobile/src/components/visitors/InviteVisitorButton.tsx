@@ -10,7 +10,7 @@ export function InviteVisitorButton(): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
-      label={t('visitors.invite.title')}
+      label={t('visitors.invite.action')}
       icon={Plus}
       variant="tinted"
       size="small"

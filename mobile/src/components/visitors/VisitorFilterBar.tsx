@@ -1,3 +1,4 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { visitorStatuses, type VisitorFilters } from '@/lib/visitorList';
 
 const scopes = ['building', 'own'] as const;
@@ -26,15 +28,12 @@ export function VisitorFilterBar({
 }: VisitorFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'scope' | 'status'>();
-  const [isSearching, setIsSearching] = useState(false);
-
-  function formatStatus(status: VisitorFilters['status']): string {
-    return t(status ? `visitors.status.${status}` : 'visitors.filter.anyStatus');
-  }
+  const isSmallScreen = useIsSmallScreen();
+  const { status, searchText } = filters;
+  const isSearching = searchText !== undefined;
 
   function toggleSearch(): void {
-    setIsSearching(!isSearching);
-    onFiltersChange({ ...filters, searchText: '' });
+    onFiltersChange({ status, searchText: isSearching ? undefined : '' });
   }
 
   return (
@@ -47,9 +46,11 @@ export function VisitorFilterBar({
           onPress={() => setOpenSheet('scope')}
         />
         <Chip
-          label={formatStatus(filters.status)}
-          isSelected={filters.status !== undefined}
-          hasChevron
+          label={t(status ? `visitors.status.${status}` : 'visitors.filter.statusTitle')}
+          isSelected={status !== undefined}
+          icon={isSmallScreen ? ListFilter : undefined}
+          isLabelHidden={isSmallScreen}
+          hasChevron={!isSmallScreen}
           onPress={() => setOpenSheet('status')}
         />
         <Chip
@@ -64,8 +65,8 @@ export function VisitorFilterBar({
         <SearchField
           autoFocus
           label={t('visitors.filter.searchLabel')}
-          value={filters.searchText}
-          onChangeText={(searchText) => onFiltersChange({ ...filters, searchText })}
+          value={searchText}
+          onChangeText={(text) => onFiltersChange({ status, searchText: text })}
         />
       )}
       <OptionSheet
@@ -84,9 +85,12 @@ export function VisitorFilterBar({
         isOpen={openSheet === 'status'}
         onClose={() => setOpenSheet(undefined)}
         title={t('visitors.filter.statusTitle')}
-        options={[undefined, ...visitorStatuses].map((value) => ({ value, label: formatStatus(value) }))}
-        value={filters.status}
-        onSelect={(status) => onFiltersChange({ ...filters, status })}
+        options={[undefined, ...visitorStatuses].map((value) => ({
+          value,
+          label: t(value ? `visitors.status.${value}` : 'visitors.filter.anyStatus'),
+        }))}
+        value={status}
+        onSelect={(value) => onFiltersChange({ status: value, searchText })}
       />
     </>
   );

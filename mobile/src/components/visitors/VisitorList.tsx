@@ -28,8 +28,6 @@ import { VisitorCounts } from './VisitorCounts';
 import { VisitorFilterBar, type VisitorScope } from './VisitorFilterBar';
 import { openWalkInRegistration } from './visitorNavigation';
 
-const emptyFilters: VisitorFilters = { searchText: '' };
-
 /** The user's visitors or, for a manager, the building's. */
 export function VisitorList(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +38,7 @@ export function VisitorList(): ReactElement {
   const deviceTimeZone = useDeviceTimeZone();
   const { formatDay, formatZone } = useTimeFormatter(building?.timezone ?? deviceTimeZone);
   const [managerScope, setManagerScope] = useState<VisitorScope>('building');
-  const [filters, setFilters] = useState(emptyFilters);
+  const [filters, setFilters] = useState<VisitorFilters>({});
   const scope = isManager ? managerScope : 'own';
   const isReception = scope === 'building';
 
@@ -52,6 +50,8 @@ export function VisitorList(): ReactElement {
   const refreshControl = useRefreshControl(blockingQuery.refetch);
   const bottomInset = useContentBottomInset();
   const visitors = query.data ?? [];
+  // During a search, the results need the space above the keyboard.
+  const hasCounts = isReception && visitors.length > 0 && filters.searchText === undefined;
   const walkInAction = { label: t('visitors.walkIn.title'), onPress: openWalkInRegistration };
 
   return (
@@ -66,7 +66,7 @@ export function VisitorList(): ReactElement {
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: bottomInset }}
       ListHeaderComponent={
         <View className="gap-3">
-          {isReception && visitors.length > 0 && (
+          {hasCounts && (
             <VisitorCounts
               visitors={visitors}
               selectedStatus={filters.status}
@@ -87,11 +87,7 @@ export function VisitorList(): ReactElement {
       ListEmptyComponent={
         visitors.length > 0 ? (
           <EmptyState icon={SearchX} title={t('visitors.filter.noMatch')}>
-            <Button
-              label={t('visitors.filter.clear')}
-              variant="secondary"
-              onPress={() => setFilters(emptyFilters)}
-            />
+            <Button label={t('visitors.filter.clear')} variant="secondary" onPress={() => setFilters({})} />
           </EmptyState>
         ) : (
           query.data && <NoVisitors scope={scope} />

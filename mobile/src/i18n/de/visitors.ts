@@ -72,6 +72,7 @@ export const visitors: Translations['visitors'] = {
     skip: 'Weiter ohne Gäste',
   },
   invite: {
+    action: 'Gast einladen',
     title: 'Gast einladen',
     submit: 'Einladen',
     done: '{{name}} steht auf der Gästeliste',
@@ -117,7 +118,7 @@ export const visitors: Translations['visitors'] = {
   filter: {
     scopeTitle: 'Anzeigen',
     statusTitle: 'Status',
-    anyStatus: 'Status',
+    anyStatus: 'Jeder Status',
     search: 'Suchen',
     searchLabel: 'Name, Firma oder Kontakt',
     noMatch: 'Keine passenden Gäste',

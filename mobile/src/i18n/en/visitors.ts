@@ -70,6 +70,7 @@ export const visitors = {
     skip: 'Continue without visitors',
   },
   invite: {
+    action: 'Invite visitor',
     title: 'Invite visitor',
     submit: 'Invite',
     done: '{{name}} is on the visitor list',

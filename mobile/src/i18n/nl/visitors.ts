@@ -72,6 +72,7 @@ export const visitors: Translations['visitors'] = {
     skip: 'Verder zonder bezoekers',
   },
   invite: {
+    action: 'Uitnodigen',
     title: 'Bezoeker uitnodigen',
     submit: 'Uitnodigen',
     done: '{{name}} staat op de bezoekerslijst',
