@@ -10,7 +10,7 @@ export const dashboard: Translations['dashboard'] = {
   bookDesk: 'Platz buchen',
   lockers: 'Fächer',
   emptyTitle: 'Noch keine Buchungen',
-  emptyMessage: 'Hier erscheinen deine Räume, Plätze und Schließfächer.',
+  emptyMessage: 'Hier erscheint alles, was du buchst.',
   nothingToday: 'Heute nichts gebucht',
   nothingElseToday: 'Heute sonst nichts gebucht',
 };

@@ -8,7 +8,7 @@ export const dashboard = {
   bookDesk: 'Book desk',
   lockers: 'Lockers',
   emptyTitle: 'No bookings yet',
-  emptyMessage: 'Your rooms, desks and lockers will show up here.',
+  emptyMessage: 'Everything you book will show up here.',
   nothingToday: 'Nothing booked today',
   nothingElseToday: 'Nothing else booked today',
 };

@@ -10,7 +10,7 @@ export const dashboard: Translations['dashboard'] = {
   bookDesk: 'Bureau boeken',
   lockers: 'Kluisjes',
   emptyTitle: 'Nog geen boekingen',
-  emptyMessage: 'Hier zie je straks je ruimtes, bureaus en kluisjes.',
+  emptyMessage: 'Hier zie je straks alles wat je boekt.',
   nothingToday: 'Vandaag niets geboekt',
   nothingElseToday: 'Vandaag verder niets geboekt',
 };
