@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SpaceSheet } from '@/components/space/SpaceSheet';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +26,8 @@ import { SpaceList } from './SpaceList';
 import { TimeWindowFilter } from './TimeWindowFilter';
 import { TypeFilter } from './TypeFilter';
 
+const minWidthForChipLabels = 375;
+
 interface FloorMapProps {
   building: Schemas['Building'];
   floor: Schemas['Floor'];
@@ -37,6 +39,7 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
   const { timeWindow: chosenWindow, filters, isListView, selectedSpaceId } = useMapStore();
   const now = useNow();
   const isSmallScreen = useIsSmallScreen();
+  const isNarrow = useWindowDimensions().width < minWidthForChipLabels;
   const timeWindow = resolveTimeWindow(chosenWindow, now);
   const hasLongTimeChip = isBefore(now, timeWindow.start);
   const { states, spacesQuery, availabilityQuery } = useSpaceStates(floor.id, timeWindow, timeZone);
@@ -78,8 +81,8 @@ export function FloorMap({ building, floor }: FloorMapProps): ReactElement {
       <View className="gap-1 px-5 pb-2">
         <ChipRow isWrapping>
           <TimeWindowFilter timeWindow={timeWindow} timeZone={timeZone} />
-          <TypeFilter isCompact={isSmallScreen && hasLongTimeChip} />
-          <FeatureFilter spaces={spaces ?? []} isCompact={isSmallScreen || hasLongTimeChip} />
+          <TypeFilter isCompact={isSmallScreen} />
+          <FeatureFilter spaces={spaces ?? []} isCompact={isNarrow || hasLongTimeChip} />
         </ChipRow>
         <FloorHeader
           building={building}

@@ -19,6 +19,7 @@ interface RoomLabelProps {
 }
 
 const minWidthForSeats = 90;
+const minWidthForRegularDetail = 68;
 const minHeightForTwoLines = { detail: 56, name: 76 };
 
 export function RoomLabel({ state, bounds, colors, formatter, onActivate }: RoomLabelProps): ReactElement {
@@ -39,7 +40,11 @@ export function RoomLabel({ state, bounds, colors, formatter, onActivate }: Room
       <Text variant="control" numberOfLines={height >= minHeightForTwoLines.name ? 2 : 1} {...textProps}>
         {state.space.name}
       </Text>
-      <Text variant="footnote" numberOfLines={height >= minHeightForTwoLines.detail ? 2 : 1} {...textProps}>
+      <Text
+        variant={width < minWidthForRegularDetail ? 'planLabel' : 'footnote'}
+        numberOfLines={height >= minHeightForTwoLines.detail ? 2 : 1}
+        {...textProps}
+      >
         {formatter.formatRoomDetail(state, width < minWidthForSeats)}
       </Text>
     </View>

@@ -14,7 +14,7 @@ export interface PickerFieldOptions {
   label: string;
   value: string;
   onChange: (value: string) => void;
-  /** A field shows its label and shares a row equally. A chip shows only the value. */
+  /** A field shows its label and shares a row with other fields. A chip shows only the value. */
   variant?: 'field' | 'chip';
   /** The chip's icon. */
   icon?: LucideIcon;
@@ -65,9 +65,9 @@ export function PickerField({
           aria-label={accessibilityLabel}
           disabled={disabled}
           onPress={openPicker}
-          containerClassName="grow basis-20"
+          containerClassName="max-w-full grow"
           className={clsx(
-            'min-h-[54px] justify-center rounded-input border bg-input px-3 py-1.5',
+            'min-h-[54px] min-w-[72px] justify-center rounded-input border bg-input px-3 py-1.5',
             isInvalid ? 'border-booked' : 'border-border',
             disabled && 'opacity-60',
           )}

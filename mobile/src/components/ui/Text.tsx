@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { useThemeColors } from '@/theme/useTheme';
@@ -34,7 +34,8 @@ export function Text({ variant = 'body', tone, className, style, ...props }: Tex
     <NativeText
       maxFontSizeMultiplier={2}
       className={clsx(variantClasses[variant], className)}
-      style={[{ color }, style]}
+      // NativeWind may append to a style array in place, so a memoised one would keep an earlier variant.
+      style={StyleSheet.flatten([{ color }, style])}
       {...props}
     />
   );
