@@ -86,7 +86,7 @@ describe('a chosen language', () => {
   it('applies to the screens', async () => {
     await chooseDutch();
 
-    expect(await screen.findByRole('heading', { name: 'Instellingen' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Profiel' })).toBeOnTheScreen();
   });
 
   it('is sent to the server', async () => {

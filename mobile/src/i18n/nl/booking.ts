@@ -82,7 +82,7 @@ export const booking: Translations['booking'] = {
   },
   countdown: {
     upNext: 'Hierna',
-    startsIn: 'begint over {{duration}}',
+    startsIn: 'over {{duration}}',
     endsIn: 'nog {{duration}}',
     releasedIn: 'nog {{duration}} om in te checken',
   },

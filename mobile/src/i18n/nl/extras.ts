@@ -8,7 +8,7 @@ export const extras: Translations['extras'] = {
   perUnit: 'per {{unit}}',
   deliverAt: 'Leveren om',
   deliverItemAt: '{{name}} leveren om',
-  delivery: 'Levering om {{time}}',
+  delivery: 'Levering {{time}}',
   deliveryRange: 'Kies een tijd van {{start}} tot {{end}}.',
   changeRule: 'Je kunt extra’s tot 2 uur voor levering wijzigen.',
   kinds: {

@@ -3,7 +3,7 @@ import type { Translations } from '../translations';
 export const lockers: Translations['lockers'] = {
   title: 'Kluisjes',
   near: 'Vlak bij {{name}}',
-  nearest: 'Dichtstbijzijnde vrije kluisje',
+  nearest: 'Het dichtstbij',
   freeOnFloor: '{{count}} vrij op deze verdieping',
   prompt: 'Kluisje nodig?',
   bookNearby: 'Kluisje in de buurt boeken',

@@ -31,7 +31,7 @@ export const map: Translations['map'] = {
     nothingFree: 'Niets vrij op dit tijdstip',
     loading: 'Even kijken wat er vrij is',
     offline: 'Ga online om te zien wat er vrij is',
-    failed: 'Beschikbaarheid is niet geladen',
+    failed: 'Beschikbaarheid niet geladen',
   },
   timeWindow: {
     title: 'Wanneer heb je een plek nodig?',
@@ -43,7 +43,7 @@ export const map: Translations['map'] = {
   },
   types: {
     title: 'Wat zoek je?',
-    all: 'Alle soorten',
+    all: 'Alles',
     room: 'Ruimtes',
     desk: 'Bureaus',
     locker: 'Kluisjes',

@@ -6,7 +6,7 @@ export const navigation: Translations['navigation'] = {
     map: 'Kaart',
     scan: 'Scannen',
     people: 'Mensen',
-    settings: 'Instellingen',
+    settings: 'Profiel',
   },
   chooseBuilding: 'Kies een gebouw',
   switchBuilding: '{{name}}, ander gebouw kiezen',

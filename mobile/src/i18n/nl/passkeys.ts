@@ -21,7 +21,7 @@ export const passkeys: Translations['passkeys'] = {
   remove: 'Passkey verwijderen',
   removed: 'Passkey verwijderd',
   failures: {
-    noPasskey: 'Geen passkey gevonden. Log in met je wachtwoord en voeg er een toe in Instellingen.',
+    noPasskey: 'Geen passkey gevonden. Log in met je wachtwoord en voeg er een toe bij Profiel.',
     alreadyExists: 'Deze telefoon heeft al een passkey voor je account.',
     noProvider: 'Stel eerst een schermvergrendeling en een wachtwoordbeheerder in.',
     failed: 'Deze telefoon kon de passkey niet gebruiken. Probeer het opnieuw.',

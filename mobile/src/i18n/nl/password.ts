@@ -1,9 +1,9 @@
 import type { Translations } from '../translations';
 
 export const password: Translations['password'] = {
-  forgot: 'Eerste keer of wachtwoord vergeten?',
+  forgot: 'Nieuw of wachtwoord vergeten?',
   title: 'Wachtwoord instellen',
-  requestTitle: 'Vraag eerst een code aan',
+  requestTitle: 'Vraag een code aan',
   requestMessage: 'We mailen je een eenmalige code, zodat alleen jij je wachtwoord kunt kiezen.',
   sendCode: 'Stuur me een code',
   haveCode: 'Ik heb een code',

@@ -15,7 +15,7 @@ export const people: Translations['people'] = {
   invitation: {
     title: 'Laat collega’s je vinden',
     message:
-      'Ze zien welk bureau of welke ruimte je vandaag hebt, en wanneer. Je kunt dit uitzetten in Instellingen.',
+      'Ze zien welk bureau of welke ruimte je vandaag hebt, en wanneer. Je kunt dit uitzetten bij Profiel.',
     action: 'Mijn locatie delen',
     done: 'Collega’s kunnen je nu vinden',
   },

@@ -2,8 +2,8 @@ import type { Translations } from '../translations';
 
 export const space: Translations['space'] = {
   types: { room: 'Vergaderruimte', desk: 'Bureau', locker: 'Kluisje' },
-  seats_one: '{{count}} zitplaats',
-  seats_other: '{{count}} zitplaatsen',
+  seats_one: '{{count}} pers.',
+  seats_other: '{{count}} pers.',
   status: {
     free: 'Vrij',
     booked: 'Geboekt',

@@ -24,7 +24,7 @@ export const suggestions: Translations['suggestions'] = {
   },
   desk: {
     bookNearby: 'Bureau in de buurt boeken',
-    arrival: 'Aankomst {{time}}',
+    arrival: 'Vanaf {{time}}',
     emptyTitle: 'Die dag is er geen bureau vrij',
     emptyMessage: 'Kies een andere dag of kijk op de kaart.',
   },

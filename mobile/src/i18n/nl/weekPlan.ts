@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const weekPlan: Translations['weekPlan'] = {
-  title: 'Mijn week plannen',
+  title: 'Week plannen',
   previousWeek: 'Vorige week',
   nextWeek: 'Volgende week',
   bestDesk: 'Beste bureau',
