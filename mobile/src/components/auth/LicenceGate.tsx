@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Logo } from '@/components/ui/Logo';
+import { useLoadError } from '@/hooks/useLoadError';
 import { useMe } from '@/hooks/useMe';
 import { getErrorMessage } from '@/lib/errorMessage';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -26,7 +27,8 @@ function LoadingScreen(): ReactElement {
 function LicenceCheck({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const meQuery = useMe();
-  const { data: user, error, isPaused } = meQuery;
+  const { data: user, isPaused } = meQuery;
+  const { error } = useLoadError(meQuery);
 
   if (user) {
     const { licenceRoom, licenceDesk, name } = user.organisation;

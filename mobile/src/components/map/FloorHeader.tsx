@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useLoadError } from '@/hooks/useLoadError';
 import { useLicences } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
@@ -36,11 +37,12 @@ export function FloorHeader({ building, floor, states, availabilityQuery }: Floo
   const { canBookDesks } = useLicences();
   const isListView = useMapStore((state) => state.isListView);
   const findMyDesk = useFindMyDesk();
+  const { error, retry } = useLoadError(availabilityQuery);
 
   function getSummary(): string {
     if (states && availabilityQuery.data) return formatFreeSummary(states, t);
     if (availabilityQuery.isPaused) return t('map.summary.offline');
-    return t(availabilityQuery.isError ? 'map.summary.failed' : 'map.summary.loading');
+    return t(error ? 'map.summary.failed' : 'map.summary.loading');
   }
 
   return (
@@ -51,13 +53,7 @@ export function FloorHeader({ building, floor, states, availabilityQuery }: Floo
           {joinDetails(getSummary(), formatZone(now))}
         </Text>
       </View>
-      {availabilityQuery.isLoadingError && states && (
-        <IconButton
-          icon={RotateCw}
-          label={t('common.retry')}
-          onPress={() => void availabilityQuery.refetch()}
-        />
-      )}
+      {error && states && <IconButton icon={RotateCw} label={t('common.retry')} onPress={retry} />}
       <IconButton
         icon={isListView ? MapIcon : List}
         label={t(isListView ? 'map.showPlan' : 'map.showList')}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
+import { useLoadError } from '@/hooks/useLoadError';
 import { hasErrorCode } from '@/services/apiError';
 
 import { navigateBack } from './navigateBack';
@@ -21,9 +22,10 @@ interface QueryScreenProps<Data> {
 /** Stands in for a screen that cannot render until `query` has data. */
 export function QueryScreen<Data>({ title, query, skeleton }: QueryScreenProps<Data>): ReactElement {
   const { t } = useTranslation();
+  const { error } = useLoadError(query);
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      {hasErrorCode(query.error, 'not_found') ? (
+      {hasErrorCode(error, 'not_found') ? (
         <EmptyState icon={SearchX} title={t('common.notFoundTitle')} message={t('errors.not_found')}>
           <Button label={t('common.goBack')} variant="secondary" onPress={navigateBack} />
         </EmptyState>

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useLoadError } from '@/hooks/useLoadError';
 import { usePhotos, type PhotoSubject } from '@/hooks/usePhotos';
 import { compactMaxFontScale } from '@/theme/tokens';
 
@@ -25,18 +26,20 @@ interface PhotoSectionProps {
 /** The photos of a space or department, with the tile that adds one. */
 export function PhotoSection({ subject, subjectName }: PhotoSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { data: photos, isPaused, isError, refetch } = usePhotos(subject);
+  const query = usePhotos(subject);
+  const { data: photos, isPaused } = query;
+  const { error, retry } = useLoadError(query);
   const [isAdding, setIsAdding] = useState(false);
 
   if (!photos) {
     if (isPaused) return <Notice icon={ImageOff} message={t('photos.offline')} />;
-    if (!isError) return <Skeleton className="h-28 rounded-input" />;
+    if (!error) return <Skeleton className="h-28 rounded-input" />;
     return (
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Notice icon={ImageOff} message={t('photos.loadFailed')} />
         </View>
-        <Button size="small" variant="tinted" label={t('photos.reload')} onPress={() => void refetch()} />
+        <Button size="small" variant="tinted" label={t('photos.reload')} onPress={retry} />
       </View>
     );
   }

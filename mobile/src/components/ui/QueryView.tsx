@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLoadError } from '@/hooks/useLoadError';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -25,14 +26,15 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { error, retry } = useLoadError(query);
 
   if (query.data !== undefined) return <>{children?.(query.data)}</>;
-  if (query.isPaused || (query.isError && !isOnline)) {
+  if (query.isPaused || (error && !isOnline)) {
     return (
       <EmptyState icon={WifiOff} title={t('common.offlineTitle')} message={t('common.offlineMessage')} />
     );
   }
-  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (error) return <ErrorState error={error} onRetry={retry} />;
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="grow gap-3">
       {skeleton}
