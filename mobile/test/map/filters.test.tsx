@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pickValue, pressButton } from '../support/controlSteps';
-import { listRequests } from '../support/network';
+import { listRequests, waitForSubscription } from '../support/network';
 import { toOfficeTime, users } from '../support/office';
 import { renderSignedInApp, server } from '../support/renderApp';
 import { findSpace, showSpaceList } from './mapSteps';
@@ -84,6 +84,7 @@ describe('time window', () => {
     const { user } = await renderList();
     await pressButton(user, 'Now–10:00, change time');
     await pickValue(user, 'Start', '14:00');
+    await waitForSubscription();
     const requestCount = listRequests().length;
 
     await pressButton(user, 'Show availability');

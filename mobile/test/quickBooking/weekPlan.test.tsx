@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { arrangeBooking } from '../booking/bookingSteps';
 import { chooseOption, pickValue, pressButton, pressEnabledButton } from '../support/controlSteps';
-import { injectFault } from '../support/network';
+import { injectFault, waitForSubscription } from '../support/network';
 import { users } from '../support/office';
 import { renderSignedInApp, type User } from '../support/renderApp';
 import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
@@ -102,6 +102,7 @@ describe('a repeat whose desk is taken in the second week', () => {
     await toggleDays(app.user, 'Monday');
     await chooseOption(app.user, 'Repeat', 'Weekly for 2 weeks');
     await screen.findByText('Desk 1.02 · Floor 1');
+    await waitForSubscription();
     return app;
   }
 

@@ -12,8 +12,16 @@ import type { Schemas } from '@/types/api';
 import { testClientHeader } from '../server/ApiUser';
 import { describeRequest, matchesRequest, type RequestPattern } from '../server/requestPattern';
 
-/** `pending` never reaches the server. `lostReply` does, but its reply never arrives. With `stalledBody`, only the headers do. */
-export type Fault = 'pending' | 'lostReply' | 'stalledBody' | { status: number; code?: Schemas['ErrorCode'] };
+/**
+ * `pending` never reaches the server. `lostReply` does, but its reply never arrives. With `stalledBody`,
+ * only the headers do. A function runs once the server has replied, and the reply arrives after it.
+ */
+export type Fault =
+  | 'pending'
+  | 'lostReply'
+  | 'stalledBody'
+  | (() => Promise<void>)
+  | { status: number; code?: Schemas['ErrorCode'] };
 
 interface Reply {
   status: number;
@@ -30,6 +38,7 @@ export const networkState = {
   isAvailable: true,
   faults: new Map<RequestPattern, Fault>(),
   requests: [] as string[],
+  eventTypes: [] as Schemas['Event']['type'][],
   sockets: new Set<NodeWebSocket>(),
   /** Each ends a request that a fault has left unanswered. */
   rejectFunctions: [] as ((error: Error) => void)[],
@@ -39,7 +48,7 @@ function findFault(request: string): Fault | undefined {
   return [...networkState.faults].find(([pattern]) => matchesRequest(pattern, request))?.[1];
 }
 
-function createErrorReply({ status, code }: Exclude<Fault, string>): Reply {
+function createErrorReply({ status, code }: Extract<Fault, { status: number }>): Reply {
   return {
     status,
     headers: [['Content-Type', code ? 'application/problem+json' : 'text/html']],
@@ -77,6 +86,7 @@ async function sendWithFaults(url: string, init: NativeRequestInit, body: Uint8A
   if (typeof fault === 'object') return createErrorReply(fault);
   if (fault === 'pending') return createUnsettledPromise();
   const reply = await sendOverHttp(url, init, body);
+  if (typeof fault === 'function') return fault().then(() => reply);
   return fault === 'stalledBody' ? { ...reply, body: createUnsettledPromise() } : createUnsettledPromise();
 }
 
@@ -117,6 +127,7 @@ class TrackedWebSocket extends NodeWebSocket {
   constructor(url: string) {
     super(url);
     networkState.sockets.add(this);
+    this.on('message', (message) => networkState.eventTypes.push(JSON.parse(String(message)).type));
     this.on('close', () => networkState.sockets.delete(this));
     // `ws` throws an error event that has no listener. The close event follows it.
     this.on('error', () => undefined);

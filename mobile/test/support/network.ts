@@ -1,5 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '@/services/queryClient';
+import type { Schemas } from '@/types/api';
 
 import type { RequestPattern } from '../server/requestPattern';
 import { networkState, type Fault } from '../setup/networkAdapter';
@@ -7,6 +10,17 @@ import { networkState, type Fault } from '../setup/networkAdapter';
 /** Requests of the app since the test began, each as `METHOD /path`. */
 export function listRequests(): string[] {
   return networkState.requests;
+}
+
+/** Waits until the app has received an event of `type` during this test. */
+export async function waitForEvent(type: Schemas['Event']['type']): Promise<void> {
+  await waitFor(() => expect(networkState.eventTypes).toContain(type));
+}
+
+/** Waits until the WebSocket is subscribed and the refetch that follows has ended. */
+export async function waitForSubscription(): Promise<void> {
+  await waitForEvent('ready');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** While false, connections fail although the device has a network. */
@@ -43,4 +57,5 @@ export function resetNetwork(): void {
   setFlightMode(false);
   networkState.faults.clear();
   networkState.requests = [];
+  networkState.eventTypes = [];
 }

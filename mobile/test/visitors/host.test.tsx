@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pickValue, pressButton } from '../support/controlSteps';
-import { injectFault, setFlightMode } from '../support/network';
+import { injectFault, setFlightMode, waitForSubscription } from '../support/network';
 import { users } from '../support/office';
 import { renderSignedInApp, restartServer, server } from '../support/renderApp';
 import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
@@ -107,6 +107,7 @@ describe('a host', () => {
     const { id } = await arrangeVisitor();
     await renderSignedInApp(visitorsPath);
     await screen.findByText(/invitation sent$/);
+    await waitForSubscription();
 
     await markArrived(id);
 
