@@ -1,6 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { getVisibleData } from '@/lib/queryData';
+import { hasErrorCode } from '@/services/apiError';
+
 interface LoadError {
   /** Null once the query has data. */
   error: Error | null;
@@ -19,7 +22,8 @@ export function useLoadError(query: UseQueryResult): LoadError {
 
   if (query.error && query.error !== lastError) {
     setLastError(query.error);
-    setFailedAt(query.errorUpdatedAt);
+    // A timeout's toast has its own "Retry", which needs the loading state as feedback.
+    setFailedAt(hasErrorCode(query.error, 'timeout') ? null : query.errorUpdatedAt);
   }
 
   function retry(): void {
@@ -28,5 +32,5 @@ export function useLoadError(query: UseQueryResult): LoadError {
   }
 
   const hasFailed = query.isError || failedAt === query.errorUpdatedAt;
-  return { error: hasFailed && query.data === undefined ? lastError : null, retry };
+  return { error: hasFailed && getVisibleData(query) === undefined ? lastError : null, retry };
 }

@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { arrangeBooking, createRoomRequest, renderSpaceSheet } from '../booking/bookingSteps';
 import { pressButton } from '../support/controlSteps';
-import { injectFault, listRequests } from '../support/network';
-import { renderSignedInApp, setAppState } from '../support/renderApp';
+import { injectFault, listRequests, waitForEvent } from '../support/network';
+import { renderApp, renderSignedInApp, setAppState, storeSession } from '../support/renderApp';
+import { restoreRequestTimeout, shortenRequestTimeout } from '../support/requestTimeouts';
 
 const serverError = { status: 500, code: 'internal_error' } as const;
 const bookingsRequest = /^GET \/bookings$/;
@@ -61,6 +62,31 @@ describe('during a background refetch', () => {
 
     expect(screen.getByRole('button', { name: 'Reload' })).toBeOnTheScreen();
   });
+
+  it('keeps "Retry" for the timeline of a space', async () => {
+    const timelineRequest = /timeline/;
+    injectFault(timelineRequest, serverError);
+    await renderSpaceSheet('Aspen');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await startBackgroundRefetch(timelineRequest);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it("does not replace an error with the previous day's proposal", async () => {
+    const suggestionsRequest = /suggestions/;
+    const { user } = await renderSignedInApp('/book/desk');
+    await screen.findByRole('heading', { name: 'Desk 1.01' });
+    injectFault(suggestionsRequest, serverError);
+    await pressButton(user, 'Tomorrow');
+    await screen.findByText('This didn’t load');
+
+    await startBackgroundRefetch(suggestionsRequest);
+
+    expect(screen.getByText('This didn’t load')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Desk 1\./)).toBeNull();
+  });
 });
 
 it('replaces an error when a background refetch succeeds', async () => {
@@ -83,4 +109,30 @@ it('shows the loading state after "Retry"', async () => {
   await pressButton(user, 'Retry');
 
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('shows a booking that is made while the first reply is in transit', async () => {
+  const removeFault = injectFault(bookingsRequest, async () => {
+    removeFault();
+    await waitForEvent('ready');
+    await arrangeBooking('Aspen', createRoomRequest('10:00', '11:00', 'Planning'));
+    await waitForEvent('bookingChanged');
+  });
+
+  await renderSignedInApp();
+
+  expect(await screen.findByText('Planning')).toBeOnTheScreen();
+});
+
+it('shows the loading state after "Retry" in the toast of a timeout', async () => {
+  shortenRequestTimeout();
+  injectFault('GET /me', 'pending');
+  await storeSession();
+  const { user } = await renderApp();
+  await screen.findByText('This didn’t load');
+  restoreRequestTimeout();
+
+  await pressButton(user, 'Retry');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
 });

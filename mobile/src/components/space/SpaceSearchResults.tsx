@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useSpaceSearch } from '@/hooks/useSpaces';
+import { getVisibleData } from '@/lib/queryData';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/types/api';
 
@@ -50,7 +51,7 @@ export function SpaceSearchResults({ text }: { text: string }): ReactElement {
     );
   }
   // An empty placeholder is the result for the previous `text`.
-  if (searchQuery.isPlaceholderData && searchQuery.data.length === 0) return <ListSkeleton />;
+  if (searchQuery.isPlaceholderData && getVisibleData(searchQuery)?.length === 0) return <ListSkeleton />;
   return (
     <QueryView query={searchQuery}>
       {(spaces) =>

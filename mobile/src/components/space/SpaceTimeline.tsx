@@ -6,11 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionHeader, type SectionHeaderProps } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useLoadError } from '@/hooks/useLoadError';
 import { useNow } from '@/hooks/useNow';
 import { useSpaceTimeline } from '@/hooks/useSpaces';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { getLocalDate, isBefore, type TimeRange } from '@/lib/buildingTime';
 import { getErrorMessage } from '@/lib/errorMessage';
+import { getVisibleData } from '@/lib/queryData';
 import type { Schemas } from '@/types/api';
 
 import { TimelineBar } from './TimelineBar';
@@ -36,12 +38,14 @@ export function SpaceTimeline({
   const now = useNow();
   const { formatDay } = useTimeFormatter(space.timezone);
   const date = getLocalDate(selectedRange.start, space.timezone);
-  const { data: entries, error, isPaused, refetch } = useSpaceTimeline(space, date);
+  const query = useSpaceTimeline(space, date);
+  const entries = getVisibleData(query);
+  const { error, retry } = useLoadError(query);
   const [isExpanded, setIsExpanded] = useState(false);
   const remainingEntries = entries?.filter((entry) => isBefore(now, entry.end)) ?? [];
 
   function getAction(): SectionHeaderProps['action'] {
-    if (error) return { label: t('common.retry'), onPress: () => void refetch() };
+    if (error || query.isRefetchError) return { label: t('common.retry'), onPress: retry };
     if (remainingEntries.length <= collapsedRowCount) return undefined;
     return {
       label: isExpanded
@@ -53,7 +57,7 @@ export function SpaceTimeline({
 
   function renderDay(): ReactElement {
     if (!entries) {
-      if (isPaused) return <Notice message={t('space.timeline.offline')} />;
+      if (query.isPaused) return <Notice message={t('space.timeline.offline')} />;
       return error ? (
         <Notice message={getErrorMessage(error, t)} />
       ) : (

@@ -22,6 +22,7 @@ import { ListSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { useCreateBooking } from '@/hooks/useBookingMutations';
 import { useSuggestions, type SuggestionCriteria } from '@/hooks/useSuggestions';
 import type { BookingPeriod } from '@/lib/bookingRequest';
+import { getVisibleData } from '@/lib/queryData';
 import { getSuggestionKey } from '@/lib/suggestions';
 import { hasErrorCode } from '@/services/apiError';
 import { updatePreferences } from '@/stores/preferencesStore';
@@ -61,7 +62,7 @@ export function QuickBookingScreen({
   const createBooking = useCreateBooking(['booking_conflict']);
   const [chosenKey, setChosenKey] = useState<string>();
   const { type, buildingId, start, end } = criteria;
-  const suggestions = query.data?.items ?? [];
+  const suggestions = getVisibleData(query)?.items ?? [];
   const selected = suggestions.find((item) => getSuggestionKey(item) === chosenKey) ?? suggestions[0];
   const alternatives = suggestions.filter((item) => item !== selected);
   const proposal = selected && createProposal(selected);

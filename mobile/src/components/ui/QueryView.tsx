@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLoadError } from '@/hooks/useLoadError';
+import { getVisibleData } from '@/lib/queryData';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -27,8 +28,9 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { error, retry } = useLoadError(query);
+  const data = getVisibleData(query);
 
-  if (query.data !== undefined) return <>{children?.(query.data)}</>;
+  if (data !== undefined) return <>{children?.(data)}</>;
   if (query.isPaused || (error && !isOnline)) {
     return (
       <EmptyState icon={WifiOff} title={t('common.offlineTitle')} message={t('common.offlineMessage')} />
