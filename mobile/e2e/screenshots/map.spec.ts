@@ -29,6 +29,16 @@ test('room sheet', async ({ app, page, capture }) => {
   await capture('map/room-sheet');
 });
 
+test('room sheet failed', async ({ app, page, capture }) => {
+  await app.failRequests(/timeline|photos/);
+  await app.openSignedIn('/map', demoUsers.newEmployee);
+  await openFloorPlan(page, 'Floor 2');
+  await clickRoom(page, 'Fjord');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
+  await capture('map/room-sheet-error');
+});
+
 test('time window', async ({ app, page, capture }) => {
   await app.openSignedIn('/map', demoUsers.newEmployee);
   await page.getByRole('button', { name: /change time/ }).click();
